@@ -1,0 +1,3 @@
+export * from "./achievements.ts";
+export * from "./event.ts";
+export * from "./raceResult.ts";

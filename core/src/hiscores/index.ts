@@ -1,0 +1,3 @@
+export * from "./httpSource.ts";
+export * from "./reply.ts";
+export * from "./source.ts";

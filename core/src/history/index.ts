@@ -1,0 +1,2 @@
+export * from "./gain.ts";
+export * from "./snapshot.ts";

@@ -1,0 +1,28 @@
+import { BOARDS, LOOKUP_INTERVAL_MS, type Board } from "../hiscores/index.ts";
+import { DAY_MS } from "../time/index.ts";
+import type { TrackedPlayer } from "./player.ts";
+
+/** A stamp in the future means that the clock was set back, and has expired. */
+export function isWithin(stamp: number | null, spanMs: number, now: number): boolean {
+  return stamp !== null && stamp <= now && now - stamp < spanMs;
+}
+
+/** When the player may next be looked up, or null if they may be now. */
+export function coolsDownAt({ lastAttemptAt }: TrackedPlayer, now: number): number | null {
+  return lastAttemptAt !== null && isWithin(lastAttemptAt, LOOKUP_INTERVAL_MS, now)
+    ? lastAttemptAt + LOOKUP_INTERVAL_MS
+    : null;
+}
+
+/** A player who has been read, or was not found, waits a day. One whose call failed does not. */
+export function isDueDailySync(player: TrackedPlayer, now: number): boolean {
+  const isSettled = player.syncState === "notFound" || player.heldBack !== null;
+  return !isWithin(isSettled ? player.lastAttemptAt : player.lastSyncedAt, DAY_MS, now);
+}
+
+/** Low ironmen can be missing from the main board, so they are tried there only once a day. */
+export function boardsToTry(player: TrackedPlayer, now: number): readonly Board[] {
+  if (player.stats === null) return BOARDS;
+  if (player.board === "main") return ["main"];
+  return isWithin(player.mainBoardTriedAt, DAY_MS, now) ? ["ironman"] : BOARDS;
+}
