@@ -1,0 +1,91 @@
+import { OTHER_ACTIVITIES, UNRANKED, nameKeyOf, skillName, type Stats } from "@rivalry/core/game";
+import { BOARDS, BOARD_PATHS, type Board, type HttpReply } from "@rivalry/core/hiscores";
+
+/** How the stand-in answers in place of the truth. "silence" never answers. */
+export type Fault = { status: number; retryAfter?: string } | "html" | "silence";
+
+export type SeenRequest = { nameKey: string; board: Board; at: number };
+
+const PAGE = "<!DOCTYPE html><html><body>Nothing to see here</body></html>";
+
+/** A reply's body in the service's own format. */
+export function replyBody(name: string, stats: Stats): string {
+  const skills = Object.entries(stats.skills).map(([key, stat]) => ({
+    name: skillName(key),
+    ...stat,
+  }));
+  const activities = [
+    ...OTHER_ACTIVITIES.map((activity) => ({ name: activity, rank: UNRANKED, score: 7 })),
+    ...Object.entries(stats.bosses).map(([boss, { rank, kills }]) => ({
+      name: boss,
+      rank,
+      score: kills,
+    })),
+  ];
+  const numbered = <T>(rows: T[]): (T & { id: number })[] =>
+    rows.map((row, id) => ({ id, ...row }));
+  return JSON.stringify({ name, skills: numbered(skills), activities: numbered(activities) });
+}
+
+/** The hiscores as a test wants them. Call `get` in-process, or put `serveHiscores` in front. */
+export class HiscoresStandIn {
+  readonly requests: SeenRequest[] = [];
+  mostAtOnce = 0;
+  /** How long each reply takes. */
+  delayMs: (nameKey: string) => number = () => 0;
+
+  private readonly players = new Map<string, { stats: Stats; boards: readonly Board[] }>();
+  private readonly faults = new Map<string, Fault>();
+  private faultForAll: Fault | null = null;
+  private inFlight = 0;
+
+  set(name: string, stats: Stats, boards: readonly Board[] = ["main"]): this {
+    this.players.set(nameKeyOf(name), { stats, boards });
+    return this;
+  }
+
+  remove(name: string): void {
+    this.players.delete(nameKeyOf(name));
+  }
+
+  /** Pass null to mend. */
+  fail(name: string, fault: Fault | null): void {
+    if (fault) this.faults.set(nameKeyOf(name), fault);
+    else this.faults.delete(nameKeyOf(name));
+  }
+
+  failAll(fault: Fault | null): void {
+    this.faultForAll = fault;
+  }
+
+  requestsFor(name: string): SeenRequest[] {
+    return this.requests.filter((request) => request.nameKey === nameKeyOf(name));
+  }
+
+  readonly get = async (url: string): Promise<HttpReply> => {
+    const { pathname, searchParams } = new URL(url, "http://127.0.0.1");
+    const board = BOARDS.find((candidate) => pathname.endsWith(BOARD_PATHS[candidate]));
+    if (!board) return { status: 400, body: PAGE, retryAfter: null };
+
+    const name = searchParams.get("player") ?? "";
+    const nameKey = nameKeyOf(name);
+    this.requests.push({ nameKey, board, at: Date.now() });
+    this.mostAtOnce = Math.max(this.mostAtOnce, ++this.inFlight);
+    const delayMs = this.delayMs(nameKey);
+    await (delayMs > 0 ? new Promise((resolve) => setTimeout(resolve, delayMs)) : null);
+    this.inFlight--;
+    return this.answer(name, board);
+  };
+
+  private async answer(name: string, board: Board): Promise<HttpReply> {
+    const fault = this.faults.get(nameKeyOf(name)) ?? this.faultForAll;
+    if (fault === "silence") return new Promise(() => undefined);
+    if (fault === "html") return { status: 200, body: PAGE, retryAfter: null };
+    if (fault) return { status: fault.status, body: PAGE, retryAfter: fault.retryAfter ?? null };
+
+    const player = this.players.get(nameKeyOf(name));
+    return player?.boards.includes(board)
+      ? { status: 200, body: replyBody(name, player.stats), retryAfter: null }
+      : { status: 404, body: PAGE, retryAfter: null };
+  }
+}
