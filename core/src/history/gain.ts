@@ -25,7 +25,7 @@ export function trendHorizon(range: Range, now: number): number {
 }
 
 export type Gain = {
-  xp: number;
+  amount: number;
   /** The moments that the gain really runs between. */
   from: number;
   to: number;
@@ -60,5 +60,5 @@ function gainNearest(points: readonly SeriesPoint[], start: number, earliest: nu
     start - before.confirmedAt < afterMoment - start;
   const first = startsBefore ? before : after;
   const from = startsBefore ? before.confirmedAt : afterMoment;
-  return { xp: Math.max(0, last.xp - first.xp), from, to: last.confirmedAt, first, last };
+  return { amount: Math.max(0, last.value - first.value), from, to: last.confirmedAt, first, last };
 }

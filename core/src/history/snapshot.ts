@@ -1,5 +1,8 @@
 import type { Stats } from "../game/index.ts";
 
+/** Names one row of the hiscores. Overall counts as a skill here. */
+export type RowRef = { kind: "skill" | "boss"; key: string };
+
 export type SnapshotSource = "manual" | "auto";
 
 export type Snapshot = Stats & {
@@ -11,9 +14,11 @@ export type Snapshot = Stats & {
   source: SnapshotSource;
 };
 
-/** One skill's real value in one snapshot. A hidden value makes no point. */
+/** One row's real value in one snapshot. A hidden value makes no point. */
 export type SeriesPoint = Pick<Snapshot, "takenAt" | "confirmedAt" | "source"> & {
-  xp: number;
+  /** XP, or a boss's kill count. */
+  value: number;
+  /** 0 for a boss. */
   level: number;
 };
 

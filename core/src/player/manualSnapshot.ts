@@ -1,6 +1,5 @@
 import type { Snapshot } from "../history/index.ts";
 import type { TrackedPlayer } from "./player.ts";
-import type { PlayerUpdate } from "./reading.ts";
 import { coolsDownAt } from "./schedule.ts";
 
 /**
@@ -11,7 +10,7 @@ export function snapshotFromFreshReading(
   player: TrackedPlayer,
   snapshotId: string,
   now: number,
-): PlayerUpdate | null {
+): TrackedPlayer | null {
   const { latest, stats, lastSyncedAt } = player;
   const recheckAt = coolsDownAt(player, now);
   const isFresh = recheckAt !== null && lastSyncedAt === player.lastAttemptAt;
@@ -20,7 +19,7 @@ export function snapshotFromFreshReading(
   // The first snapshot stays as the baseline, or there would be nothing to measure growth from.
   if (latest.takenAt >= lastSyncedAt && player.snapshotCount > 1) {
     const promoted: Snapshot = { ...latest, source: "manual" };
-    return { player: { ...player, latest: promoted, recheckAt }, superseded: null, events: [] };
+    return { ...player, latest: promoted, recheckAt };
   }
 
   const snapshot: Snapshot = {
@@ -31,9 +30,5 @@ export function snapshotFromFreshReading(
     confirmedAt: now,
     source: "manual",
   };
-  return {
-    player: { ...player, latest: snapshot, snapshotCount: player.snapshotCount + 1, recheckAt },
-    superseded: latest,
-    events: [],
-  };
+  return { ...player, latest: snapshot, snapshotCount: player.snapshotCount + 1, recheckAt };
 }

@@ -10,8 +10,6 @@ const RECHECK_GRACE_MS = 2 * MINUTE_MS;
 
 export type PlayerUpdate = {
   player: TrackedPlayer;
-  /** The snapshot that a new one has replaced as the latest. It never changes again. */
-  superseded: Snapshot | null;
   events: EventDraft[];
 };
 
@@ -34,7 +32,7 @@ export function applyReading(
   const { at, snapshotId, manual = false, acceptLower = false } = options;
   const attempted = { ...player, lastAttemptAt: at, syncState: "ok" as const, recheckAt: null };
   if (!acceptLower && hasLessXp(stats, player)) {
-    return { player: { ...attempted, heldBack: stats }, superseded: null, events: [] };
+    return { player: { ...attempted, heldBack: stats }, events: [] };
   }
 
   const { latest } = player;
@@ -47,20 +45,19 @@ export function applyReading(
   };
   if (latest && !manual && haveSameValues(latest, stats)) {
     const confirmed = { ...latest, confirmedAt: Math.max(latest.takenAt, at) };
-    return { player: { ...synced, latest: confirmed }, superseded: null, events: [] };
+    return { player: { ...synced, latest: confirmed }, events: [] };
   }
 
   const events = eventsOf(player, stats, at);
   const taken = { ...stats, playerId: player.id, takenAt: at, confirmedAt: at };
   if (latest && !manual && isRecheck(player, at)) {
     const broughtUpToDate = { ...latest, ...taken };
-    return { player: { ...synced, latest: broughtUpToDate }, superseded: null, events };
+    return { player: { ...synced, latest: broughtUpToDate }, events };
   }
 
   const snapshot: Snapshot = { ...taken, id: snapshotId, source: manual ? "manual" : "auto" };
   return {
     player: { ...synced, latest: snapshot, snapshotCount: player.snapshotCount + 1 },
-    superseded: latest,
     events,
   };
 }

@@ -14,6 +14,12 @@ export function coolsDownAt({ lastAttemptAt }: TrackedPlayer, now: number): numb
     : null;
 }
 
+/** False after a failure, and where the app was closed before the reply came. */
+export function wasLastAttemptAnswered(player: TrackedPlayer): boolean {
+  const wasRead = player.lastSyncedAt === player.lastAttemptAt || player.heldBack !== null;
+  return player.syncState === "ok" && wasRead;
+}
+
 /** A player who has been read, or was not found, waits a day. One whose call failed does not. */
 export function isDueDailySync(player: TrackedPlayer, now: number): boolean {
   const isSettled = player.syncState === "notFound" || player.heldBack !== null;

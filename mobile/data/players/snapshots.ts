@@ -1,0 +1,46 @@
+import { snapshotFromFreshReading } from "@rivalry/core/player";
+
+import { currentSession } from "../session";
+import { setRun, type SyncRun } from "../sync/runStore";
+import { saveReading } from "../sync/saveReading";
+import { pendingPlayerIds } from "../sync/syncPlayer";
+import { syncPlayers } from "../sync/syncRun";
+import { settleVerdicts } from "../sync/verdicts";
+import { transact } from "../transact";
+
+/** "takenFromFresh" is brought up to date when the player's minute ends. */
+export type SnapshotResult = "taken" | "takenFromFresh" | SyncRun;
+
+/** Stores one manual snapshot. Where it cannot, it gives the run, which says why. */
+export async function takeSnapshot(id: string, scope: string): Promise<SnapshotResult> {
+  const session = currentSession();
+  if (!(await session.edges.isOffline())) {
+    const isAnswered = await transact((draft) => {
+      const player = pendingPlayerIds(session).has(id) ? undefined : draft.players.get(id);
+      const updated = player && snapshotFromFreshReading(player, session.edges.newId(), Date.now());
+      if (updated) draft.players.set(id, updated);
+      return Boolean(updated);
+    }, session);
+    if (isAnswered) {
+      setRun(scope, null);
+      return "takenFromFresh";
+    }
+  }
+
+  const run = await syncPlayers(scope, [id], { asked: true, urgent: true, manual: true });
+  const attempt = run.attempts.get(id);
+  return attempt === "changed" || attempt === "unchanged" ? "taken" : run;
+}
+
+/** Accepts the reading that was held back for having less XP than before. */
+export async function acceptHeldBack(id: string): Promise<void> {
+  const session = currentSession();
+  await transact((draft) => {
+    const player = draft.players.get(id);
+    if (!player?.heldBack) return;
+    const { heldBack: stats, board, lastAttemptAt } = player;
+    const found = { kind: "found", stats, board, at: lastAttemptAt ?? Date.now() } as const;
+    saveReading(session, draft, player, found, { acceptLower: true, triedMainBoard: false });
+  });
+  await settleVerdicts(session);
+}

@@ -1,0 +1,90 @@
+import { LOOKUP_INTERVAL_MS } from "@rivalry/core/hiscores";
+import { coolsDownAt, isDueDailySync, isWithin } from "@rivalry/core/player";
+import { isRaceOpen } from "@rivalry/core/race";
+
+import { findSession } from "../session";
+import { useTracker } from "../store";
+import { closePlayerIds } from "./priorities";
+import { pausedUntil } from "./queue";
+import { clanScope, isUnderWay, useSyncRuns, type SyncRun } from "./runStore";
+import { lastAttemptOf } from "./syncPlayer";
+import { syncPlayers } from "./syncRun";
+import { settleVerdicts } from "./verdicts";
+
+/** The run that keeps everyone current. Home shows it. */
+export const HOME_SCOPE = "home";
+const FOLLOW_UP_SCOPE = "followUp";
+
+/** For launch and each return to the foreground: me, rivals and racers, and whoever is a day old. */
+export async function syncOnOpen(): Promise<void> {
+  const session = findSession();
+  if (!session) return;
+  // First, so that a reading from before a race's end counts before a newer one replaces it.
+  await settleVerdicts(session);
+  if (!session.isOpen) return;
+
+  const state = useTracker.getState();
+  const due = [...state.players.values()].filter((player) => isDueDailySync(player, Date.now()));
+  const ids = [...new Set([...closePlayerIds(state), ...due.map((player) => player.id)])];
+  const runs = ids.length > 0 && !isScopeBusy(HOME_SCOPE) ? [syncPlayers(HOME_SCOPE, ids)] : [];
+  await Promise.all([...runs, ...resumeClans()]);
+}
+
+/** Me, rivals and racers alone, for a background task with little time. */
+export async function syncClosePlayers(): Promise<SyncRun | null> {
+  const session = findSession();
+  if (!session) return null;
+  await settleVerdicts(session);
+  return syncPlayers("background", [...closePlayerIds(useTracker.getState())]);
+}
+
+/** Call it about once a second while the app is open. It does nothing until something falls due. */
+export async function doDueWork(): Promise<void> {
+  const session = findSession();
+  if (!session) return;
+
+  const { players, races, problem } = useTracker.getState();
+  const now = Date.now();
+  const local = [...races.values()].filter((race) => race.remoteId === null && isRaceOpen(race));
+  if (problem !== "writeFailed" && local.some(({ endAt }) => endAt !== null && endAt <= now)) {
+    await settleVerdicts(session);
+  }
+
+  const rechecks = [...players.values()].filter(({ recheckAt }) =>
+    isWithin(recheckAt, LOOKUP_INTERVAL_MS, now),
+  );
+  // One racer's reading can go stale while the other's is awaited. Failures wait for the user.
+  const starters = local
+    .filter((race) => race.status === "scheduled")
+    .map((race) => race.playerIds.flatMap((id) => players.get(id) ?? []))
+    .filter((racers) => racers.every((racer) => lastAttemptOf(racer) === "fresh"));
+  const due = [...rechecks, ...starters.flat()].filter(
+    (player) => coolsDownAt(player, now) === null,
+  );
+  if (
+    due.length > 0 &&
+    session.isOpen &&
+    !isScopeBusy(FOLLOW_UP_SCOPE) &&
+    pausedUntil(session) === null
+  ) {
+    await syncPlayers(FOLLOW_UP_SCOPE, [...new Set(due.map((player) => player.id))]);
+  }
+}
+
+/** A clan whose first sync was cut short goes on with the members who have no stats yet. */
+function resumeClans(): Promise<SyncRun>[] {
+  const { clans, players } = useTracker.getState();
+  return [...clans.values()].flatMap(({ id, memberIds }) => {
+    const only = memberIds.filter((memberId) => {
+      const member = players.get(memberId);
+      return member && lastAttemptOf(member) === "skipped";
+    });
+    return only.length > 0 && !isScopeBusy(clanScope(id))
+      ? [syncPlayers(clanScope(id), memberIds, { only })]
+      : [];
+  });
+}
+
+function isScopeBusy(scope: string): boolean {
+  return isUnderWay(useSyncRuns.getState().get(scope));
+}

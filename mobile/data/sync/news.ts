@@ -1,0 +1,17 @@
+import type { Session } from "../session";
+import type { StoredEvent } from "../storage/feedPages";
+
+type NewsListener = (events: readonly StoredEvent[]) => void;
+
+const listeners = new Set<NewsListener>();
+
+/** The listener hears all the events of one sync together, once it has ended. */
+export function subscribeToNews(listener: NewsListener): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function announceNews(session: Session): void {
+  const events = session.news.splice(0);
+  if (events.length > 0 && session.isOpen) listeners.forEach((listener) => listener(events));
+}

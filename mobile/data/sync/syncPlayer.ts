@@ -1,0 +1,135 @@
+import { LOOKUP_INTERVAL_MS, type Lookup } from "@rivalry/core/hiscores";
+import { boardsToTry, coolsDownAt, isWithin, type TrackedPlayer } from "@rivalry/core/player";
+
+import { perSession, type Session } from "../session";
+import { useTracker } from "../store";
+import { ignoreSaveError, transact, type Draft } from "../transact";
+import { enqueueLookup, hurryLookup } from "./queue";
+import type { Attempt } from "./runStore";
+import { saveReading } from "./saveReading";
+
+export type SyncOptions = {
+  /** The user is waiting for this one player. */
+  urgent?: boolean;
+  /** Store a manual snapshot, changed or not. */
+  manual?: boolean;
+};
+
+type Job = {
+  manual: boolean;
+  /** The player as they were when the request went out. */
+  sentFor: TrackedPlayer | null;
+  sentAt: number;
+  isQueued: boolean;
+};
+
+const jobsOf = perSession(() => new Map<string, { job: Job; ended: Promise<Attempt> }>());
+
+/** Players who are queued, or whose reply is not saved yet. */
+export function pendingPlayerIds(session: Session): Set<string> {
+  return new Set(jobsOf(session).keys());
+}
+
+/** What is known of a player without asking again. */
+export function lastAttemptOf(player: TrackedPlayer): Attempt {
+  if (player.syncState === "notFound") return "notFound";
+  if (player.syncState === "error") return "failed";
+  if (player.stats === null) return "skipped";
+  return player.heldBack ? "heldBack" : "fresh";
+}
+
+/** Looks one player up and saves the reply. A player who is queued, or inside their minute, is not asked. */
+export function syncPlayer(
+  session: Session,
+  id: string,
+  options: SyncOptions = {},
+): Promise<Attempt> {
+  const jobs = jobsOf(session);
+  const pending = jobs.get(id);
+  if (pending) {
+    pending.job.manual ||= options.manual ?? false;
+    if (options.urgent && pending.job.isQueued) hurryLookup(session, id);
+    return pending.ended;
+  }
+
+  const player = useTracker.getState().players.get(id);
+  if (!player) return Promise.resolve("skipped");
+  if (coolsDownAt(player, Date.now()) !== null) return Promise.resolve(lastAttemptOf(player));
+
+  const job: Job = { manual: options.manual ?? false, sentFor: null, sentAt: 0, isQueued: true };
+  const ended = run(session, id, job, options.urgent ?? false).finally(() => jobs.delete(id));
+  jobs.set(id, { job, ended });
+  return ended;
+}
+
+async function run(session: Session, id: string, job: Job, urgent: boolean): Promise<Attempt> {
+  const lookup = await enqueueLookup(session, {
+    id,
+    urgent,
+    onTurn: () => (job.isQueued = false),
+    prepare() {
+      const player = useTracker.getState().players.get(id);
+      if (!player || coolsDownAt(player, Date.now()) !== null) return null;
+      Object.assign(job, { sentFor: player, sentAt: Date.now() });
+      stampSent(session, id, job.sentAt);
+      return { name: player.name, boards: boardsToTry(player, job.sentAt) };
+    },
+  });
+  if (!lookup) return "skipped";
+
+  const at = Date.now();
+  const attempt = await transact((draft) => save(session, draft, job, lookup, at), session).catch(
+    ignoreSaveError,
+  );
+  if (attempt) return attempt;
+
+  if (session.isOpen) await session.writes.add(async () => stampInMemory(id, at));
+  return "unsaved";
+}
+
+function save(session: Session, draft: Draft, job: Job, lookup: Lookup, at: number): Attempt {
+  const player = draft.players.get(job.sentFor?.id ?? "");
+  // Removed or renamed meanwhile: the reply is about someone else.
+  if (!player || player.nameKey !== job.sentFor?.nameKey) return "fresh";
+
+  if (lookup.kind !== "found") {
+    const syncState = lookup.kind === "notFound" ? "notFound" : "error";
+    draft.players.set(player.id, { ...player, syncState, lastAttemptAt: at, recheckAt: null });
+    return syncState === "notFound" ? "notFound" : "failed";
+  }
+
+  const triedMainBoard = boardsToTry(job.sentFor, job.sentAt).includes("main");
+  const saved = saveReading(
+    session,
+    draft,
+    player,
+    { ...lookup, at },
+    { manual: job.manual, triedMainBoard },
+  );
+  if (saved.heldBack) return "heldBack";
+  return saved.latest?.takenAt === player.latest?.takenAt ? "unchanged" : "changed";
+}
+
+/** So that the minute between look-ups holds even if the app is closed before the reply. */
+function stampSent(session: Session, id: string, at: number): void {
+  transact((draft) => {
+    const unanswered = Object.entries(draft.pace.sentAt).filter(
+      ([otherId, sentAt]) => jobsOf(session).has(otherId) || isCutShort(draft, otherId, sentAt, at),
+    );
+    draft.pace = { ...draft.pace, sentAt: { ...Object.fromEntries(unanswered), [id]: at } };
+  }, session).catch(ignoreSaveError);
+}
+
+function isCutShort(draft: Draft, id: string, sentAt: number, now: number): boolean {
+  return (
+    draft.players.get(id)?.lastAttemptAt === sentAt && isWithin(sentAt, LOOKUP_INTERVAL_MS, now)
+  );
+}
+
+/** A full disk must not turn into a flood of requests. */
+function stampInMemory(id: string, at: number): void {
+  const { players } = useTracker.getState();
+  const player = players.get(id);
+  if (player)
+    useTracker.setState({ players: new Map(players).set(id, { ...player, lastAttemptAt: at }) });
+}

@@ -1,0 +1,129 @@
+import { coolsDownAt, wasLastAttemptAnswered } from "@rivalry/core/player";
+
+import { currentSession, perSession, type Session } from "../session";
+import { useTracker } from "../store";
+import { closePlayerIds, withFellowRacers } from "./priorities";
+import { countBackOffs, pausedUntil } from "./queue";
+import { setRun, useSyncRuns, type Attempt, type SyncRun } from "./runStore";
+import { lastAttemptOf, syncPlayer, type SyncOptions } from "./syncPlayer";
+import { settleVerdicts } from "./verdicts";
+
+export type RunOptions = SyncOptions & {
+  /** The user asked, so players whose last call failed are waited for and tried again. */
+  asked?: boolean;
+  /** Look up only these. The others count with what is known of them. */
+  only?: readonly string[];
+};
+
+/** Only the newest run of a scope reports to it. */
+const ownersOf = perSession(() => new Map<string, symbol>());
+
+/** Syncs players as one run, whose progress is in `useSyncRuns` under `scope`. Gives its last state. */
+export async function syncPlayers(
+  scope: string,
+  playerIds: readonly string[],
+  options: RunOptions = {},
+): Promise<SyncRun> {
+  const session = currentSession();
+  const owner = Symbol(scope);
+  ownersOf(session).set(scope, owner);
+  const isCurrent = (): boolean => session.isOpen && ownersOf(session).get(scope) === owner;
+
+  const wanted = options.only ?? playerIds;
+  let run: SyncRun = {
+    phase: "running",
+    playerIds,
+    attempts: knownAttempts(playerIds, wanted),
+    resumesAt: null,
+  };
+  const report = (change: Partial<SyncRun>): SyncRun => {
+    run = { ...run, ...change };
+    if (isCurrent()) setRun(scope, run);
+    return run;
+  };
+  const onAttempt = (id: string, attempt: Attempt): void => {
+    if (playerIds.includes(id)) report({ attempts: new Map(run.attempts).set(id, attempt) });
+  };
+
+  report({});
+  if (await session.edges.isOffline()) return report({ phase: "offline" });
+
+  const wait = findWait(session, wanted, options.asked ?? false);
+  let phase = await runPass(session, wanted, options, onAttempt);
+  if (wait && phase !== "offline" && (phase === "done" || wait.isPause)) {
+    report({ phase: "waiting", resumesAt: wait.until });
+    await session.sleepUntil(wait.until);
+    if (!isCurrent()) return run;
+    if (await session.edges.isOffline()) return report({ phase: "offline", resumesAt: null });
+
+    const attempts = new Map([...run.attempts].filter(([id]) => !wait.ids.includes(id)));
+    report({ phase: "running", resumesAt: null, attempts });
+    phase = await runPass(session, wait.ids, options, onAttempt);
+  }
+  return report({ phase });
+}
+
+/** Tries again whoever the scope's last run did not get an answer for. */
+export function retryRun(scope: string, playerIds: readonly string[]): Promise<SyncRun> {
+  const attempts = useSyncRuns.getState().get(scope)?.attempts;
+  const answered: (Attempt | undefined)[] = ["changed", "unchanged", "fresh", "heldBack"];
+  const only = playerIds.filter((id) => !answered.includes(attempts?.get(id)));
+  return syncPlayers(scope, playerIds, { asked: true, only });
+}
+
+async function runPass(
+  session: Session,
+  ids: readonly string[],
+  { urgent, manual }: SyncOptions,
+  onAttempt: (id: string, attempt: Attempt) => void,
+): Promise<"done" | "stopped" | "offline"> {
+  const state = useTracker.getState();
+  const close = closePlayerIds(state);
+  const all = withFellowRacers(state, ids);
+  const backOffsBefore = countBackOffs(session);
+  const ordered = [...all.filter((id) => close.has(id)), ...all.filter((id) => !close.has(id))];
+  const attempts = await Promise.all(
+    ordered.map(async (id) => {
+      const attempt = await syncPlayer(session, id, { urgent, manual: manual && ids.includes(id) });
+      onAttempt(id, attempt);
+      if (close.has(id)) await settleVerdicts(session);
+      return attempt;
+    }),
+  );
+  await settleVerdicts(session);
+
+  if (attempts.includes("failed") && (await session.edges.isOffline())) return "offline";
+  const wasHeld = attempts.includes("skipped") && pausedUntil(session) !== null;
+  return wasHeld || countBackOffs(session) !== backOffsBefore ? "stopped" : "done";
+}
+
+function knownAttempts(
+  playerIds: readonly string[],
+  wanted: readonly string[],
+): Map<string, Attempt> {
+  const { players } = useTracker.getState();
+  return new Map(
+    playerIds.flatMap((id) => {
+      const player = players.get(id);
+      return player && !wanted.includes(id) ? [[id, lastAttemptOf(player)] as const] : [];
+    }),
+  );
+}
+
+type Wait = { ids: readonly string[]; until: number; isPause: boolean };
+
+/** Who cannot be asked now but is worth waiting for, and for how long. */
+function findWait(session: Session, ids: readonly string[], asked: boolean): Wait | null {
+  const { players } = useTracker.getState();
+  const cooling = ids.flatMap((id) => {
+    const player = players.get(id);
+    const until = player && coolsDownAt(player, Date.now());
+    if (!player || !until || wasLastAttemptAnswered(player)) return [];
+    // A first look-up that a kill cut short is finished without being asked for.
+    return asked || lastAttemptOf(player) === "skipped" ? [{ id, until }] : [];
+  });
+  const pauseEnd = asked ? pausedUntil(session) : null;
+  const until = Math.max(pauseEnd ?? 0, ...cooling.map((player) => player.until));
+  if (pauseEnd !== null) return { ids, until, isPause: true };
+  return cooling.length > 0 ? { ids: cooling.map(({ id }) => id), until, isPause: false } : null;
+}
