@@ -1,0 +1,97 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+
+import swagger from "@fastify/swagger";
+import { API_TIMEOUT_MS, MAX_BODY_BYTES } from "@rivalry/core/api";
+import Fastify, { LogController, type FastifyInstance } from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+
+import type { Config } from "./config.ts";
+import { Refusal, answerError } from "./errors.ts";
+import { addHeaders, limitCalls } from "./protections.ts";
+import { VERSION } from "./release.ts";
+import { appLinksRouter } from "./routers/appLinks.ts";
+import { authRouter } from "./routers/auth.ts";
+import { challengePageRouter } from "./routers/challengePage.ts";
+import { challengesRouter } from "./routers/challenges.ts";
+import { eventsRouter } from "./routers/events.ts";
+import { healthRouter } from "./routers/health.ts";
+import { meRouter } from "./routers/me.ts";
+import { racesRouter } from "./routers/races.ts";
+import { relayRouter } from "./routers/relay.ts";
+import { guardRoutes } from "./routers/router.ts";
+import { webAppRouter } from "./routers/webApp.ts";
+import type { Context } from "./services/context.ts";
+
+export type LogSink = { write: (line: string) => void };
+
+const API_ROUTERS = [authRouter, meRouter, challengesRouter, racesRouter, eventsRouter];
+
+export function createApp(config: Config, log: LogSink): FastifyInstance {
+  const app = Fastify({
+    logger: { level: "warn", stream: log },
+    // Fastify's own lines hold the client's address and the URL.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUST_PROXY ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 3 * API_TIMEOUT_MS,
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.decorateRequest("userId", "");
+
+  // Many clients label every request as JSON, even a DELETE with no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => (body === "" ? done(null) : parseJson(request, body, done)),
+  );
+  return app;
+}
+
+export async function addRoutes(
+  app: FastifyInstance,
+  { config, context, webRoot }: { config: Config; context: Context; webRoot: string },
+): Promise<void> {
+  const hasWebApp = config.WEB_APP && existsSync(join(webRoot, "index.html"));
+  await addHeaders(app, config);
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Rivalry Tracker", version: VERSION },
+      components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  await app.register(healthRouter, { context });
+  await app.register(appLinksRouter, { config });
+  await app.register(async (api) => {
+    await limitCalls(api);
+    api.addHook("onRequest", guardRoutes(context));
+    for (const router of API_ROUTERS) await api.register(router, { context });
+    if (!hasWebApp) await api.register(challengePageRouter, { context });
+    api.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
+  });
+  if (config.WEB_APP) {
+    await app.register(async (relay) => {
+      await limitCalls(relay);
+      await relay.register(relayRouter, { upstream: config.HISCORES_URL });
+    });
+  }
+
+  if (hasWebApp) {
+    await app.register(webAppRouter, { root: webRoot });
+  } else {
+    app.setNotFoundHandler(() => {
+      throw new Refusal("notFound");
+    });
+  }
+}

@@ -1,0 +1,14 @@
+import { Migrator } from "kysely";
+
+import * as first from "./migrations/0001_first.ts";
+import type { Db } from "./schema.ts";
+
+/** Add to this list; never change a migration that has been released. */
+const MIGRATIONS = { "0001_first": first };
+
+/** All or nothing, and under a lock, so that several processes may start together. */
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

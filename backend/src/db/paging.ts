@@ -1,0 +1,32 @@
+import type { Page, PageQuery } from "@rivalry/core/api";
+import { sql, type SelectQueryBuilder } from "kysely";
+
+type Moment = "createdAt" | "occurredAt";
+
+/** Newest first from the cursor, with one row more than the page, to tell if another follows. */
+export function paged<Tables, Name extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Name, Row>,
+  moment: Moment,
+  { cursor, limit }: PageQuery,
+): SelectQueryBuilder<Tables, Name, Row> {
+  const [time, id] = [sql.ref(moment), sql.ref("id")];
+  const ordered = query
+    .orderBy(time, "desc")
+    .orderBy(id, "desc")
+    .limit(limit + 1);
+  if (cursor === undefined) return ordered;
+
+  const cut = cursor.indexOf("_");
+  const [lastTime, lastId] = [Number(cursor.slice(0, cut)), cursor.slice(cut + 1)];
+  return ordered.where(sql<boolean>`(${time}, ${id}) < (${lastTime}, ${lastId})`);
+}
+
+/** The page in the rows of a `paged` query. */
+export function pageOf<Key extends Moment, Item extends Record<Key, number> & { id: string }>(
+  rows: Item[],
+  moment: Key,
+  { limit }: PageQuery,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: last ? `${last[moment]}_${last.id}` : null };
+}

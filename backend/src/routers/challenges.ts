@@ -1,0 +1,87 @@
+import {
+  acceptanceSchema,
+  challengeIdSchema,
+  challengePageSchema,
+  challengeSchema,
+  challengeViewSchema,
+  newChallengeSchema,
+  pageQuerySchema,
+} from "@rivalry/core/api";
+import { z } from "zod";
+
+import { acceptChallenge, endChallenge, issueChallenge } from "../services/challenges.ts";
+import { listChallenges, readChallenge } from "../services/challengeViews.ts";
+import { FAILURES, NO_CONTENT, SIGNED_IN, userIfAny, type Router } from "./router.ts";
+
+const params = z.object({ id: challengeIdSchema });
+
+export const challengesRouter: Router = async (app, { context }) => {
+  app.post(
+    "/challenges",
+    {
+      schema: {
+        ...SIGNED_IN,
+        summary: "Make a challenge link",
+        body: newChallengeSchema,
+        response: { 201: challengeSchema, ...FAILURES },
+      },
+    },
+    async ({ userId, body }, reply) =>
+      reply.code(201).send(await issueChallenge(context, userId, body)),
+  );
+
+  app.get(
+    "/challenges",
+    {
+      schema: {
+        ...SIGNED_IN,
+        summary: "List my challenges",
+        querystring: pageQuerySchema,
+        response: { 200: challengePageSchema, ...FAILURES },
+      },
+    },
+    ({ userId, query }) => listChallenges(context, userId, query),
+  );
+
+  app.get(
+    "/challenges/:id",
+    {
+      schema: {
+        summary: "Read a challenge: whole for its parties, a preview for anyone else",
+        params,
+        response: { 200: challengeViewSchema, ...FAILURES },
+      },
+    },
+    async (request) => readChallenge(context, await userIfAny(context, request), request.params.id),
+  );
+
+  app.post(
+    "/challenges/:id/accept",
+    {
+      schema: {
+        ...SIGNED_IN,
+        summary: "Accept a challenge",
+        params,
+        body: acceptanceSchema,
+        response: { 200: challengeSchema, ...FAILURES },
+      },
+    },
+    ({ userId, params: { id }, body }) => acceptChallenge(context, userId, id, body.playerName),
+  );
+
+  app.delete(
+    "/challenges/:id",
+    {
+      schema: {
+        ...SIGNED_IN,
+        summary: "Revoke a link, or end a partnership",
+        params,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ userId, params: { id } }, reply) => {
+      await endChallenge(context, userId, id);
+      return reply.code(204).send();
+    },
+  );
+};

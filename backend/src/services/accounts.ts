@@ -1,0 +1,50 @@
+import { Refusal } from "../errors.ts";
+import { inTransaction, type Context } from "./context.ts";
+import { forgetCount } from "./throttle.ts";
+
+/**
+ * A transaction that holds the user's row, so that their limits hold under simultaneous requests
+ * and nothing is written for an account that is being deleted. Locks go account, challenge, race.
+ */
+export function asUser<T>(
+  context: Context,
+  userId: string,
+  work: (tx: Context) => Promise<T>,
+): Promise<T> {
+  return inTransaction(context, async (tx) => {
+    const { numUpdatedRows } = await tx.db
+      .updateTable("accounts")
+      .set((row) => ({ createdAt: row.ref("createdAt") }))
+      .where("id", "=", userId)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) throw new Refusal("signedOut");
+    return work(tx);
+  });
+}
+
+export async function setPushToken(
+  { db }: Context,
+  userId: string,
+  pushToken: string | null,
+): Promise<void> {
+  await db.updateTable("accounts").set({ pushToken }).where("id", "=", userId).execute();
+}
+
+/** Sessions, events, races and the user's own challenges go with the account's row. */
+export function deleteAccount(context: Context, userId: string): Promise<void> {
+  return asUser(context, userId, async (tx) => {
+    // A link that the user accepted belongs to its challenger, and has to stay used.
+    await tx.db
+      .updateTable("challenges")
+      .set((row) => ({
+        acceptedByUserId: null,
+        acceptedPlayerName: null,
+        endedAt: row.fn.coalesce("endedAt", row.val(tx.now())),
+      }))
+      .where("acceptedByUserId", "=", userId)
+      .execute();
+    await tx.db.deleteFrom("challenges").where("challengerUserId", "=", userId).execute();
+    await tx.db.deleteFrom("accounts").where("id", "=", userId).execute();
+    await forgetCount(tx, "creationsPerUser", userId);
+  });
+}

@@ -1,0 +1,24 @@
+import type { HiscoreSource } from "@rivalry/core/hiscores";
+
+import type { Db } from "../db/schema.ts";
+import type { IdentityProvider } from "./identityProvider.ts";
+import type { SendCode } from "./mailer.ts";
+import type { KeyedHash } from "./secrets.ts";
+
+/** What the services work with. */
+export type Context = {
+  db: Db;
+  now: () => number;
+  hash: KeyedHash;
+  sendCode: SendCode;
+  provider: IdentityProvider | null;
+  /** A source whose look-ups all end by one deadline, counted from this call. */
+  openHiscores: () => HiscoreSource;
+  /** A function, since the default is known only once the server has its port. */
+  publicUrl: () => string;
+};
+
+/** Inside, use only the context that is handed over: on SQLite the outer one would wait for ever. */
+export function inTransaction<T>(context: Context, work: (tx: Context) => Promise<T>): Promise<T> {
+  return context.db.transaction().execute((db) => work({ ...context, db }));
+}
