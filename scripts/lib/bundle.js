@@ -11,9 +11,10 @@ const __dirname = import.meta.dirname;`;
 /** The server as one file. Only the native SQLite module is left to be installed. */
 export async function bundleServer() {
   const { build } = await import("esbuild");
+  const outfile = join(ROOT, "backend", "dist", "rivalry-tracker.mjs");
   await build({
     entryPoints: [join(ROOT, "backend", "src", "main.ts")],
-    outfile: join(ROOT, "backend", "dist", "rivalry-tracker.mjs"),
+    outfile,
     bundle: true,
     platform: "node",
     target: "node20",
@@ -21,4 +22,5 @@ export async function bundleServer() {
     external: ["better-sqlite3", "pg-native"],
     banner: { js: BANNER },
   });
+  return outfile;
 }

@@ -10,5 +10,8 @@ const MIGRATIONS = { "0001_first": first };
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new Error("The database was written by a newer release of the server", { cause: error });
+  }
   if (error) throw error;
 }

@@ -1,0 +1,89 @@
+import { partnershipOf } from "@rivalry/core/api";
+import { startProvider } from "@rivalry/testing/oidc";
+import { describe, expect, it } from "vitest";
+
+import { TERMS, levelUp, outcomeOf, partnerUp } from "./support/client.ts";
+import { DATABASES, HERON, OTTER, PIKE, closedAfterTest, startWorld } from "./support/world.ts";
+
+describe.each(DATABASES)("privacy on %s", (database) => {
+  it("leaves no row that refers to a deleted user, and their accepted link stays used", async () => {
+    const { signIn, user, now, dump } = await startWorld(database);
+    const [otter, heron, pike] = [await user(), await signIn("heron@example.test"), await user()];
+    const accepted = await partnerUp(otter, OTTER, heron, HERON);
+    const issued = await partnerUp(heron, HERON, pike, PIKE);
+    await heron.ok("POST /challenges", { playerName: HERON });
+    for (const [racer, { id }] of [
+      [otter, accepted],
+      [heron, accepted],
+      [pike, issued],
+    ]) {
+      await racer.ok("POST /races", { ...TERMS, challengeId: id });
+    }
+    await heron.ok("POST /events", { events: [levelUp(HERON, 70, now())] });
+    await otter.ok("POST /events", { events: [levelUp(OTTER, 50, now())] });
+    await heron.ok("PUT /me/push-token", { pushToken: "push-address-1" });
+    const traces = [accepted.acceptedByUserId, HERON, "tin heron", "push-address-1"];
+    const tracesLeft = async () => {
+      const rows = JSON.stringify(await dump());
+      return traces.filter((trace) => rows.includes(trace));
+    };
+    expect(await tracesLeft()).toEqual(traces);
+
+    await heron.ok("DELETE /me");
+    expect(await tracesLeft()).toEqual([]);
+    expect(await outcomeOf(heron, "GET /me/shared")).toBe("401 signedOut");
+    const reuse = [`POST /challenges/${accepted.id}/accept`, { playerName: PIKE }];
+    expect(await outcomeOf(pike, ...reuse)).toBe("409 challengeUsed");
+
+    const { challenges, races } = await otter.ok("GET /me/shared");
+    expect([challenges.items.map(partnershipOf), races.items]).toEqual([[null], []]);
+    expect((await otter.ok("GET /events")).items).toMatchObject([{ playerName: OTTER }]);
+    const returned = await (await signIn("heron@example.test")).ok("GET /me/shared");
+    expect(returned.userId).not.toBe(accepted.acceptedByUserId);
+  });
+
+  it("leaves nothing behind of writes that race with the deletion", async () => {
+    const { partners, now, dump, logs } = await startWorld(database);
+    for (let round = 0; round < 8; round++) {
+      const { otter, heron, challengeId, challenge } = await partners();
+      const leaver = round % 2 ? heron : otter;
+      const [deletion] = await Promise.all([
+        leaver.call("DELETE /me"),
+        leaver.call("POST /challenges", { playerName: PIKE }),
+        ...[otter, heron].map((racer) => racer.call("POST /races", { ...TERMS, challengeId })),
+        leaver.call("POST /events", { events: [OTTER, HERON].map((n) => levelUp(n, 2, now())) }),
+      ]);
+      expect(deletion.status).toBe(204);
+      const userId = round % 2 ? challenge.acceptedByUserId : challenge.challengerUserId;
+      expect(JSON.stringify(await dump())).not.toContain(userId);
+    }
+    expect(logs).toEqual([]);
+  });
+
+  it("holds no address, code or token in the database or the log", async () => {
+    const provider = closedAfterTest(await startProvider());
+    const { signIn, stranger, inbox, dump, logs } = await startWorld(database, {
+      env: provider.env,
+    });
+    const { token } = await signIn("otter@example.test");
+    const device = stranger();
+    await device.ok("POST /auth/otp/request", { email: "heron@example.test" });
+    inbox.refused.add("pike@example.test");
+    const unsent = await device.call("POST /auth/otp/request", { email: "pike@example.test" });
+    expect(unsent.outcome).toBe("503 unavailable");
+    const [used, unused] = [
+      await device.ok("GET /auth/provider"),
+      await device.ok("GET /auth/provider"),
+    ];
+    const idToken = await provider.idToken({ nonce: used.nonce, sub: "subject-4711" });
+    const session = await device.ok("POST /auth/provider", { idToken });
+
+    expect(logs).toHaveLength(1);
+    const kept = JSON.stringify(await dump()) + logs.join();
+    const addresses = ["example.test", device.address, "127.0.0.1", "subject-4711"];
+    for (const secret of [...addresses, token, session.token, idToken, unused.nonce]) {
+      expect(kept).not.toContain(secret);
+    }
+    expect(kept).not.toMatch(new RegExp(`\\b${inbox.codeFor("heron@example.test")}\\b`));
+  });
+});
