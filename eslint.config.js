@@ -24,10 +24,19 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       ...typescript.configs.strict.at(-1).rules,
-      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
+      ],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
   },
+  {
+    files: ["mobile/__tests__/**"],
+    // A jest.mock factory cannot use imports.
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  { files: ["mobile/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["core/src/**"],
     rules: {
@@ -39,7 +48,7 @@ export default defineConfig(
   },
   {
     files: ["e2e/**", "bench/**"],
-    // Playwright's fixtures take a callback named `use`.
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    // Playwright's fixtures take a callback named `use`, and a pattern even when it is empty.
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 );
