@@ -37,5 +37,7 @@ export function removeFromDraft(draft: Draft, id: string): void {
     if (memberIds.length < clan.memberIds.length) draft.clans.set(clan.id, { ...clan, memberIds });
   }
   if (draft.settings.meId === id) draft.settings = { ...draft.settings, meId: null };
+  const sentAt = Object.entries(draft.pace.sentAt).filter(([otherId]) => otherId !== id);
+  draft.pace = { ...draft.pace, sentAt: Object.fromEntries(sentAt) };
   draft.departed = [...draft.departed, { id, heirId: null }];
 }

@@ -1,0 +1,20 @@
+// Only what is native or on the network is faked. The router, stores and storage code are real.
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => ({
+  configure: () => undefined,
+  refresh: async () => ({ isConnected: !require("./world").world.isOffline }),
+}));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+}));
+jest.mock("@/lib/hiscores", () => ({
+  hiscores: require("@rivalry/core/hiscores").createHttpSource({
+    baseUrl: "http://127.0.0.1",
+    get: (url) => require("./world").world.hiscores.get(url),
+    now: () => Date.now(),
+  }),
+}));

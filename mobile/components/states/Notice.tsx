@@ -1,0 +1,40 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Column, Row } from "@/components/ui/layout";
+import { Txt } from "@/components/ui/Txt";
+import { gap, palette } from "@/constants/theme";
+
+type Props = {
+  title: string;
+  message?: string;
+  /** Buttons. */
+  children?: ReactNode;
+};
+
+/** Something is wrong, but the screen around it still works. */
+export function Notice({ title, message, children }: Props): ReactNode {
+  return (
+    <Card role="alert" style={styles.card}>
+      <Row space="ms" style={styles.top}>
+        <TriangleAlert color={palette.trail} size={20} />
+        <Column space="xs" grow>
+          <Txt kind="label">{title}</Txt>
+          {message ? (
+            <Txt kind="small" tone="quiet">
+              {message}
+            </Txt>
+          ) : null}
+        </Column>
+      </Row>
+      {children ? <Row wrap>{children}</Row> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: gap.ms, borderColor: palette.hairline },
+  top: { alignItems: "flex-start" },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { gap } from "@/constants/theme";
+
+import { Chip } from "./Chip";
+import { Row } from "./layout";
+import { Txt } from "./Txt";
+
+export type Segment<Value> = { value: Value; label: string; count?: number; testID?: string };
+
+type Props<Value> = {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+};
+
+/** A row of pills of which one is chosen. */
+export function Segments<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label={label} style={styles.row}>
+      {segments.map(({ value: own, label: text, count, testID }) => (
+        <Chip
+          key={own}
+          testID={testID}
+          label={count === undefined ? text : `${text}, ${count}`}
+          text={text}
+          chosen={own === value}
+          onPress={() => onChange(own)}
+          style={styles.segment}
+          after={
+            count !== undefined && (
+              <Txt kind="small" tone={own === value ? "goldLight" : "quiet"} tight>
+                {count}
+              </Txt>
+            )
+          }
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 6 },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: gap.sm },
+});

@@ -1,0 +1,15 @@
+import { startTransition, useEffect, useState } from "react";
+
+/**
+ * How many of a page's items to draw: a screenful at once, and the rest in steps after it has been
+ * painted, so that opening the page and the next tap both stay quick.
+ */
+export function useGrowingLimit(first: number, step: number, total: number): number {
+  const [limit, setLimit] = useState(first);
+  useEffect(() => {
+    if (limit >= total) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setLimit(limit + step)));
+    return () => cancelAnimationFrame(frame);
+  }, [limit, step, total]);
+  return limit;
+}

@@ -1,0 +1,21 @@
+import { isOffline } from "@/lib/connection";
+import { hiscores } from "@/lib/hiscores";
+import { newId } from "@/lib/ids";
+import { claimStorage, storage } from "@/lib/storage";
+
+import { closeTracker, openTracker } from "./open";
+import { findSession } from "./session";
+
+let opening: Promise<void> | null = null;
+
+/** Opens this device's data, unless it is open already. The screens and a background task share it. */
+export async function startTracker(): Promise<void> {
+  if (findSession()) return;
+  opening ??= open().finally(() => (opening = null));
+  await opening;
+}
+
+function open(): Promise<void> {
+  claimStorage(() => closeTracker("elsewhere"));
+  return openTracker({ storage, hiscores, isOffline, newId });
+}

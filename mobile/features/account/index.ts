@@ -1,0 +1,3 @@
+export function isSignInPopup(): boolean {
+  return false;
+}

@@ -1,0 +1,10 @@
+export function useSharing(): void {}
+export function useSharingRefresh(): () => void {
+  return () => undefined;
+}
+export function ChallengeButton(): null {
+  return null;
+}
+export function WaitingChallenges(): null {
+  return null;
+}

@@ -1,0 +1,67 @@
+import { bossKeysOf, slugOf, visibleBoss, visibleRank, type Stats } from "@rivalry/core/game";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { rankText } from "@/components/game/labels";
+import { surfaces } from "@/components/ui/Card";
+import { spokenAs } from "@/components/ui/layout";
+import { SectionTitle } from "@/components/ui/SectionTitle";
+import { Txt } from "@/components/ui/Txt";
+import { gap } from "@/constants/theme";
+import { t } from "@/locales";
+import { exact, spoken } from "@/locales/format";
+
+/** Bosses that the player has killed come first. */
+export const BossList = memo(function BossList({
+  stats,
+  limit,
+}: {
+  stats: Stats;
+  limit: number;
+}): ReactNode {
+  const rows = bossKeysOf([stats]).map((name) => ({ name, stat: visibleBoss(stats, name) }));
+  const killed = rows.filter(({ stat }) => stat?.kills);
+  return (
+    <View>
+      <SectionTitle
+        title={t("game.bosses")}
+        note={t("player.bossesKilled", { killed: killed.length, total: rows.length })}
+      />
+      {[...killed, ...rows.filter(({ stat }) => !stat?.kills)]
+        .slice(0, limit)
+        .map(({ name, stat }) => (
+          <BossRow key={name} name={name} kills={stat?.kills ?? null} rank={visibleRank(stat)} />
+        ))}
+    </View>
+  );
+});
+
+type RowProps = { name: string; kills: number | null; rank: number | null };
+
+const BossRow = memo(function BossRow({ name, kills, rank }: RowProps): ReactNode {
+  const tone = kills ? "ink" : "quiet";
+  return (
+    <View
+      testID={`boss-${slugOf(name)}`}
+      style={[styles.row, surfaces.ruled]}
+      {...spokenAs(t("player.bossSpoken", { name, kills: spoken(kills), rank: spoken(rank) }))}
+    >
+      <Txt kind="note" tone={tone} grow>
+        {name}
+      </Txt>
+      {kills ? (
+        <Txt kind="tiny" tone="quiet" tight>
+          {rankText(rank)}
+        </Txt>
+      ) : null}
+      <Txt kind="label" tone={tone} align="right" tight style={styles.kills}>
+        {exact(kills)}
+      </Txt>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: gap.sm, paddingVertical: 10 },
+  kills: { minWidth: 48 },
+});

@@ -1,0 +1,45 @@
+import { OVERALL, visibleRank, visibleSkill } from "@rivalry/core/game";
+import type { TrackedPlayer } from "@rivalry/core/player";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { Hero } from "@/components/ui/Card";
+import { Chip } from "@/components/ui/Chip";
+import { Column, Row } from "@/components/ui/layout";
+import { Txt } from "@/components/ui/Txt";
+import { gap, palette } from "@/constants/theme";
+import { LastSynced } from "@/features/sync";
+import { t } from "@/locales";
+import { exact } from "@/locales/format";
+
+import { openProgress } from "../utils/navigation";
+import { PlayerFigures } from "./PlayerFigures";
+
+export function PlayerHero({ player }: { player: TrackedPlayer }): ReactNode {
+  const rank = exact(visibleRank(visibleSkill(player.stats, OVERALL)));
+  return (
+    <Hero>
+      <PlayerFigures stats={player.stats} />
+      <Row style={styles.foot}>
+        <Column space="none" grow>
+          <Txt kind="small">{t(`player.overallRank.${player.board}`, { rank })}</Txt>
+          <Txt kind="small" tone="quiet">
+            {t("player.losses.snapshots", { count: player.snapshotCount })}
+          </Txt>
+          <LastSynced at={player.lastSyncedAt} />
+        </Column>
+        <Chip
+          testID="overall-chart"
+          label={t("player.chart")}
+          before={<ChartLine color={palette.gold} size={16} />}
+          onPress={() => openProgress(player.id, OVERALL)}
+        />
+      </Row>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { paddingTop: gap.ms, borderTopWidth: 1, borderTopColor: palette.hairline },
+});

@@ -1,0 +1,45 @@
+import { useMutation } from "@tanstack/react-query";
+import Camera from "lucide-react-native/icons/camera";
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { toast } from "@/components/ui/toast";
+import { takeSnapshot, type SnapshotResult } from "@/data/players/snapshots";
+import { countAttempts } from "@/data/sync/runStore";
+import { toastOutcome } from "@/features/sync";
+import { t } from "@/locales";
+
+type Props = {
+  playerId: string;
+  /** The sync scope whose status the screen shows. */
+  scope: string;
+  kind?: "main" | "plain";
+};
+
+export function TakeSnapshotButton({ playerId, scope, kind = "main" }: Props): ReactNode {
+  const take = useMutation({
+    mutationFn: () => takeSnapshot(playerId, scope),
+    onSuccess: announce,
+  });
+  return (
+    <Button
+      grow
+      testID="take-snapshot"
+      kind={kind}
+      icon={Camera}
+      label={t("snapshot.take")}
+      busy={take.isPending}
+      onPress={() => take.mutate()}
+    />
+  );
+}
+
+function announce(result: SnapshotResult): void {
+  if (result === "taken") toast(t("snapshot.taken"));
+  else if (result === "takenFromFresh") toast(t("snapshot.taken"), t("snapshot.willLookAgain"));
+  else if (countAttempts(result, "notFound") > 0)
+    toast(t("snapshot.notTaken"), t("lookup.notFound"));
+  else if (countAttempts(result, "heldBack") > 0)
+    toast(t("snapshot.notTaken"), t("player.heldBack.title"));
+  else toastOutcome(result);
+}

@@ -1,0 +1,31 @@
+import { MAX_NAME_LENGTH, slugOf, totalLevel, totalXp, type NameProblem } from "@rivalry/core/game";
+import type { TrackedPlayer } from "@rivalry/core/player";
+
+import { combatText } from "@/components/game/labels";
+import { t } from "@/locales";
+import { spoken } from "@/locales/format";
+
+export function describeNameProblem(problem: NameProblem): string {
+  return t(`name.${problem.kind}`, { ...problem, limit: MAX_NAME_LENGTH });
+}
+
+/** What is wrong with a player's stats, in a few words. */
+export function troubleOf(player: TrackedPlayer): string | null {
+  if (player.syncState === "notFound") return t("player.trouble.notFound");
+  if (player.syncState === "error") return t("player.trouble.failed");
+  return player.heldBack ? t("player.trouble.heldBack") : null;
+}
+
+export function describePlayer({ name, stats }: TrackedPlayer): string {
+  if (!stats) return name;
+  return t("player.spoken", {
+    name,
+    level: spoken(totalLevel(stats)),
+    xp: spoken(totalXp(stats)),
+    combat: combatText(stats),
+  });
+}
+
+export function playerTestId(player: TrackedPlayer): string {
+  return `player-${slugOf(player.nameKey)}`;
+}

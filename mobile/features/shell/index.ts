@@ -1,0 +1,3 @@
+export { CrashScreen } from "./CrashScreen";
+export { RootLayout } from "./RootLayout";
+export { TabsLayout } from "./TabsLayout";

@@ -1,0 +1,5 @@
+export { AGE_REFRESH_MS, LastSynced, lastSyncedText } from "./components/LastSynced";
+export { SyncButton } from "./components/SyncButton";
+export { SyncStatus } from "./components/SyncStatus";
+export { useSync, type Sync } from "./hooks/useSync";
+export { describeFailure, toastOutcome } from "./utils/outcome";

@@ -1,0 +1,37 @@
+import { toast } from "@/components/ui/toast";
+import type { AddFailure } from "@/data/players/addPlayer";
+import { countAttempts, type SyncRun } from "@/data/sync/runStore";
+import { MAX_TRACKED_PLAYERS } from "@rivalry/core/player";
+import { t } from "@/locales";
+import { waitUntil } from "@/locales/format";
+
+const PROBLEMS = ["notFound", "failed", "heldBack", "unsaved", "skipped"] as const;
+
+/** Says how a sync that the user asked for went. Failures stay on the screen, in `SyncStatus`. */
+export function toastOutcome(run: SyncRun): void {
+  if (run.phase === "offline") return toast(t("sync.offline"));
+  if (run.phase !== "done" || run.playerIds.length === 0 || countAttempts(run, ...PROBLEMS) > 0)
+    return;
+
+  if (countAttempts(run, "changed") > 0) toast(t("sync.updated"));
+  else
+    toast(
+      t(countAttempts(run, "unchanged") > 0 ? "sync.nothingNew" : "sync.upToDate"),
+      t("sync.whenHiscoresMove"),
+    );
+}
+
+/** "2 not found, 1 failed", or nothing where all went well. */
+export function describeProblems(run: SyncRun): string {
+  return PROBLEMS.map((kind) => ({ kind, count: countAttempts(run, kind) }))
+    .filter(({ count }) => count > 0)
+    .map(({ kind, count }) => t(`sync.problems.${kind}`, { count }))
+    .join(", ");
+}
+
+/** Why a name could not be looked up or tracked. */
+export function describeFailure(failure: AddFailure): string {
+  if (failure.kind === "paused")
+    return t("lookup.paused", { wait: waitUntil(failure.until, Date.now()) });
+  return t(`lookup.${failure.kind}`, { limit: MAX_TRACKED_PLAYERS });
+}

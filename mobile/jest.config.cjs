@@ -1,0 +1,32 @@
+const PACKAGES_TO_TRANSFORM = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "victory",
+  "p-queue",
+  "p-timeout",
+  "d3-",
+  "internmap",
+  "uuid",
+];
+
+/** The screens' tests, once as each phone platform sees the code. */
+module.exports = {
+  testTimeout: 180_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/__tests__/{features,lib}/**/*.test.{ts,tsx}"],
+    setupFilesAfterEnv: ["<rootDir>/__tests__/support/edges.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join("|")})`],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      "^(victory-[a-z-]+)/es$": "$1",
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+  })),
+};

@@ -1,0 +1,25 @@
+import { createInstance } from "i18next";
+
+import accountCopy from "./account.en.json";
+import en from "./en.json";
+import racesCopy from "./races.en.json";
+
+const translation = { ...en, ...racesCopy, ...accountCopy };
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.init({
+  lng: "en",
+  resources: { en: { translation } },
+  initAsync: false,
+  // React Native draws text as text, so HTML escapes would show up on the screen.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18n.t;
