@@ -4,11 +4,8 @@ import { join } from "node:path";
 import swagger from "@fastify/swagger";
 import { API_TIMEOUT_MS, MAX_BODY_BYTES } from "@rivalry/core/api";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
+import type { ZodType } from "zod";
 
 import type { Config } from "./config.ts";
 import { Refusal, answerError } from "./errors.ts";
@@ -42,7 +39,12 @@ export function createApp(config: Config, log: LogSink): FastifyInstance {
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing drops whatever the schema does not list, and is quicker than the provider's encoding.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
   app.setErrorHandler(answerError);
   app.decorateRequest("userId", "");
 

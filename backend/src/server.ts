@@ -83,7 +83,10 @@ async function drain(app: FastifyInstance): Promise<void> {
   clearTimeout(giveUp);
 }
 
-function databaseOf({ DATABASE_URL, DATA_DIR }: Config): DatabasePlace {
+export function databaseOf({
+  DATABASE_URL,
+  DATA_DIR,
+}: Pick<Config, "DATABASE_URL" | "DATA_DIR">): DatabasePlace {
   return DATABASE_URL
     ? { postgresUrl: DATABASE_URL }
     : { sqliteFile: dataFile(DATA_DIR, "rivalry.sqlite") };

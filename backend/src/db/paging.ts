@@ -10,10 +10,11 @@ export function paged<Tables, Name extends keyof Tables, Row>(
   { cursor, limit }: PageQuery,
 ): SelectQueryBuilder<Tables, Name, Row> {
   const [time, id] = [sql.ref(moment), sql.ref("id")];
+  // With the limit as a parameter, SQLite compiles the statement again on every run.
   const ordered = query
     .orderBy(time, "desc")
     .orderBy(id, "desc")
-    .limit(limit + 1);
+    .limit(sql.lit(limit + 1));
   if (cursor === undefined) return ordered;
 
   const cut = cursor.indexOf("_");

@@ -8,10 +8,15 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
 } from "kysely";
 
 const WAL_ATTEMPTS = 50;
 const WAL_RETRY_MS = 100;
+const MAPPED_BYTES = 2 ** 30;
+const CHECKPOINT_PAGES = 100;
+/** Longer statements are rare, and there is one for every size of upload and count of partners. */
+const MAX_KEPT_SQL_LENGTH = 2_000;
 
 /** A deferred transaction that reads and then writes fails at once if another process wrote. */
 class ImmediateDriver extends SqliteDriver {
@@ -28,7 +33,7 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const config = { database: () => openFile(file) };
+  const config = { database: async () => keepingStatements(await openFile(file)) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new AtomicMigrationsAdapter(),
@@ -43,7 +48,27 @@ async function openFile(file: string): Promise<Sqlite.Database> {
   database.pragma("foreign_keys = on");
   // What a user deletes must not linger in free pages.
   database.pragma("secure_delete = on");
+  // Reads that need no system call cost the same in a large file as in a small one.
+  database.pragma(`mmap_size = ${MAPPED_BYTES}`);
+  // Every request waits for a checkpoint, so many short ones are better than a few long ones.
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   return database;
+}
+
+/** Kysely would have SQLite compile each statement anew every time that it runs. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(sql) {
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      if (sql.length <= MAX_KEPT_SQL_LENGTH) kept.set(sql, statement);
+      return statement;
+    },
+  };
 }
 
 /** The switch ignores the busy time-out, and fails while another process opens the file. */
