@@ -19,3 +19,6 @@ export const storageKeys = {
   staged: (position: number) => `journal/${position}`,
   damaged: (key: string, length: number) => `damaged/${key}/${length}`,
 } as const;
+
+/** In secure storage, whose keys allow no slash. */
+export const TOKEN_KEY = "rivalry.token.v1";
