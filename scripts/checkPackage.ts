@@ -8,9 +8,9 @@ import { join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { promisify } from "node:util";
 
-import { chromium, expect, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { slugOf } from "@rivalry/core/game";
-import { chromiumOptions } from "@rivalry/testing/chromium";
+import { launchChromium } from "@rivalry/testing/chromium";
 import { HiscoresStandIn } from "@rivalry/testing/hiscores";
 import { serveHiscores } from "@rivalry/testing/hiscoresServer";
 import { startServerProcess } from "@rivalry/testing/serverProcess";
@@ -80,7 +80,7 @@ async function tryOut(script: string, DATA_DIR: string): Promise<void> {
     closers.push(server.stop);
     assert.equal((await fetch(`${server.url}/health/ready`)).status, 200);
 
-    const browser = await chromium.launch(chromiumOptions());
+    const browser = await launchChromium();
     closers.push(() => browser.close());
     const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
     const problems: string[] = [];

@@ -1,0 +1,2 @@
+/** Gives the path of the bundle. */
+export function bundleServer(): Promise<string>;
