@@ -4,7 +4,7 @@ import { sep } from "node:path";
 import { bundleServer } from "./lib/bundle.js";
 import { installIfNeeded } from "./lib/install.js";
 import { checkPhoneBuilds, serveForPhone } from "./lib/phone.js";
-import { ROOT, runNpm, runTool } from "./lib/processes.js";
+import { ROOT, runNpm, runTool, stopWithNpm } from "./lib/processes.js";
 import { buildWebIfStale } from "./lib/webBuild.js";
 
 const TEST_SCRIPTS = [
@@ -52,6 +52,7 @@ const COMMANDS = {
   prepare: isInstallFromGit() ? [build, bundleServer] : [],
 };
 
+stopWithNpm();
 try {
   for (const step of COMMANDS[command]) await step();
 } catch (error) {

@@ -65,3 +65,14 @@ export function runExpo(args) {
 export function readJson(file) {
   return JSON.parse(readFileSync(file, "utf8"));
 }
+
+/** npm passes a signal only to its shell, and some shells die without passing it on. */
+export function stopWithNpm() {
+  if (!process.env.npm_execpath) return;
+  const shell = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shell) return;
+    clearInterval(watch);
+    process.kill(process.pid, "SIGTERM");
+  }, 200).unref();
+}
