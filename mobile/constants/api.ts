@@ -17,3 +17,6 @@ function besideMetro(): string | null {
   const metro = Platform.OS === "web" ? location.host : Constants.expoConfig?.hostUri;
   return metro ? `http://${metro.replace(/:\d+$/, "")}:${DEV_SERVER_PORT}` : null;
 }
+
+/** Where the sign-in provider sends the user back to. Register it with the provider. */
+export const PROVIDER_RETURN_PATH = "provider-return";

@@ -13,8 +13,12 @@ export const useAccount = create<{ token: string | null | undefined }>(() => ({
   token: undefined,
 }));
 
+export function isSignedIn({ token } = useAccount.getState()): boolean {
+  return typeof token === "string";
+}
+
 export function useIsSignedIn(): boolean {
-  return useAccount(({ token }) => typeof token === "string");
+  return useAccount(isSignedIn);
 }
 
 /** Waits for the stored token, which is read on first use. */
@@ -67,14 +71,17 @@ export async function signIn(call: Call<{ token: string }>): Promise<void> {
 
 /** Local data stays. It works offline too, and the forgotten session then expires by itself. */
 export async function signOut(): Promise<void> {
-  await transact((draft) => changeSharing(draft, { account: "signedOut", waiting: [] }));
-  await endSession();
+  // Together, so that no poll marks the phone as signed in between the two.
+  await Promise.all([
+    endSession(),
+    transact((draft) => changeSharing(draft, { account: "signedOut", waiting: [] })),
+  ]);
 }
 
 export async function endSession(): Promise<void> {
-  const token = await currentToken();
+  const { token } = useAccount.getState();
   await dropToken();
-  if (token !== null) send(calls.signOut(), token).catch(() => undefined);
+  if (token) send(calls.signOut(), token).catch(() => undefined);
 }
 
 export async function dropToken(): Promise<void> {

@@ -1,3 +1,3 @@
-export function isSignInPopup(): boolean {
-  return false;
-}
+export { SignInScreen } from "./SignInScreen";
+export { describeServerFailure, isWorthRetrying } from "./utils/failureText";
+export { askToSignIn, isSignInPopup, withSignIn } from "./utils/signInFlow";

@@ -1,10 +1,4 @@
-export function useSharing(): void {}
-export function useSharingRefresh(): () => void {
-  return () => undefined;
-}
-export function ChallengeButton(): null {
-  return null;
-}
-export function WaitingChallenges(): null {
-  return null;
-}
+export { ChallengeButton } from "./components/ChallengeButton";
+export { WaitingChallenges } from "./components/WaitingChallenges";
+export { useSharing, useSharingRefresh } from "./hooks/useSharing";
+export { InvitationScreen } from "./InvitationScreen";

@@ -1,0 +1,98 @@
+import { SECOND_MS } from "@rivalry/core/time";
+import { router } from "expo-router";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import Share2 from "lucide-react-native/icons/share-2";
+import Swords from "lucide-react-native/icons/swords";
+import { useEffect, useState, type ReactNode } from "react";
+import { AppState } from "react-native";
+
+import { EmptyCard } from "@/components/states/StateCard";
+import { Button } from "@/components/ui/Button";
+import { Txt } from "@/components/ui/Txt";
+import type { WaitingLink } from "@/data/sharing/document";
+import { exchange } from "@/data/sharing/exchange";
+import { useTracker } from "@/data/store";
+import { shareText } from "@/lib/shareText";
+import { t } from "@/locales";
+import { dayAndTime } from "@/locales/format";
+
+import { useRivalryOf } from "../hooks/useRivalryOf";
+import { LinkCode } from "./LinkCode";
+
+const POLL_MS = 5 * SECOND_MS;
+/** iOS drops a share sheet that is opened while ours is still fading in. */
+const SHEET_FADE_MS = 500;
+
+type Props = { link: WaitingLink; sharesAtOnce?: boolean; onLeave: () => void };
+
+/** A sheet's content: the ways to pass a link on, and then who accepted it. */
+export function LinkPanel({ link, sharesAtOnce = false, onLeave }: Props): ReactNode {
+  const rivalryId = useRivalryOf(link.id);
+  const name = useTracker(
+    ({ sharing }) =>
+      [...sharing.partnerships, ...sharing.waiting].find(({ id }) => id === link.id)?.partnerName,
+  );
+  if (!name) return <OpenLink link={link} sharesAtOnce={sharesAtOnce} />;
+
+  const open = (): void => {
+    onLeave();
+    if (rivalryId) router.navigate(`/rivalry/${rivalryId}`);
+  };
+  return (
+    <EmptyCard icon={Swords} title={t("challenge.notice.accepted", { name })}>
+      {rivalryId && <Button kind="main" label={t("challenge.openRivalry")} onPress={open} />}
+    </EmptyCard>
+  );
+}
+
+function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLeave">): ReactNode {
+  const [showsCode, setShowsCode] = useState(false);
+  // A toast would be behind the sheet.
+  const [remark, setRemark] = useState("");
+
+  useEffect(() => {
+    if (!sharesAtOnce) return;
+    const timer = setTimeout(() => void shareLink(url, "").then(setRemark), SHEET_FADE_MS);
+    return () => clearTimeout(timer);
+  }, [url, sharesAtOnce]);
+  useEffect(() => {
+    const poll = (): unknown => AppState.currentState !== "background" && exchange();
+    const timer = setInterval(poll, POLL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  const failed = t("common.shareFailed");
+  return (
+    <>
+      <Txt tone="quiet">{t("challenge.explanation", { when: dayAndTime(expiresAt) })}</Txt>
+      <Txt testID="challenge-link" kind="small" selectable>
+        {url}
+      </Txt>
+      <Button
+        kind="main"
+        icon={Share2}
+        label={t("challenge.share")}
+        onPress={() => shareLink(url, failed).then(setRemark)}
+      />
+      {showsCode ? (
+        <LinkCode url={url} onFailure={() => setRemark(failed)} />
+      ) : (
+        <Button
+          icon={QrCodeIcon}
+          label={t("challenge.showQr")}
+          onPress={() => setShowsCode(true)}
+        />
+      )}
+      <Txt role="status" kind="small" tone="quiet" align="center">
+        {remark || " "}
+      </Txt>
+    </>
+  );
+}
+
+function shareLink(url: string, failureText: string): Promise<string> {
+  return shareText(url).then(
+    (result) => (result === "copied" ? t("common.copied") : ""),
+    () => failureText,
+  );
+}
