@@ -1,2 +1,4 @@
 export * from "./judge.ts";
 export * from "./race.ts";
+export * from "./standing.ts";
+export * from "./typedTerms.ts";

@@ -1,5 +1,3 @@
-import type { Rivalry } from "@rivalry/core/rivalry";
-
-export function RaceList(_props: { rivalry?: Rivalry }): null {
-  return null;
-}
+export { RaceList } from "./components/RaceList";
+export { NewRaceScreen } from "./NewRaceScreen";
+export { RaceScreen } from "./RaceScreen";

@@ -1,0 +1,70 @@
+import { skillName } from "@rivalry/core/game";
+import { inListOrder, isRaceOpen, type Race } from "@rivalry/core/race";
+import { isBetween, type Rivalry } from "@rivalry/core/rivalry";
+import { router } from "expo-router";
+import { useMemo, useState, type ReactNode } from "react";
+
+import { SkillIcon } from "@/components/game/SkillIcon";
+import { Button } from "@/components/ui/Button";
+import { Column } from "@/components/ui/layout";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionTitle } from "@/components/ui/SectionTitle";
+import { useNow } from "@/components/ui/useNow";
+import { useTracker } from "@/data/store";
+import { AGE_REFRESH_MS } from "@/features/sync";
+import { t } from "@/locales";
+import { exact } from "@/locales/format";
+
+import { raceHeadline } from "../utils/raceText";
+
+const SHOWN_AT_FIRST = 3;
+const SHOWN_PER_TAP = 10;
+
+/** A rivalry's races, or all of them. A few open ones show, and the rest are folded. */
+export function RaceList({ rivalry }: { rivalry?: Rivalry }): ReactNode {
+  const all = useTracker((state) => state.races);
+  const [unfolded, setUnfolded] = useState(0);
+  const races = useMemo(
+    () =>
+      inListOrder(
+        [...all.values()].filter((race) => !rivalry || isBetween(rivalry, ...race.playerIds)),
+      ),
+    [all, rivalry],
+  );
+  if (races.length === 0) return null;
+
+  // With none open, the latest result stays in view.
+  const openCount = races.filter(isRaceOpen).length;
+  const shown = races.slice(0, Math.min(SHOWN_AT_FIRST, Math.max(1, openCount)) + unfolded);
+  const count = races.length - shown.length;
+  const more = t(shown.length < openCount ? "races.showMore" : "races.showPast", { count });
+  return (
+    <Column space="none">
+      <SectionTitle title={t("races.title")} />
+      {shown.map((race) => (
+        <RaceRow key={race.id} race={race} namesPair={!rivalry} />
+      ))}
+      {(count > 0 || unfolded > 0) && (
+        <Button
+          kind="quiet"
+          label={count > 0 ? more : t("races.showFewer")}
+          onPress={() => setUnfolded(count > 0 ? unfolded + SHOWN_PER_TAP : 0)}
+        />
+      )}
+    </Column>
+  );
+}
+
+function RaceRow({ race, namesPair }: { race: Race; namesPair: boolean }): ReactNode {
+  const headline = raceHeadline(race, useNow(AGE_REFRESH_MS));
+  const [first, second] = race.participants.map((racer) => racer.playerName);
+  return (
+    <ListRow
+      testID="race-row"
+      title={t("races.row", { skill: skillName(race.skillKey), target: exact(race.targetXp) })}
+      detail={namesPair ? `${t("races.pair", { first, second })} · ${headline}` : headline}
+      before={<SkillIcon skill={race.skillKey} size={22} />}
+      onPress={() => router.navigate(`/race/${race.id}`)}
+    />
+  );
+}
