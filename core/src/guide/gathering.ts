@@ -1,0 +1,52 @@
+import { between, method, upTo } from "./method.ts";
+
+export const GATHERING_METHODS = {
+  woodcutting: [
+    method(1, "Ordinary trees", upTo(7)),
+    method(15, "Oak trees", upTo(25)),
+    method(30, "Willow trees", upTo(74)),
+    method(35, "Teak trees, without tick tricks", between(34, 93)),
+    method(60, "Yew trees", upTo(47)),
+    method(65, "Sulliusceps", between(83, 102)),
+    method(80, "Ironwood trees", upTo(100)),
+    method(90, "Redwood trees", upTo(85)),
+  ],
+  fishing: [
+    method(1, "Netting shrimp and anchovies"),
+    method(20, "Fly fishing", between(13, 50)),
+    method(35, "Tempoross", between(30, 70)),
+    method(48, "Barbarian fishing", between(23, 57)),
+    method(62, "Monkfish", between(36, 42)),
+    method(65, "Karambwan", between(29, 42)),
+    method(82, "Minnows", between(40, 56)),
+  ],
+  mining: [
+    method(1, "Copper and tin ore"),
+    method(10, "Shooting stars", upTo(31)),
+    method(15, "Iron ore"),
+    method(30, "Motherlode Mine (rate at level 85)", upTo(45)),
+    method(40, "Gem rocks", between(46, 75)),
+    method(45, "Three-tick granite", between(87, 126)),
+    method(50, "Volcanic Mine (rates from level 70)", between(64, 84)),
+    method(92, "Amethyst", upTo(24)),
+  ],
+  farming: [
+    method(1, "Starter quests", upTo(16)),
+    method(15, "Oak tree runs"),
+    method(27, "Fruit tree runs"),
+    method(34, "Tithe Farm (rate at level 54)", upTo(66)),
+    method(45, "Tree runs up to maple (active time only)", upTo(506)),
+    method(60, "Tree runs up to yew (active time only)", upTo(1100)),
+    method(75, "Tree runs up to magic (active time only)", upTo(1900)),
+  ],
+  hunter: [
+    method(1, "The Varrock Museum quiz, then bird houses", upTo(30)),
+    method(5, "Bird house runs (active time only)", between(50, 216)),
+    method(59, "Red salamanders"),
+    method(60, "Maniacal monkeys", between(51, 110)),
+    method(63, "Red chinchompas", between(61, 155)),
+    method(72, "The higher Hunters' Rumours", between(160, 250)),
+    method(73, "Black chinchompas", between(145, 225)),
+    method(80, "Tracking herbiboar", between(137, 171)),
+  ],
+};

@@ -1,0 +1,2 @@
+export * from "./guide.ts";
+export type { TrainingMethod } from "./method.ts";
