@@ -1,1 +1,1 @@
-export { MissingScreen as default } from "@/components/states/MissingScreen";
+export { FeedScreen as default } from "@/features/feed";

@@ -1,0 +1,77 @@
+import type { FeedScope } from "@rivalry/core/feed";
+import { DAY_MS } from "@rivalry/core/time";
+import Newspaper from "lucide-react-native/icons/newspaper";
+import { useState, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { EmptyCard, ErrorCard, LoadingCard } from "@/components/states/StateCard";
+import { Column } from "@/components/ui/layout";
+import { usePageProps } from "@/components/ui/Page";
+import { Screen } from "@/components/ui/Screen";
+import { Segments } from "@/components/ui/Segments";
+import { useNow } from "@/components/ui/useNow";
+import { gap } from "@/constants/theme";
+import { useTracker } from "@/data/store";
+import { closePlayerIds } from "@/data/sync/priorities";
+import { AGE_REFRESH_MS, SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { t } from "@/locales";
+import { ago, day } from "@/locales/format";
+
+import { EventCard } from "./components/EventCard";
+import { useFeed, type Feed } from "./hooks/useFeed";
+
+const SCOPES = ["mine", "everyone"] as const;
+const SHOWS_AGE_FOR_MS = 7 * DAY_MS;
+
+export function FeedScreen(): ReactNode {
+  const [scope, setScope] = useState<FeedScope>("everyone");
+  const feed = useFeed(scope);
+  const now = useNow(AGE_REFRESH_MS);
+  const sync = useSync("feed", () => playerIdsIn(scope), feed.refreshPartners);
+  const when = (at: number): string => (now - at < SHOWS_AGE_FOR_MS ? ago(at, now) : day(at));
+
+  return (
+    <Screen isTab title={t("tabs.feed")} actions={<SyncButton sync={sync} />}>
+      <Column space="ms" style={styles.controls}>
+        <Segments
+          label={t("feed.scope")}
+          segments={SCOPES.map((value) => ({
+            value,
+            label: t(`feed.${value}`),
+            testID: `feed-${value}`,
+          }))}
+          value={scope}
+          onChange={setScope}
+        />
+        <SyncStatus sync={sync} />
+      </Column>
+      <FlatList
+        key={scope}
+        {...usePageProps(sync)}
+        data={feed.rows}
+        renderItem={({ item }) => <EventCard row={item} when={when(item.occurredAt)} />}
+        initialNumToRender={9}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        onEndReached={feed.loadMore}
+        ListFooterComponent={<FeedEnd feed={feed} />}
+      />
+    </Screen>
+  );
+}
+
+function FeedEnd({ feed }: { feed: Feed }): ReactNode {
+  if (feed.hasFailed) return <ErrorCard title={t("feed.unreadable")} onRetry={feed.retry} />;
+  if (feed.rows.length > 0) return null;
+  if (feed.isReading || feed.hasMore) return <LoadingCard />;
+  return <EmptyCard icon={Newspaper} title={t("feed.empty")} message={t("feed.emptyHelp")} />;
+}
+
+function playerIdsIn(scope: FeedScope): string[] {
+  const state = useTracker.getState();
+  return [...(scope === "mine" ? closePlayerIds(state) : state.players.keys())];
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: gap.md, paddingBottom: gap.ms },
+});

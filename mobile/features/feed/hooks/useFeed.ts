@@ -1,0 +1,44 @@
+import { feedRows, withoutKnown, type FeedRow, type FeedScope } from "@rivalry/core/feed";
+import { useIsFocused } from "expo-router";
+import { useEffect, useMemo } from "react";
+
+import { withPresentNames } from "@/data/feed/readFeed";
+import { useStoredFeed, type StoredFeed } from "@/data/feed/useStoredFeed";
+import { usePartnerEvents } from "@/data/sharing/partnerEvents";
+import { useTracker } from "@/data/store";
+
+/** A list shorter than this cannot be scrolled to ask for more. */
+const SCREENFUL = 15;
+
+export type Feed = Omit<StoredFeed, "events"> & { rows: FeedRow[]; refreshPartners: () => void };
+
+export function useFeed(scope: FeedScope): Feed {
+  const isShown = useIsFocused();
+  const { events, ...stored } = useStoredFeed(scope, isShown);
+  const partners = usePartnerEvents();
+  const players = useTracker((state) => state.players);
+  const isEveryone = scope === "everyone";
+
+  const rows = useMemo(() => {
+    const own = withPresentNames(events, players);
+    // A partner's older events wait until ours have been read as far back, to keep the order.
+    const readBackTo = stored.hasMore ? (events.at(-1)?.occurredAt ?? Infinity) : -Infinity;
+    const shared = isEveryone ? withoutKnown(partners.events, [...own, ...events]) : [];
+    return feedRows([...own, ...shared.filter((event) => event.occurredAt >= readBackTo)]);
+  }, [events, players, stored.hasMore, isEveryone, partners.events]);
+
+  const needsMore = isShown && rows.length < SCREENFUL && !stored.isReading && !stored.hasFailed;
+  useEffect(() => {
+    if (needsMore) stored.loadMore();
+  });
+
+  return {
+    ...stored,
+    rows,
+    loadMore() {
+      if (!stored.hasFailed) stored.loadMore();
+      if (isEveryone && partners.hasMore) partners.loadMore();
+    },
+    refreshPartners: partners.refresh,
+  };
+}

@@ -1,0 +1,2 @@
+export { FeedScreen } from "./FeedScreen";
+export { FEED_PATH, describeRow, pathOfRow } from "./utils/rowText";
