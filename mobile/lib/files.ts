@@ -1,0 +1,48 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import type { FileFiller, PickedFile } from "./fileAccess";
+
+/** Writes a file and offers it in the share sheet. */
+export async function offerFile(name: string, fill: FileFiller): Promise<void> {
+  // The receiving app may read it after the sheet has closed, so it stays until the next one.
+  forgetOfferedFiles();
+  const file = new File(outbox(), name);
+  file.create({ intermediates: true });
+  try {
+    await fill((text) => file.write(text, { append: true }));
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+  await shareAsync(file.uri, { mimeType: "application/octet-stream", UTI: "public.data" });
+}
+
+export function forgetOfferedFiles(): void {
+  if (outbox().exists) outbox().delete();
+}
+
+/** Null where the user cancels. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const [picked] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  if (!picked) return null;
+
+  const copy = new File(picked.uri);
+  const handle = copy.open(FileMode.ReadOnly);
+  return {
+    size: copy.size,
+    async read(start, length) {
+      handle.offset = start;
+      return handle.readBytes(length);
+    },
+    close() {
+      handle.close();
+      copy.delete();
+    },
+  };
+}
+
+function outbox(): Directory {
+  return new Directory(Paths.cache, "offered");
+}
