@@ -18,3 +18,9 @@ jest.mock("@/lib/hiscores", () => ({
     now: () => Date.now(),
   }),
 }));
+jest.mock("expo-notifications", () => require("./phone").notificationsModule);
+jest.mock("expo-background-task", () => require("./phone").backgroundTaskModule);
+jest.mock("expo-task-manager", () => require("./phone").taskManagerModule);
+jest.mock("expo-sharing", () => require("./phone").sharingModule);
+jest.mock("expo-document-picker", () => require("./phone").documentPickerModule);
+beforeEach(() => require("./phone").resetPhone());

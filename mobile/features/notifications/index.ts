@@ -1,1 +1,3 @@
-export function useNotifications(): void {}
+export { NotificationSettings } from "./components/NotificationSettings";
+export { useNotifications } from "./hooks/useNotifications";
+export { noticesRaised, startNotifying } from "./utils/notifier";

@@ -1,0 +1,2 @@
+export { BackgroundSyncSetting } from "./components/BackgroundSyncSetting";
+export { startBackgroundSync } from "./utils/backgroundSync";

@@ -1,0 +1,7 @@
+import "expo-router/entry";
+
+import { startBackgroundSync } from "@/features/background";
+import { startCrashReports } from "@/lib/crashReports";
+
+startCrashReports();
+startBackgroundSync();

@@ -1,0 +1,15 @@
+export type PushPermission = "granted" | "askable" | "blocked" | "unavailable";
+
+/** `path` is the route that a tap opens. */
+export type PushNotice = { title: string; body: string; path: string };
+
+/** How news reaches the user outside the app's screens. No vendor is involved. */
+export type PushChannel = {
+  permission(): Promise<PushPermission>;
+  /** Asks the user for permission, where the system still allows the question. */
+  register(): Promise<PushPermission>;
+  /** Raises one notification, if that is permitted. */
+  onEvent(notice: PushNotice): Promise<void>;
+  /** Hears of each tap once, including the one that launched the app. */
+  onTap(listener: (path: string) => void): () => void;
+};
