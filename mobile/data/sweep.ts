@@ -1,15 +1,25 @@
 import { storageKeys } from "@/constants/storageKeys";
 
-import type { Session } from "./session";
+import { currentSession, type Session } from "./session";
 import type { Disk } from "./storage/disk";
 import { decodeFeedPage, encodeFeedPage, type StoredEvent } from "./storage/feedPages";
 import type { Records } from "./storage/records";
 import { useTracker } from "./store";
-import { transact } from "./transact";
+import { transact, type Draft } from "./transact";
 
 type Heirs = ReadonlyMap<string, string | null>;
 
 const PAGES_PER_TURN = 20;
+
+/** For a change that may remove players. */
+export async function transactAndSweep<T>(
+  work: (draft: Draft) => T,
+  session = currentSession(),
+): Promise<T> {
+  const result = await transact(work, session);
+  void sweepDeparted(session);
+  return result;
+}
 
 /**
  * Clears away the history and events of players who are gone. That is too much for one transaction,

@@ -8,3 +8,8 @@ export function subscribeToForeground(listener: () => void): () => void {
   );
   return () => subscription.remove();
 }
+
+/** On iOS the screens are mounted for a background task too. */
+export function isInFront(): boolean {
+  return AppState.currentState !== "background";
+}

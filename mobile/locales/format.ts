@@ -1,6 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, DAY_MS } from "@rivalry/core/time";
 import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 import { enUS } from "date-fns/locale/en-US";
 
 import { t } from "./index";
@@ -43,9 +42,11 @@ export function ordinal(place: number): string {
   return enUS.localize.ordinalNumber(place);
 }
 
-/** "6 Jan", with the year when it is not this one. */
+const YEARLESS_SPAN_MS = 300 * DAY_MS;
+
+/** "6 Jan", with the year where that could be mistaken. */
 export function day(moment: number): string {
-  return format(moment, isSameYear(moment, Date.now()) ? "d MMM" : "d MMM yyyy");
+  return format(moment, Math.abs(Date.now() - moment) < YEARLESS_SPAN_MS ? "d MMM" : "d MMM yyyy");
 }
 
 export function dayAndTime(moment: number): string {

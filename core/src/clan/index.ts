@@ -1,1 +1,5 @@
 export * from "./clan.ts";
+export * from "./limits.ts";
+export * from "./roster.ts";
+export * from "./standings.ts";
+export * from "./totals.ts";

@@ -41,7 +41,11 @@ export function chartGain(points: readonly SeriesPoint[], range: Range, now: num
 
 /** A rivalry's or a clan's gain. Null means "not enough history", which is not zero. */
 export function trendGain(points: readonly SeriesPoint[], range: Range, now: number): Gain | null {
-  const gain = gainNearest(points, rangeStart(range, now), trendHorizon(range, now));
+  return trendGainSince(points, rangeStart(range, now));
+}
+
+export function trendGainSince(points: readonly SeriesPoint[], start: number): Gain | null {
+  const gain = gainNearest(points, start, start - TREND_LOOK_BACK_MS);
   return gain && gain.to - gain.from >= MIN_TREND_SPAN_MS ? gain : null;
 }
 

@@ -67,3 +67,8 @@ export function newPlayer(
     recheckAt: null,
   };
 }
+
+/** For sorting. No two tracked players share a key. */
+export function byName(one: TrackedPlayer, other: TrackedPlayer): number {
+  return one.nameKey < other.nameKey ? -1 : 1;
+}

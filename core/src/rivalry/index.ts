@@ -1,2 +1,6 @@
+export * from "./arrange.ts";
+export * from "./compare.ts";
 export * from "./leads.ts";
+export * from "./prospects.ts";
 export * from "./rivalry.ts";
+export * from "./trend.ts";

@@ -1,4 +1,5 @@
-import { ownValue, skillKeysOf, visibleSkill, type SkillKey, type Stats } from "../game/index.ts";
+import { ownValue, type SkillKey, type Stats } from "../game/index.ts";
+import { clearLeader, compareStats, type ComparedRow } from "./compare.ts";
 import type { Leaders, Side } from "./rivalry.ts";
 
 export type LeadChange = { skillKey: SkillKey; leader: Side; leadXp: number };
@@ -9,18 +10,27 @@ export function judgeLeads(
   me: Stats | null,
   rival: Stats | null,
 ): { leaders: Leaders; changes: LeadChange[] } {
-  const leaders = { ...previous };
-  const changes: LeadChange[] = [];
-  for (const skillKey of skillKeysOf([me, rival])) {
-    const mine = visibleSkill(me, skillKey);
-    const theirs = visibleSkill(rival, skillKey);
-    if (!mine || !theirs || mine.xp === theirs.xp) continue;
+  const { skills } = compareStats(me, rival);
+  const changes = skills
+    .filter((row) => hasChangedHands(previous, row))
+    .map(({ key, gap }): LeadChange => ({
+      skillKey: key,
+      leader: gap > 0 ? "me" : "rival",
+      leadXp: Math.abs(gap),
+    }));
+  return { leaders: leadersAfter(previous, skills), changes };
+}
 
-    const leader = mine.xp > theirs.xp ? "me" : "rival";
-    if ((ownValue(previous, skillKey) ?? leader) !== leader) {
-      changes.push({ skillKey, leader, leadXp: Math.abs(mine.xp - theirs.xp) });
-    }
-    leaders[skillKey] = leader;
+export function leadersAfter(previous: Leaders, rows: readonly ComparedRow[]): Leaders {
+  const leaders = { ...previous };
+  for (const row of rows) {
+    const leader = clearLeader(row);
+    if (leader) leaders[row.key] = leader;
   }
-  return { leaders, changes };
+  return leaders;
+}
+
+export function hasChangedHands(previous: Leaders, row: ComparedRow): boolean {
+  const [before, now] = [ownValue(previous, row.key), clearLeader(row)];
+  return before !== undefined && now !== null && before !== now;
 }

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from "@/components/states/MissingScreen";
+export { LeaderboardScreen as default } from "@/features/leaderboard";

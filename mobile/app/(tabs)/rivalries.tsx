@@ -1,1 +1,1 @@
-export { MissingScreen as default } from "@/components/states/MissingScreen";
+export { RivalriesScreen as default } from "@/features/rivalries";

@@ -11,7 +11,7 @@ export function Monogram({ name, tone = "quiet" }: { name: string; tone?: Tone }
   return (
     <View aria-hidden style={styles.disc}>
       <Txt kind="label" tone={tone} tight>
-        {words.map((word) => word.charAt(0).toUpperCase()).join("")}
+        {words.map((word) => [...word][0]?.toUpperCase()).join("")}
       </Txt>
     </View>
   );

@@ -11,6 +11,8 @@ import { RoundButton } from "./RoundButton";
 import { Txt } from "./Txt";
 
 const NARROW_PT = 360;
+/** A clan's name can be far longer than a player's. */
+const LONG_TITLE_LENGTH = 14;
 
 type Props = {
   title: string;
@@ -26,13 +28,15 @@ export function Screen({ title, isTab, actions, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   const isNarrow = useIsNarrow();
   const [large, small] = isTab ? (["title", "heading"] as const) : (["heading", "figure"] as const);
+  const kind = isNarrow ? small : large;
   return (
     // Android draws edge to edge, so it no longer makes room for the keyboard by itself.
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
       <View style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && <RoundButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} />}
         <Txt
-          kind={isNarrow ? small : large}
+          kind={title.length > LONG_TITLE_LENGTH ? "strong" : kind}
+          numberOfLines={title.length > LONG_TITLE_LENGTH ? 2 : 1}
           role="heading"
           tight
           grow

@@ -7,19 +7,14 @@ import {
 } from "@rivalry/core/history";
 
 import type { Archive } from "../storage/archive";
-import { chunkSeries, chunkStart } from "../storage/chunk";
+import { chunkSeries } from "../storage/chunk";
 
 /** A player's snapshots, back to at least the moment that they were read for. */
 export type History = { archive: Archive; latest: Snapshot | null };
 
-/** One row's real values, oldest first, from a little before `since`. */
-export function seriesOf(
-  { archive, latest }: History,
-  row: RowRef,
-  since: number,
-  now: number,
-): SeriesPoint[] {
-  const points = chunksSince(archive, since).flatMap((chunk) => chunkSeries(chunk, row));
+/** One row's real values, oldest first. */
+export function seriesOf({ archive, latest }: History, row: RowRef, now: number): SeriesPoint[] {
+  const points = archive.flatMap((chunk) => chunkSeries(chunk, row));
   return withTimesInOrder([...points, ...latestPoint(latest, row)], now);
 }
 
@@ -35,7 +30,8 @@ export function seriesEnds(
 ): SeriesPoint[] {
   const unread = [...archive];
   const head: SeriesPoint[] = [];
-  while ((head.at(-1)?.confirmedAt ?? -Infinity) <= start) {
+  // Two points inside the range, since a chart with fewer shows no gain.
+  while ((head.at(-2)?.takenAt ?? -Infinity) <= start) {
     const chunk = unread.shift();
     if (!chunk) break;
     head.push(...chunkSeries(chunk, row));
@@ -45,17 +41,6 @@ export function seriesEnds(
   for (let chunk = unread.pop(); chunk && tail.length === 0; chunk = unread.pop())
     tail = chunkSeries(chunk, row);
   return withTimesInOrder([...head, ...tail], now);
-}
-
-/** The same history without the chunks that end before `since`. */
-export function historySince(history: History, since: number): History {
-  return { ...history, archive: chunksSince(history.archive, since) };
-}
-
-function chunksSince(archive: Archive, since: number): Archive {
-  return archive.slice(
-    Math.max(0, archive.map((chunk) => chunkStart(chunk) <= since).lastIndexOf(true)),
-  );
 }
 
 function latestPoint(latest: Snapshot | null, row: RowRef): SeriesPoint[] {

@@ -4,8 +4,8 @@ import { isBetween } from "@rivalry/core/rivalry";
 import { currentSession } from "../session";
 import { packArchive, readSnapshots } from "../storage/archive";
 import { useTracker } from "../store";
-import { sweepDeparted } from "../sweep";
-import { reportingFailure, transact, type Draft } from "../transact";
+import { transactAndSweep } from "../sweep";
+import { reportingFailure, type Draft } from "../transact";
 import { renameRacer } from "./renamePlayer";
 
 /**
@@ -31,7 +31,7 @@ export async function mergePlayers(oldId: string, newId: string): Promise<string
     return snapshots;
   });
 
-  const isMerged = await transact((draft) => {
+  const isMerged = await transactAndSweep((draft) => {
     const [formerNow, currentNow] = [draft.players.get(oldId), draft.players.get(newId)];
     const isUpToDate =
       formerNow?.latest?.id === former.latest?.id && currentNow?.latest?.id === current.latest?.id;
@@ -49,7 +49,6 @@ export async function mergePlayers(oldId: string, newId: string): Promise<string
     });
     return true;
   }, session);
-  void sweepDeparted(session);
   // A sync stored a snapshot while the histories were being joined, so join them again.
   return isMerged ? id : mergePlayers(oldId, newId);
 }

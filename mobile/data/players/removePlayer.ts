@@ -1,7 +1,6 @@
-import { currentSession } from "../session";
 import type { Records } from "../storage/records";
-import { sweepDeparted } from "../sweep";
-import { transact, type Draft } from "../transact";
+import { transactAndSweep } from "../sweep";
+import type { Draft } from "../transact";
 
 export type Belongings = { rivalryIds: string[]; raceIds: string[]; clanIds: string[] };
 
@@ -19,13 +18,11 @@ export function belongingsOf(
   };
 }
 
-export async function removePlayer(id: string): Promise<void> {
-  const session = currentSession();
-  await transact((draft) => removeFromDraft(draft, id));
-  void sweepDeparted(session);
+export function removePlayer(id: string): Promise<void> {
+  return transactAndSweep((draft) => removeFromDraft(draft, id));
 }
 
-/** Run `sweepDeparted` afterwards. */
+/** Call it inside `transactAndSweep`. */
 export function removeFromDraft(draft: Draft, id: string): void {
   if (!draft.players.delete(id)) return;
 

@@ -2,6 +2,7 @@ import { LOOKUP_INTERVAL_MS } from "@rivalry/core/hiscores";
 import { coolsDownAt, isDueDailySync, isWithin } from "@rivalry/core/player";
 import { isRaceOpen } from "@rivalry/core/race";
 
+import { membersOf } from "../clans";
 import { findSession } from "../session";
 import { useTracker } from "../store";
 import { closePlayerIds } from "./priorities";
@@ -26,8 +27,7 @@ export async function syncOnOpen(): Promise<void> {
   const state = useTracker.getState();
   const due = [...state.players.values()].filter((player) => isDueDailySync(player, Date.now()));
   const ids = [...new Set([...closePlayerIds(state), ...due.map((player) => player.id)])];
-  const runs = ids.length > 0 && !isScopeBusy(HOME_SCOPE) ? [syncPlayers(HOME_SCOPE, ids)] : [];
-  await Promise.all([...runs, ...resumeClans()]);
+  await Promise.all([syncUnlessBusy(HOME_SCOPE, ids), ...resumeClans()]);
 }
 
 /** Me, rivals and racers alone, for a background task with little time. */
@@ -61,30 +61,30 @@ export async function doDueWork(): Promise<void> {
   const due = [...rechecks, ...starters.flat()].filter(
     (player) => coolsDownAt(player, now) === null,
   );
-  if (
-    due.length > 0 &&
-    session.isOpen &&
-    !isScopeBusy(FOLLOW_UP_SCOPE) &&
-    pausedUntil(session) === null
-  ) {
-    await syncPlayers(FOLLOW_UP_SCOPE, [...new Set(due.map((player) => player.id))]);
+  if (session.isOpen && pausedUntil(session) === null) {
+    await syncUnlessBusy(FOLLOW_UP_SCOPE, [...new Set(due.map((player) => player.id))]);
   }
 }
 
 /** A clan whose first sync was cut short goes on with the members who have no stats yet. */
-function resumeClans(): Promise<SyncRun>[] {
+function resumeClans(): Promise<void>[] {
   const { clans, players } = useTracker.getState();
-  return [...clans.values()].flatMap(({ id, memberIds }) => {
-    const only = memberIds.filter((memberId) => {
-      const member = players.get(memberId);
-      return member && lastAttemptOf(member) === "skipped";
-    });
-    return only.length > 0 && !isScopeBusy(clanScope(id))
-      ? [syncPlayers(clanScope(id), memberIds, { only })]
-      : [];
+  return [...clans.values()].map((clan) => {
+    const unread = membersOf(clan, players).filter((member) => lastAttemptOf(member) === "skipped");
+    return syncUnlessBusy(
+      clanScope(clan.id),
+      clan.memberIds,
+      unread.map((member) => member.id),
+    );
   });
 }
 
-function isScopeBusy(scope: string): boolean {
-  return isUnderWay(useSyncRuns.getState().get(scope));
+/** For a sync that the user did not ask for, which must not replace one that they are watching. */
+export async function syncUnlessBusy(
+  scope: string,
+  playerIds: readonly string[],
+  only = playerIds,
+): Promise<void> {
+  if (only.length > 0 && !isUnderWay(useSyncRuns.getState().get(scope)))
+    await syncPlayers(scope, playerIds, { only });
 }

@@ -43,3 +43,7 @@ export function countFinished(run: SyncRun): number {
 export function clanScope(clanId: string): string {
   return `clan:${clanId}`;
 }
+
+export function forgetEndedRun(scope: string): void {
+  if (!isUnderWay(useSyncRuns.getState().get(scope))) setRun(scope, null);
+}

@@ -63,11 +63,11 @@ export async function syncPlayers(
   return report({ phase });
 }
 
-/** Tries again whoever the scope's last run did not get an answer for. */
+/** Tries again whoever got no answer, in the scope's last run or, failing that, their own last sync. */
 export function retryRun(scope: string, playerIds: readonly string[]): Promise<SyncRun> {
-  const attempts = useSyncRuns.getState().get(scope)?.attempts;
+  const attempts = useSyncRuns.getState().get(scope)?.attempts ?? knownAttempts(playerIds, []);
   const answered: (Attempt | undefined)[] = ["changed", "unchanged", "fresh", "heldBack"];
-  const only = playerIds.filter((id) => !answered.includes(attempts?.get(id)));
+  const only = playerIds.filter((id) => !answered.includes(attempts.get(id)));
   return syncPlayers(scope, playerIds, { asked: true, only });
 }
 

@@ -2,4 +2,4 @@ export { AGE_REFRESH_MS, LastSynced, lastSyncedText } from "./components/LastSyn
 export { SyncButton } from "./components/SyncButton";
 export { SyncStatus } from "./components/SyncStatus";
 export { useSync, type Sync } from "./hooks/useSync";
-export { describeFailure, toastOutcome } from "./utils/outcome";
+export { describeFailure, hasFailed, toastOutcome } from "./utils/outcome";

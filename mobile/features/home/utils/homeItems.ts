@@ -1,5 +1,5 @@
 import type { Clan } from "@rivalry/core/clan";
-import type { TrackedPlayer } from "@rivalry/core/player";
+import { byName, type TrackedPlayer } from "@rivalry/core/player";
 
 import type { Records } from "@/data/storage/records";
 
@@ -13,9 +13,7 @@ export function listHomeItems(
   meId: string | undefined,
   unfoldedIds: readonly string[],
 ): HomeItem[] {
-  const others = [...players.values()]
-    .filter(({ id }) => id !== meId)
-    .sort((one, other) => (one.nameKey < other.nameKey ? -1 : 1));
+  const others = [...players.values()].filter(({ id }) => id !== meId).sort(byName);
   const inClans = new Set([...clans.values()].flatMap((clan) => clan.memberIds));
   const item = (player: TrackedPlayer, under = ""): HomeItem => ({
     kind: "player",

@@ -1,5 +1,5 @@
 import { slugOf } from "@rivalry/core/game";
-import type { TrackedPlayer } from "@rivalry/core/player";
+import { byName, type TrackedPlayer } from "@rivalry/core/player";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
@@ -31,10 +31,7 @@ export function NewRivalrySheet({ rival, onClose }: Props): ReactNode {
   const step = me && !rival ? "rival" : "me";
   const candidates = [...players.values()]
     .filter(({ id }) => id !== me?.id && id !== rival?.id)
-    .sort(
-      (one, other) =>
-        Number(one.clanOnly) - Number(other.clanOnly) || (one.nameKey < other.nameKey ? -1 : 1),
-    );
+    .sort((one, other) => Number(one.clanOnly) - Number(other.clanOnly) || byName(one, other));
 
   async function choose(player: TrackedPlayer): Promise<string | null> {
     if (player.id === (me ?? rival)?.id) return t("newRivalry.notWithSelf");

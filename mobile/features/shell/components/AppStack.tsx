@@ -1,6 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 
+import { preloadChart } from "@/components/game/chart/Plot";
 import { palette } from "@/constants/theme";
 import { useSharing } from "@/features/challenges";
 import { useNotifications } from "@/features/notifications";
@@ -20,6 +21,8 @@ const THEME = {
 // Forms rise, but are not native modals: on iOS those would cover our sheets and toasts.
 const FORMS = ["clan/new", "race/new", "sign-in"];
 
+const AFTER_LAUNCH_MS = 1_000;
+
 export function AppStack(): ReactNode {
   return (
     <ThemeProvider value={THEME}>
@@ -28,6 +31,8 @@ export function AppStack(): ReactNode {
         screenOptions={({ route }) => ({
           headerShown: false,
           animation: FORMS.includes(route.name) ? "slide_from_bottom" : "slide_from_right",
+          // Back is a swipe from the edge only, or scrubbing a chart would leave the screen.
+          fullScreenGestureEnabled: false,
         })}
       />
     </ThemeProvider>
@@ -39,5 +44,9 @@ function Services(): null {
   useAutomaticSync();
   useNotifications();
   useSharing();
+  useEffect(() => {
+    const timer = setTimeout(preloadChart, AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return null;
 }

@@ -7,12 +7,12 @@ import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { useNow } from "@/components/ui/useNow";
-import { countAttempts, countFinished, useSyncRuns, type SyncRun } from "@/data/sync/runStore";
+import { countFinished, useSyncRuns, type SyncRun } from "@/data/sync/runStore";
 import { t } from "@/locales";
 import { waitUntil } from "@/locales/format";
 
 import type { Sync } from "../hooks/useSync";
-import { describeProblems } from "../utils/outcome";
+import { describeProblems, hasFailed } from "../utils/outcome";
 
 /** A run of up to this many is over in a moment or two, and a bar would only make the page jump. */
 const MAX_UNSHOWN_PLAYERS = 5;
@@ -30,15 +30,13 @@ export function SyncStatus({ sync, keepsCount = false }: Props): ReactNode {
 
   const isLong = run.phase === "running" && run.playerIds.length > MAX_UNSHOWN_PLAYERS;
   const showsCount = run.phase !== "offline" && (keepsCount || isLong);
-  const hasFailed =
-    run.phase === "stopped" || (run.phase === "done" && countAttempts(run, "failed") > 0);
-  if (!showsCount && !hasFailed && run.resumesAt === null) return null;
+  if (!showsCount && !hasFailed(run) && run.resumesAt === null) return null;
 
   return (
     <Column>
       {showsCount && <Progress run={run} />}
       {run.resumesAt !== null && <Countdown until={run.resumesAt} />}
-      {hasFailed && (
+      {hasFailed(run) && (
         <Notice
           title={t("sync.notAnswering")}
           message={t(run.phase === "stopped" ? "sync.stopped" : "sync.savedStay")}

@@ -35,3 +35,8 @@ export function describeFailure(failure: AddFailure): string {
     return t("lookup.paused", { wait: waitUntil(failure.until, Date.now()) });
   return t(`lookup.${failure.kind}`, { limit: MAX_TRACKED_PLAYERS });
 }
+
+/** The run is over, and the hiscores did not answer for someone. */
+export function hasFailed(run: SyncRun): boolean {
+  return run.phase === "stopped" || (run.phase === "done" && countAttempts(run, "failed") > 0);
+}

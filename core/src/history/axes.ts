@@ -1,0 +1,56 @@
+import { tickStep, ticks } from "d3-array";
+import { timeDay, timeTicks } from "d3-time";
+
+import { MAX_LEVEL, levelForXp, xpForLevel } from "../game/index.ts";
+import { DAY_MS, MINUTE_MS } from "../time/index.ts";
+
+const VALUE_TICKS = 4;
+const MARGIN_SHARE = 0.08;
+const MAX_LEVEL_LINES = 6;
+const MAX_DECIMALS = 3;
+
+export type Span = readonly [low: number, high: number];
+
+export type ValueAxis = {
+  span: Span;
+  ticks: number[];
+  /** Every tick is exact when divided by `unit` and written with this many decimals. */
+  unit: number;
+  decimals: number;
+};
+
+/** Fitted to the data and not to zero, with a flat line in the middle. */
+export function valueAxis([lowest, highest]: Span): ValueAxis {
+  const flatMargin = Math.max(VALUE_TICKS, highest / 100);
+  const margin = lowest === highest ? flatMargin : Math.max(2, (highest - lowest) * MARGIN_SHARE);
+  const span = [lowest - margin, highest + margin] as const;
+  const step = Math.max(1, tickStep(...span, VALUE_TICKS));
+  const unit = [1e9, 1e6, 1e3].find((size) => span[1] >= size && (size > 1e3 || step >= size)) ?? 1;
+  const decimals = Math.max(0, Math.round(Math.log10(unit)) - Math.floor(Math.log10(step) + 1e-9));
+  return {
+    span,
+    ticks: ticks(...span, VALUE_TICKS).filter((tick) => tick >= 0 && Number.isInteger(tick)),
+    ...(decimals <= MAX_DECIMALS ? { unit, decimals } : { unit: 1, decimals: 0 }),
+  };
+}
+
+/** Fitted to the data, with ticks on whole hours, days or months of the user's time zone. */
+export function timeAxis([first, last]: Span, maxTicks: number): { span: Span; ticks: number[] } {
+  if (first === last) return { span: [first - MINUTE_MS, last + MINUTE_MS], ticks: [first] };
+
+  const [from, to] = [new Date(first), new Date(last)];
+  // The library's steps of two days start afresh each month, which spaces them unevenly.
+  const isFewDays = last - first > 2 * DAY_MS && last - first < 21 * DAY_MS;
+  const all = isFewDays ? timeDay.range(from, to) : timeTicks(from, to, maxTicks);
+  const stride = Math.ceil(all.length / maxTicks);
+  const spaced = all.filter((_, index) => index % stride === 0).map(Number);
+  return { span: [first, last], ticks: spaced.length > 0 ? spaced : [first] };
+}
+
+/** The levels that begin inside the span, or none where they would crowd the chart. */
+export function levelLines([low, high]: Span): { level: number; xp: number }[] {
+  const first = levelForXp(Math.max(0, low)) + 1;
+  const count = Math.min(MAX_LEVEL, levelForXp(high)) - first + 1;
+  if (count > MAX_LEVEL_LINES) return [];
+  return Array.from({ length: count }, (_, i) => ({ level: first + i, xp: xpForLevel(first + i) }));
+}

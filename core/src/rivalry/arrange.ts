@@ -1,0 +1,31 @@
+import type { ComparedRow } from "./compare.ts";
+
+export const ROW_FILTERS = ["all", "winning", "losing"] as const;
+export type RowFilter = (typeof ROW_FILTERS)[number];
+
+export const ROW_ORDERS = ["game", "closest", "biggest"] as const;
+export type RowOrder = (typeof ROW_ORDERS)[number];
+
+const GAP_WEIGHT: Record<RowOrder, number> = { game: 0, closest: 1, biggest: -1 };
+
+/** Ties show under "all" only, where bosses that neither player has killed come last. */
+export function arrangeRows(
+  rows: readonly ComparedRow[],
+  filter: RowFilter,
+  order: RowOrder,
+): ComparedRow[] {
+  return rows
+    .map((row, position) => ({ row, position }))
+    .filter(({ row }) => filter === "all" || row.outcome === filter)
+    .sort(
+      (one, other) =>
+        Number(isUntouched(one.row)) - Number(isUntouched(other.row)) ||
+        GAP_WEIGHT[order] * (Math.abs(one.row.gap) - Math.abs(other.row.gap)) ||
+        one.position - other.position,
+    )
+    .map(({ row }) => row);
+}
+
+export function isUntouched({ kind, me, rival }: ComparedRow): boolean {
+  return kind === "boss" && !me.value && !rival.value;
+}

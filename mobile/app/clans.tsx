@@ -1,0 +1,1 @@
+export { ClansScreen as default } from "@/features/clans";

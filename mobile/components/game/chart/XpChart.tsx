@@ -1,0 +1,135 @@
+import { nearestDot } from "@rivalry/core/history";
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Column, Row } from "@/components/ui/layout";
+import { Txt } from "@/components/ui/Txt";
+import { corner, palette } from "@/constants/theme";
+import { hapticTick } from "@/lib/haptics";
+import { t } from "@/locales";
+import { dayAndTime, exact, signed } from "@/locales/format";
+
+import { measureChart, type Geometry, type Trace } from "./geometry";
+import { Plot } from "./Plot";
+import { Scrubber } from "./Scrubber";
+
+const MARKER_PT = 14;
+
+type Props = {
+  /** The first is the one that is scrubbed, and has at least one dot. */
+  traces: readonly [Trace, ...Trace[]];
+  width: number;
+  height: number;
+  showsLevels: boolean;
+  /** The chart in a sentence, for a screen reader. */
+  summary: string;
+};
+
+export function XpChart({ traces, width, height, showsLevels, summary }: Props): ReactNode {
+  const geometry = useMemo(
+    () => measureChart(traces, width, height, showsLevels),
+    [traces, width, height, showsLevels],
+  );
+  const [trace] = traces;
+  const { dots, previous } = trace.line;
+  // A moment and not an index, so that the choice outlasts a change of skill, range or history.
+  const [chosenAt, setChosenAt] = useState<number | null>(null);
+  const index = chosenAt === null ? dots.length - 1 : nearestDot(dots, chosenAt);
+  const choose = useCallback((to: number) => setChosenAt((at) => dots[to]?.takenAt ?? at), [dots]);
+  const point = useCallback(
+    (x: number) => choose(nearestDot(dots, geometry.momentAt(x))),
+    [choose, dots, geometry],
+  );
+
+  useEffect(() => {
+    if (chosenAt !== null) hapticTick();
+  }, [chosenAt]);
+
+  const dot = dots[index];
+  if (!dot) return null;
+
+  const before = dots[index - 1] ?? previous;
+  const when =
+    dot.source === "manual"
+      ? t("chart.manualAt", { when: dayAndTime(dot.takenAt) })
+      : dayAndTime(dot.takenAt);
+  const xp = t("game.xp", { amount: exact(dot.value) });
+  const level = t("game.level", { level: exact(dot.level) });
+  const change = before ? signed(dot.value - before.value) : "";
+  return (
+    <Column space="xs">
+      <Row aria-hidden testID="chart-readout">
+        <Column space="none" grow>
+          <Txt kind="label" tight>
+            {xp}
+          </Txt>
+          <Txt kind="small" tone="quiet" tight>
+            {when}
+          </Txt>
+        </Column>
+        <Column space="none">
+          <Txt kind="label" align="right" tight>
+            {level}
+          </Txt>
+          <Txt
+            kind="small"
+            tone={before && dot.value > before.value ? "lead" : "quiet"}
+            align="right"
+            tight
+          >
+            {change || " "}
+          </Txt>
+        </Column>
+      </Row>
+      <View>
+        <Plot traces={traces} geometry={geometry} />
+        {chosenAt !== null && (
+          <Marker geometry={geometry} moment={dot.takenAt} value={dot.value - trace.baseline} />
+        )}
+        <Scrubber
+          label={summary}
+          valueText={[when, xp, level, change].filter(Boolean).join(", ")}
+          index={index}
+          count={dots.length}
+          left={geometry.padding.left - MARKER_PT}
+          onPoint={point}
+          onStep={(by) => choose(index + by)}
+        />
+      </View>
+    </Column>
+  );
+}
+
+function Marker({
+  geometry,
+  moment,
+  value,
+}: {
+  geometry: Geometry;
+  moment: number;
+  value: number;
+}): ReactNode {
+  const { toX, toY, padding } = geometry;
+  return (
+    <View
+      style={[styles.rule, { bottom: padding.bottom, transform: [{ translateX: toX(moment) }] }]}
+    >
+      <View style={[styles.marker, { transform: [{ translateY: toY(value) }] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { position: "absolute", top: 0, left: 0, width: 1, backgroundColor: palette.outline },
+  marker: {
+    position: "absolute",
+    top: -MARKER_PT / 2,
+    left: -MARKER_PT / 2 + 0.5,
+    width: MARKER_PT,
+    height: MARKER_PT,
+    borderRadius: corner.pill,
+    borderWidth: 3,
+    borderColor: palette.card,
+    backgroundColor: palette.ink,
+  },
+});

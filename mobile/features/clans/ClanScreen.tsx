@@ -1,0 +1,79 @@
+import type { Clan } from "@rivalry/core/clan";
+import Pencil from "lucide-react-native/icons/pencil";
+import Users from "lucide-react-native/icons/users";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+
+import { MissingScreen } from "@/components/states/MissingScreen";
+import { EmptyCard } from "@/components/states/StateCard";
+import { Button } from "@/components/ui/Button";
+import { Page } from "@/components/ui/Page";
+import { RoundButton } from "@/components/ui/RoundButton";
+import { Screen } from "@/components/ui/Screen";
+import { membersOf } from "@/data/clans";
+import { usePlayer, useTracker } from "@/data/store";
+import { clanScope, forgetEndedRun } from "@/data/sync/runStore";
+import { Leaderboard, ShareBoardButton, useBoard } from "@/features/leaderboard";
+import { RenameSheet } from "@/features/players";
+import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { t } from "@/locales";
+
+import { ClanHero } from "./components/ClanHero";
+import { FixList } from "./components/FixList";
+import { ManageSheet } from "./components/ManageSheet";
+
+export function ClanScreen({ id }: { id: string }): ReactNode {
+  const clan = useTracker((state) => state.clans.get(id));
+  return clan ? <ClanDetail key={id} clan={clan} /> : <MissingScreen message={t("missing.clan")} />;
+}
+
+function ClanDetail({ clan }: { clan: Clan }): ReactNode {
+  const players = useTracker((state) => state.players);
+  const members = useMemo(() => membersOf(clan, players), [clan, players]);
+  const board = useBoard(members);
+  const scope = clanScope(clan.id);
+  const sync = useSync(scope, () => clan.memberIds);
+  const [isManaging, setManaging] = useState(false);
+  const [renamingId, setRenamingId] = useState<string>();
+  const renaming = usePlayer(renamingId);
+
+  // The final count stays for as long as the screen does.
+  useEffect(() => () => forgetEndedRun(scope), [scope]);
+
+  return (
+    <Screen
+      title={clan.name}
+      actions={
+        <>
+          <RoundButton icon={Pencil} label={t("clans.manage")} onPress={() => setManaging(true)} />
+          <ShareBoardButton title={clan.name} board={board} />
+          <SyncButton sync={sync} />
+        </>
+      }
+    >
+      {members.length === 0 ? (
+        <Page>
+          <EmptyCard icon={Users} title={t("clans.noMembers")}>
+            <Button kind="main" label={t("clans.manage")} onPress={() => setManaging(true)} />
+          </EmptyCard>
+        </Page>
+      ) : (
+        <Leaderboard
+          board={board}
+          scope={scope}
+          refresh={sync}
+          header={
+            <>
+              <ClanHero members={members} />
+              <SyncStatus keepsCount sync={sync} />
+              <FixList members={members} sync={sync} onEditName={setRenamingId} />
+            </>
+          }
+        />
+      )}
+      {isManaging && (
+        <ManageSheet clan={clan} members={members} onClose={() => setManaging(false)} />
+      )}
+      {renaming && <RenameSheet player={renaming} onClose={() => setRenamingId(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { ClanFormScreen } from "./ClanFormScreen";
+export { ClanScreen } from "./ClanScreen";
+export { ClansScreen } from "./ClansScreen";

@@ -1,0 +1,35 @@
+import type { Excess, Roster, SkippedLine } from "@rivalry/core/clan";
+
+import { describeNameProblem } from "@/features/players";
+import { t } from "@/locales";
+
+const MAX_QUOTED_LENGTH = 28;
+
+export function quoteLine(text: string): string {
+  return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+}
+
+export function describeSkip({ cause }: SkippedLine): string {
+  switch (cause.kind) {
+    case "duplicate":
+      return t("roster.duplicate", { line: cause.firstLine });
+    case "alreadyMember":
+    case "heading":
+    case "empty":
+      return t(`roster.${cause.kind}`);
+    default:
+      return describeNameProblem(cause);
+  }
+}
+
+/** Why the text as a whole cannot be read, if it cannot. */
+export function describeFault(roster: Roster): string | undefined {
+  if (roster.kind === "openQuote") return t("roster.openQuote", { line: roster.line });
+  return roster.kind === "brokenJson" || roster.kind === "tooLarge"
+    ? t(`roster.${roster.kind}`)
+    : undefined;
+}
+
+export function describeExcess({ kind, limit, by }: Excess): string {
+  return t(`roster.excess.${kind}`, { limit, count: by });
+}

@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import Trophy from "lucide-react-native/icons/trophy";
+import { memo, useMemo, useState, type ReactNode } from "react";
+
+import { EmptyCard } from "@/components/states/StateCard";
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { ChipStrip } from "@/components/ui/ChipStrip";
+import { Page } from "@/components/ui/Page";
+import { Screen } from "@/components/ui/Screen";
+import { membersOf } from "@/data/clans";
+import { useTracker } from "@/data/store";
+import { clanScope } from "@/data/sync/runStore";
+import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { t } from "@/locales";
+
+import { Leaderboard } from "./components/Leaderboard";
+import { ShareBoardButton } from "./components/ShareBoardButton";
+import { useBoard } from "./hooks/useBoard";
+
+export function LeaderboardScreen(): ReactNode {
+  const [clanId, setClanId] = useState<string | null>(null);
+  const clan = useTracker((state) => state.clans.get(clanId ?? ""));
+  const tracked = useTracker((state) => state.players);
+  const players = useMemo(
+    () => (clan ? membersOf(clan, tracked) : [...tracked.values()]),
+    [clan, tracked],
+  );
+  const board = useBoard(players);
+  const sync = useSync(clan ? clanScope(clan.id) : "leaderboard", () =>
+    players.map(({ id }) => id),
+  );
+
+  const header = (
+    <>
+      <ScopePicker clanId={clan?.id ?? null} onChange={setClanId} />
+      <SyncStatus sync={sync} />
+    </>
+  );
+  return (
+    <Screen
+      isTab
+      title={t("tabs.leaderboard")}
+      actions={
+        <>
+          <ShareBoardButton title={clan?.name ?? t("home.tracked")} board={board} />
+          <SyncButton sync={sync} />
+        </>
+      }
+    >
+      {players.length > 0 ? (
+        <Leaderboard isTab board={board} scope={sync.scope} header={header} refresh={sync} />
+      ) : (
+        <Page>
+          {header}
+          <EmptyCard icon={Trophy} title={t("board.emptyTitle")} message={t("board.emptyMessage")}>
+            <Button
+              kind="main"
+              label={t("clans.add")}
+              onPress={() => router.navigate("/clan/new")}
+            />
+          </EmptyCard>
+        </Page>
+      )}
+    </Screen>
+  );
+}
+
+type ScopeProps = { clanId: string | null; onChange: (clanId: string | null) => void };
+
+const ScopePicker = memo(function ScopePicker({ clanId, onChange }: ScopeProps): ReactNode {
+  const clans = useTracker((state) => state.clans);
+  if (clans.size === 0) return null;
+  return (
+    <ChipStrip label={t("board.scope")}>
+      <Chip label={t("home.tracked")} chosen={clanId === null} onPress={() => onChange(null)} />
+      {[...clans.values()].map(({ id, name }) => (
+        <Chip key={id} label={name} chosen={id === clanId} onPress={() => onChange(id)} />
+      ))}
+    </ChipStrip>
+  );
+});

@@ -1,0 +1,2 @@
+export { DuelChart } from "./components/DuelChart";
+export { ProgressScreen } from "./ProgressScreen";

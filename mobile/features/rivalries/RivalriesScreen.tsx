@@ -1,0 +1,75 @@
+import { useFocusEffect } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import Swords from "lucide-react-native/icons/swords";
+import { useMemo, useState, type ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { EmptyCard } from "@/components/states/StateCard";
+import { Button } from "@/components/ui/Button";
+import { Column, Row } from "@/components/ui/layout";
+import { usePageProps } from "@/components/ui/Page";
+import { Screen } from "@/components/ui/Screen";
+import { gap } from "@/constants/theme";
+import { useTracker } from "@/data/store";
+import { ChallengeButton, WaitingChallenges, useSharingRefresh } from "@/features/challenges";
+import { NewRivalrySheet } from "@/features/players";
+import { RaceList } from "@/features/races";
+import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { t } from "@/locales";
+
+import { RivalryCard } from "./components/RivalryCard";
+
+export function RivalriesScreen(): ReactNode {
+  const stored = useTracker((state) => state.rivalries);
+  const rivalries = useMemo(
+    () => [...stored.values()].sort((one, other) => other.createdAt - one.createdAt),
+    [stored],
+  );
+  const [isChoosing, setChoosing] = useState(false);
+  const refreshSharing = useSharingRefresh();
+  useFocusEffect(refreshSharing);
+  const sync = useSync(
+    "rivalries",
+    () => [...new Set(rivalries.flatMap(({ meId, rivalId }) => [meId, rivalId]))],
+    refreshSharing,
+  );
+
+  return (
+    <Screen isTab title={t("tabs.rivalries")} actions={<SyncButton sync={sync} />}>
+      <FlatList
+        {...usePageProps(sync)}
+        data={rivalries}
+        renderItem={({ item }) => <RivalryCard rivalry={item} />}
+        initialNumToRender={5}
+        windowSize={5}
+        ListHeaderComponent={
+          <Column space="ms" style={styles.header}>
+            <Row wrap>
+              <Button
+                grow
+                kind="main"
+                icon={Plus}
+                label={t("rivalries.new")}
+                onPress={() => setChoosing(true)}
+              />
+              <ChallengeButton />
+            </Row>
+            <SyncStatus sync={sync} />
+            <WaitingChallenges />
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyCard
+            icon={Swords}
+            title={t("rivalries.emptyTitle")}
+            message={t("rivalries.emptyMessage")}
+          />
+        }
+        ListFooterComponent={<RaceList />}
+      />
+      {isChoosing && <NewRivalrySheet onClose={() => setChoosing(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: gap.md } });

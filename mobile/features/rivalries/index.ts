@@ -1,0 +1,2 @@
+export { RivalriesScreen } from "./RivalriesScreen";
+export { RivalryScreen } from "./RivalryScreen";
