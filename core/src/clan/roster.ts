@@ -39,8 +39,8 @@ export function readRoster(
   const rows = readTable(pasted);
   if (!Array.isArray(rows)) return rows;
 
-  const { headings, body, columns } = findLayout(rows);
-  const isAmbiguous = columns !== "all" && columns.length > 1;
+  const { headings, body, columns, isInDoubt } = findLayout(rows);
+  const isAmbiguous = columns !== "all" && isInDoubt;
   const options = isAmbiguous
     ? columns.map((column) => ({ column, samples: cellsIn(body, column).slice(0, SAMPLE_COUNT) }))
     : [];

@@ -13,6 +13,7 @@ const NAME_TITLES = [
 const OTHER_TITLES = words(
   "rank role joined joindate joineddate date level total xp experience notes discord",
 );
+const TOTALS = words("total totals grandtotal sum average");
 const RANKS = words(
   "owner deputyowner leader admin administrator moderator officer general captain lieutenant sergeant corporal recruit member guest friend",
 );
@@ -25,51 +26,70 @@ const FIGURE = /^[\d\s.,:/+%TZ-]*\d[\d\s.,:/+%TZ-]*$|^\d{1,2}[ -][a-z]{3,9}[ -]\
 const MAX_FIGURE_LENGTH = 40;
 
 export type Layout = {
-  /** The title and header rows. */
+  /** Title, header and total rows. */
   headings: RosterRow[];
   body: RosterRow[];
   /** The columns that may hold the names; "all" where the text is a list and not a table. */
   columns: number[] | "all";
+  /** The user must say which column it is. */
+  isInDoubt: boolean;
 };
 
 export function findLayout(rows: RosterRow[]): Layout {
-  for (const [index, row] of rows
-    .slice(0, Math.min(MAX_TITLE_ROWS + 1, rows.length - 1))
-    .entries()) {
-    const columns = titledColumns(row);
-    if (columns.length > 0)
-      return { headings: rows.slice(0, index + 1), body: rows.slice(index + 1), columns };
-    if (filled(row).length > 1 && row.cells.some(isFigure) && index > 0) break;
+  const top = rows.slice(0, MAX_TITLE_ROWS + 1);
+  const headerAt = top.findIndex((row) => titledColumns(row, row === rows.at(-1)).length > 0);
+  const header = top[headerAt];
+  if (header) {
+    const columns = titledColumns(header, false);
+    return { ...splitTable(rows, headerAt + 1), columns, isInDoubt: columns.length > 1 };
   }
 
   const wide = rows.filter((row) => filled(row).length > 1);
-  const isOneLineList =
-    rows.length === 1 && !wide[0]?.cells.some((cell) => isFigure(cell) && /\D/.test(cell));
-  if (wide.length === 0 || isOneLineList) return { headings: [], body: rows, columns: "all" };
+  const hasDate = (row: RosterRow): boolean =>
+    row.cells.some((cell) => isFigure(cell) && /\D/.test(cell));
+  const isList = wide.length === 0 || (rows.length === 1 && !wide.some(hasDate));
+  return isList
+    ? { headings: [], body: rows, columns: "all", isInDoubt: false }
+    : guessLayout(rows, top);
+}
 
+/** For a table whose header is missing, or is in words that we do not know. */
+function guessLayout(rows: RosterRow[], top: readonly RosterRow[]): Layout {
   const width = Math.min(
     MAX_COLUMNS,
-    wide.reduce((most, row) => Math.max(most, row.cells.length), 0),
+    rows.reduce((most, row) => Math.max(most, row.cells.length), 0),
   );
-  const columns = Array.from({ length: width }, (_, index) => index);
-  const figures = columns.filter((column) => isMostly(cellsIn(rows, column), isFigure));
-  // A table of figures begins with its first figure. Whatever stands above is a title or a header.
-  const isHeading = (row: RosterRow): boolean =>
-    filled(row).length > 1
-      ? figures.every((column) => /^\D+$/.test(row.cells[column] ?? ""))
-      : false;
-  const start = figures.length > 0 ? rows.slice(0, MAX_TITLE_ROWS + 1).findIndex(isHeading) + 1 : 0;
-  const body = rows.slice(start);
+  const all = Array.from({ length: width }, (_, index) => index);
+  const figures = all.filter((column) => isMostly(cellsIn(rows, column), isFigure));
+  // A row with words where the figures belong is a header.
+  const isHeader = (row: RosterRow): boolean =>
+    figures.length > 0 && figures.every((column) => /^\D+$/.test(row.cells[column] ?? ""));
+  const { headings, body } = splitTable(rows, top.map(isHeader).lastIndexOf(true) + 1);
 
-  const wordy = columns.filter(
+  const wordy = all.filter(
     (column) => !figures.includes(column) && cellsIn(body, column).some(isName),
   );
   const likely = wordy.filter((column) => !holdsRanks(cellsIn(body, column), figures.length > 0));
-  const candidates = likely.length > 0 ? likely : wordy;
+  const columns = likely.length > 0 ? likely : wordy;
   return {
-    headings: rows.slice(0, start),
+    headings,
     body,
-    columns: candidates.length > 0 ? candidates : "all",
+    columns: columns.length > 0 ? columns : "all",
+    isInDoubt: columns.length > 0 && likely.length !== 1,
+  };
+}
+
+function splitTable(rows: RosterRow[], bodyStart: number): Pick<Layout, "headings" | "body"> {
+  const last = rows.at(-1);
+  const endsInTotal =
+    last &&
+    rows.length > bodyStart &&
+    last.cells.length > 1 &&
+    TOTALS.has(squeeze(filled(last)[0] ?? ""));
+  const bodyEnd = endsInTotal ? -1 : rows.length;
+  return {
+    headings: [...rows.slice(0, bodyStart), ...rows.slice(bodyEnd)],
+    body: rows.slice(bodyStart, bodyEnd),
   };
 }
 
@@ -77,16 +97,14 @@ export function cellsIn(rows: readonly RosterRow[], column: number): string[] {
   return rows.map((row) => row.cells[column] ?? "").filter((cell) => cell !== "");
 }
 
-function titledColumns(row: RosterRow): number[] {
+function titledColumns(row: RosterRow, isLastRow: boolean): number[] {
   const titles = row.cells.slice(0, MAX_COLUMNS).map(squeeze);
   const tier = NAME_TITLES.find((names) => titles.some((title) => names.has(title)));
   if (!tier || row.cells.some(isFigure)) return [];
 
-  // "Member" is also a rank, so it is a header only by itself or beside another.
-  const isDoubtful =
-    tier.has("member") &&
-    filled(row).length > 1 &&
-    !titles.some((title) => OTHER_TITLES.has(title));
+  // "Member" is also a rank, and a last row may be a list of names. Another title settles it.
+  const needsProof = isLastRow || (tier.has("member") && filled(row).length > 1);
+  const isDoubtful = needsProof && !titles.some((title) => OTHER_TITLES.has(title));
   return isDoubtful ? [] : titles.flatMap((title, column) => (tier.has(title) ? [column] : []));
 }
 

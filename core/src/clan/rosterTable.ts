@@ -3,15 +3,28 @@ import Papa from "papaparse";
 /** `line` is the row's line in the text or, for JSON, its place in the list. */
 export type RosterRow = { line: number; cells: string[] };
 
-export type TableFault = { kind: "brokenJson" } | { kind: "openQuote"; line: number };
+export type TableFault =
+  { kind: "brokenJson" | "tooManyCells" } | { kind: "openQuote"; line: number };
+
+/** Far more than any export of a full clan holds, and few enough to read at once. */
+const MAX_ROSTER_CELLS = 50_000;
 
 const SEPARATORS = ["\t", ";", ",", "|"];
 const INVISIBLES = /[\u200b-\u200f\u2060\ufeff]/g;
+/** Around a list that was copied out of a chat. */
+const CODE_FENCES = /^```\w*$/gm;
 const MAX_JSON_FIELDS = 40;
 
 /** Pasted text as rows of cells, whether it is JSON, a spreadsheet's text or a plain list. */
 export function readTable(pasted: string): RosterRow[] | TableFault {
-  const text = pasted.replace(INVISIBLES, "").replace(/\r\n?|[\u2028\u2029]/g, "\n");
+  const text = pasted
+    .replace(INVISIBLES, "")
+    .replace(/\r\n?|[\u2028\u2029]/g, "\n")
+    .replace(CODE_FENCES, "")
+    .trimEnd();
+  if (text.split(/[\n\t;,|]/, MAX_ROSTER_CELLS + 1).length > MAX_ROSTER_CELLS)
+    return { kind: "tooManyCells" };
+
   const rows = /^\s*(\[\s*["[\]{]|\{\s*")/.test(text) ? readJson(text) : readSeparated(text);
   if (!Array.isArray(rows)) return rows;
   return rows

@@ -66,16 +66,17 @@ export function bossKeysOf(readings: readonly (Stats | null)[]): BossKey[] {
   return inGameOrder(KNOWN_BOSSES, listed);
 }
 
-/** A row that the catalogue lacks goes after the row that it followed in its own reading. */
+/** A row that the catalogue lacks goes before the row that followed it in its own reading. */
 function inGameOrder(catalogue: readonly string[], lists: readonly string[][]): string[] {
   const order = [...catalogue];
   const placed = new Set(order);
   for (const keys of lists) {
-    keys.forEach((key, index) => {
-      if (placed.has(key)) return;
+    let follower: string | undefined;
+    for (const key of [...keys].reverse()) {
+      if (!placed.has(key)) order.splice(follower ? order.indexOf(follower) : order.length, 0, key);
       placed.add(key);
-      order.splice(order.indexOf(keys[index - 1] ?? "") + 1, 0, key);
-    });
+      follower = key;
+    }
   }
   const listed = new Set(lists.flat());
   return order.filter((key) => listed.has(key));

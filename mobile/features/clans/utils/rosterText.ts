@@ -25,9 +25,7 @@ export function describeSkip({ cause }: SkippedLine): string {
 /** Why the text as a whole cannot be read, if it cannot. */
 export function describeFault(roster: Roster): string | undefined {
   if (roster.kind === "openQuote") return t("roster.openQuote", { line: roster.line });
-  return roster.kind === "brokenJson" || roster.kind === "tooLarge"
-    ? t(`roster.${roster.kind}`)
-    : undefined;
+  return "options" in roster ? undefined : t(`roster.${roster.kind}`);
 }
 
 export function describeExcess({ kind, limit, by }: Excess): string {

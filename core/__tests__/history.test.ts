@@ -1,0 +1,192 @@
+import {
+  chartLine,
+  gainPerDay,
+  levelLines,
+  nearestDot,
+  paceOf,
+  thinPath,
+  timeAxis,
+  trendGain,
+  valueAxis,
+  withTimesInOrder,
+} from "@rivalry/core/history";
+import { DAY_MS, HOUR_MS } from "@rivalry/core/time";
+import fc from "fast-check";
+import { afterEach, describe, expect, test, vi } from "vitest";
+
+import { NOW, point } from "./arbitraries.ts";
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe("a chart's line", () => {
+  const mining = [point(400, 100_000), point(40, 300_000), point(0, 450_000)];
+
+  test("has every dot under All, spaced by time", () => {
+    const { path, gain } = chartLine(mining, "all", NOW);
+    expect(path.map(({ x }) => (NOW - x) / DAY_MS)).toEqual([400, 40, 0]);
+    expect([gain.amount, gainPerDay(gain)]).toEqual([350_000, 875]);
+  });
+
+  test("has a dot but no line or headline with one snapshot in range", () => {
+    expect(chartLine(mining, "30d", NOW)).toEqual({
+      dots: [mining[2]],
+      path: [],
+      gain: null,
+      previous: mining[1],
+    });
+  });
+
+  test("is flat where a value is known to have held, from the start of the range", () => {
+    const { path, gain, dots } = chartLine(
+      [point(20, 10, 5), point(4, 30, 2), point(1, 70)],
+      "7d",
+      NOW,
+    );
+    expect(path.map(({ x, y }) => [(NOW - x) / DAY_MS, y])).toEqual([
+      [7, 10],
+      [5, 10],
+      [4, 30],
+      [2, 30],
+      [1, 70],
+    ]);
+    expect([dots.length, gain.amount]).toEqual([2, 60]);
+  });
+
+  test("always agrees with its headline, even after the clock was set back", () => {
+    const anyPoints = fc.array(
+      fc.tuple(fc.integer({ min: -3, max: 40 }), fc.nat(3), fc.nat(1_000)),
+    );
+    fc.assert(
+      fc.property(anyPoints, fc.constantFrom("7d", "30d", "all"), (steps, range) => {
+        let value = 0;
+        const points = withTimesInOrder(
+          steps.map(([ago, held, gain]) => point(ago, (value += gain), ago - held)),
+          NOW,
+        );
+        const { path, gain, dots } = chartLine(points, range, NOW);
+        const times = path.map(({ x }) => x);
+        expect(times).toEqual([...times].sort((a, b) => a - b));
+        expect(times.filter((time) => time > NOW)).toEqual([]);
+        expect(gain === null).toBe(dots.length < 2);
+        if (gain)
+          expect([gain.from, gain.to, gain.amount]).toEqual([
+            times[0],
+            times.at(-1),
+            path.at(-1).y - path[0].y,
+          ]);
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  test("7 days are 168 hours across a change to summer time", () => {
+    vi.stubEnv("TZ", "Europe/London");
+    const now = Date.parse("2027-03-30T12:00:00Z");
+    const hoursAgo = (hours) => ({
+      ...point(0, 1),
+      takenAt: now - hours * HOUR_MS,
+      confirmedAt: now - hours * HOUR_MS,
+    });
+    expect(chartLine([hoursAgo(168.5), hoursAgo(167.5), hoursAgo(0)], "7d", now).dots).toHaveLength(
+      2,
+    );
+    expect(
+      timeAxis([now - 7 * DAY_MS, now], 7).ticks.map((tick) => new Date(tick).getHours()),
+    ).toEqual([0, 0, 0, 0, 0, 0, 0]);
+  });
+
+  test("thinning keeps the ends and a sudden jump", () => {
+    const path = Array.from({ length: 5_000 }, (_, x) => ({ x, y: x + (x >= 2_345 ? 1e6 : 0) }));
+    const thinned = thinPath(path, 100);
+    expect([thinned.length, thinned[0], thinned.at(-1)]).toEqual([100, path[0], path.at(-1)]);
+    const top = thinned.findIndex(({ y }) => y > 1e6);
+    expect(thinned[top].x - thinned[top - 1].x).toBeLessThan(100);
+  });
+
+  test("the scrubber finds the nearest dot", () => {
+    expect([500, 230, 210, 15, -9].map((ago) => nearestDot(mining, NOW - ago * DAY_MS))).toEqual([
+      0, 0, 1, 2, 2,
+    ]);
+  });
+});
+
+describe("the gain of a trend or a clan", () => {
+  const today = point(0, 3_600_000);
+
+  test("is not stretched from a reading weeks before the range", () => {
+    const points = [point(26, 1_000_000), today];
+    expect(trendGain(points, "30d", NOW).amount).toBe(2_600_000);
+    expect(trendGain(points, "7d", NOW)).toBeNull();
+  });
+
+  test("starts inside a stretch that syncs confirmed, or just before the range", () => {
+    expect(trendGain([point(26, 1_000_000, 1), today], "7d", NOW)).toMatchObject({
+      amount: 2_600_000,
+      from: NOW - 7 * DAY_MS,
+    });
+    expect(trendGain([point(7 + 1 / 24, 1_000_000), today], "7d", NOW).amount).toBe(2_600_000);
+  });
+
+  test("needs an hour, and is never negative", () => {
+    expect(trendGain([point(0.04, 1), today], "7d", NOW)).toBeNull();
+    expect(trendGain([point(3, 9_000_000), today], "7d", NOW).amount).toBe(0);
+  });
+});
+
+describe("axes", () => {
+  test("value labels are distinct and exact at any scale, and the data fits", () => {
+    const span = fc
+      .tuple(fc.nat(4_800_000), fc.nat(9), fc.nat(999))
+      .map(([low, power, size]) => [
+        low * 1_000,
+        low * 1_000 + Math.floor((size * 10 ** power) / 1_000),
+      ]);
+    fc.assert(
+      fc.property(span, ([low, high]) => {
+        const { span: shown, ticks, unit, decimals } = valueAxis([low, high]);
+        expect(
+          ticks.map((tick) => Math.round(Number((tick / unit).toFixed(decimals)) * unit)),
+        ).toEqual(ticks.map((tick) => tick + 0));
+        expect(ticks.length).toBeGreaterThanOrEqual(2);
+        expect(shown[0] < low && high < shown[1]).toBe(true);
+      }),
+      { numRuns: 1_000, examples: [[[13_034_431, 13_036_000]], [[0, 4_800_000_000]], [[0, 0]]] },
+    );
+  });
+
+  test("a flat line is centred", () => {
+    const [low, high] = valueAxis([5_000, 5_000]).span;
+    expect((low + high) / 2).toBe(5_000);
+  });
+
+  test("level lines show only when few are in view", () => {
+    expect(levelLines([700_000, 900_000]).map(({ level }) => level)).toEqual([70, 71, 72]);
+    expect([levelLines([0, 900_000]), levelLines([14e6, 30e6])]).toEqual([[], []]);
+  });
+});
+
+describe("pace", () => {
+  const pace = (points, skill = "mining") =>
+    paceOf(skill, points, chartLine(points, "all", NOW).gain);
+
+  test("counts the days to 99, or to the next milestone after it", () => {
+    expect(pace([point(10, 7_934_431), point(0, 8_934_431, 0, 95)])).toMatchObject({
+      level: 99,
+      days: 41,
+    });
+    expect(pace([point(10, 39e6), point(0, 40e6, 0, 99)])).toEqual({
+      xp: 50e6,
+      level: null,
+      days: 100,
+    });
+    expect(pace([point(10, 160e6), point(0, 170e6)], "overall")).toMatchObject({
+      xp: 200e6,
+      days: 30,
+    });
+  });
+
+  test("needs seven days of history, and some growth", () => {
+    expect(pace([point(6, 7e6), point(0, 9e6, 0, 95)])).toBeNull();
+    expect(pace([point(30, 9e6), point(0, 9e6, 0, 95)])).toBeNull();
+  });
+});
