@@ -1,4 +1,6 @@
 // The app against the real server, which runs in a child process. Import it in place of "./app".
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { API_TIMEOUT_MS } from "@rivalry/core/api";
 import { spawnBackend } from "@rivalry/testing/spawnBackend";
 import { buildStats } from "@rivalry/testing/stats";
 import axios from "axios";
@@ -6,10 +8,14 @@ import Constants from "expo-constants";
 import { act } from "expo-router/testing-library";
 import { AppState, Share } from "react-native";
 
+import { storageKeys } from "@/constants/storageKeys";
+import { currentSession } from "@/data/session";
+import { decodeFeedPage } from "@/data/storage/feedPages";
 import { useTracker } from "@/data/store";
 
 import * as app from "./app";
 
+export { axios };
 export { savedPlayer, screen, settle, type, world } from "./app";
 
 jest.mock("axios", () => {
@@ -37,7 +43,8 @@ export const stored = () => useTracker.getState();
 
 /** Set before the first test. */
 export const server = {};
-const realSetTimeout = setTimeout;
+const { setTimeout: realSetTimeout, queueMicrotask: realQueueMicrotask } = globalThis;
+const realPause = () => act(() => new Promise((resolve) => realSetTimeout(resolve, 5)));
 let callsInFlight = 0;
 let aheadMs = 0;
 let userCount = 0;
@@ -78,10 +85,12 @@ function catchUpWithServer() {
 
 /** Waits in real time for every call, and whatever it sets off. No time-out can fire meanwhile. */
 export async function calm() {
+  // Fake timers hold microtasks too, and each turn of the write queue waits for one.
+  globalThis.queueMicrotask = realQueueMicrotask;
   for (let quietTurns = 0; quietTurns < 3; quietTurns++) {
     while (callsInFlight > 0) {
       quietTurns = 0;
-      await act(() => new Promise((resolve) => realSetTimeout(resolve, 5)));
+      await realPause();
     }
     catchUpWithServer();
     await app.settle(20);
@@ -97,6 +106,28 @@ const calmly =
 export const [launch, restart, tap, pull] = [app.launch, app.restart, app.tap, app.pull].map(
   calmly,
 );
+
+/** Changes stored data as another screen would. */
+export const change = calmly((work) => act(work));
+
+/** Lets calls that the server is sitting on run into their time-out. */
+export async function timeOutCalls() {
+  while (callsInFlight > 0) {
+    await realPause();
+    await app.settle(API_TIMEOUT_MS);
+  }
+}
+
+/** The keychain stays, as it does on iOS. */
+export async function reinstall(path) {
+  await AsyncStorage.clear();
+  await restart(path);
+}
+
+export async function storedEvents() {
+  const keys = Array.from({ length: stored().feedPages }, (_, page) => storageKeys.feed(page));
+  return (await currentSession().disk.read(keys, decodeFeedPage)).flat();
+}
 
 /** Moves the phone's clock and the server's on together. */
 export async function passTime(ms) {
@@ -120,6 +151,13 @@ export async function enterCode(email = newAddress()) {
   await app.type("code-input", await server.codeFor(email));
   await tap("code-submit");
   return email;
+}
+
+export async function switchAccount(email = undefined) {
+  await restart("/settings");
+  await tap("Sign out");
+  await tap("Sign in");
+  await enterCode(email);
 }
 
 /** Someone on another phone, who talks to the server directly. */

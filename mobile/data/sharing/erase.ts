@@ -1,3 +1,5 @@
+import { forgetOfferedFiles } from "@/lib/files";
+
 import { replaceAllData } from "../open";
 import { useTracker } from "../store";
 import { dropToken, endSession, isSignedIn, sendSignedIn } from "./account";
@@ -17,4 +19,5 @@ export async function eraseOnServer(): Promise<void> {
 export async function eraseOnPhone(): Promise<void> {
   await endSession();
   await replaceAllData(async () => undefined);
+  forgetOfferedFiles();
 }

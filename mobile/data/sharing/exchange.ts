@@ -1,6 +1,7 @@
 import type { Page } from "@rivalry/core/api";
 import PQueue from "p-queue";
 
+import { reportCrash } from "@/lib/crashReports";
 import { ServerError, failedWith, type Call } from "@/lib/server";
 
 import { findSession, perSession, type Session } from "../session";
@@ -8,14 +9,14 @@ import { useTracker } from "../store";
 import { closePlayerIds } from "../sync/priorities";
 import { syncPlayers } from "../sync/syncRun";
 import { settleVerdicts } from "../sync/verdicts";
-import { ignoreSaveError, transact } from "../transact";
+import { SaveError, transact } from "../transact";
 import { accountSender, currentToken, isSignedIn, type Sender } from "./account";
 import { calls } from "./calls";
 import { changeSharing } from "./document";
 import { giveNotice } from "./notices";
 import { refreshPartnerEvents } from "./partnerEvents";
 import { applyChallenges, partnershipsToEnd } from "./partnerships";
-import { applyRace } from "./raceCopies";
+import { applyRaces } from "./raceCopies";
 import { sendEvents } from "./sendEvents";
 import { sendRaces } from "./sendRaces";
 import type { Visit } from "./visit";
@@ -43,7 +44,7 @@ export async function exchange(): Promise<boolean> {
     try {
       return await visitServer(session, send);
     } catch (error) {
-      if (!(error instanceof ServerError)) ignoreSaveError(error);
+      if (!(error instanceof ServerError || error instanceof SaveError)) reportCrash(error);
       return false;
     }
   });
@@ -75,7 +76,7 @@ async function visitServer(session: Session, send: Sender): Promise<boolean> {
     // Restored data may date from before this sign-in.
     changeSharing(draft, { account: "signedIn" });
     const heard = applyChallenges(draft, userId, challenges);
-    races.forEach((race) => applyRace(draft, userId, race));
+    applyRaces(draft, userId, races);
     return heard;
   }, session);
   if (notices === null) return visitServer(session, send);

@@ -10,6 +10,7 @@ import {
 
 import type { Records } from "../storage/records";
 import type { Draft } from "../transact";
+import { changeSharing } from "./document";
 import { pairOf } from "./partnerships";
 
 export function openSharedRaces({ races }: Pick<Records, "races">): Race[] {
@@ -35,7 +36,8 @@ export function awaitsJudgement({ status, participants }: Race): boolean {
 export function applyRace(draft: Draft, userId: string, shared: SharedRace): void {
   const id = copyIdOf(shared);
   const copy = draft.races.get(id);
-  if (copy && !isRaceOpen(copy)) return;
+  const { endedRaceIds } = draft.sharing;
+  if (copy ? !isRaceOpen(copy) : endedRaceIds.includes(shared.id)) return;
 
   const playerIds = racerIdsOf(draft, userId, shared) ?? copy?.playerIds;
   if (!playerIds) return;
@@ -47,6 +49,14 @@ export function applyRace(draft: Draft, userId: string, shared: SharedRace): voi
       ? withProgress(told, [laterReading(copy, told, 0), laterReading(copy, told, 1)])
       : told;
   if (JSON.stringify(race) !== JSON.stringify(copy)) storeRace(draft, race);
+  if (!isRaceOpen(race)) changeSharing(draft, { endedRaceIds: [...endedRaceIds, shared.id] });
+}
+
+/** Takes the whole list of an account's races. */
+export function applyRaces(draft: Draft, userId: string, races: readonly SharedRace[]): void {
+  races.forEach((race) => applyRace(draft, userId, race));
+  const listed = new Set(races.map(({ id }) => id));
+  changeSharing(draft, { endedRaceIds: draft.sharing.endedRaceIds.filter((id) => listed.has(id)) });
 }
 
 /** Ends a race that the server will never judge, with no winner. */

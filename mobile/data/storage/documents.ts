@@ -49,6 +49,8 @@ const sharingSchema = z.object({
   account: z.enum(["never", "signedIn", "signedOut"]).default("never"),
   partnerships: z.array(knownPartnershipSchema).default([]),
   waiting: z.array(waitingLinkSchema).default([]),
+  /** Ended races that the server still lists, so that one deleted here is not copied again. */
+  endedRaceIds: z.array(z.string()).default([]),
   /** The challenge that is open on the screen, and the name given for it. */
   invitation: z.object({ id: z.string(), name: z.string().nullable() }).nullable().default(null),
   /** The newest stored event that has been considered for upload. */
