@@ -3,6 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import { slugOf } from "@rivalry/core/game";
 import { startBackend } from "@rivalry/testing/backend";
 import { fillBrowserStorage } from "@rivalry/testing/browserStorage";
+import { IN_FRONT } from "@rivalry/testing/chromium";
 import { HiscoresStandIn } from "@rivalry/testing/hiscores";
 import { serveHiscores } from "@rivalry/testing/hiscoresServer";
 import { savedEntries } from "@rivalry/testing/savedData";
@@ -11,8 +12,7 @@ export { expect };
 
 /** One browser profile, used as a player would use a phone. */
 export function phoneIn(page, url, hiscores) {
-  // Screens further back in the stack stay in the page, so only what is in front counts.
-  const inFront = page.locator(':visible:not([aria-hidden="true"] *)');
+  const inFront = page.locator(IN_FRONT);
   const byId = (id) => page.getByTestId(id).and(inFront);
   return {
     page,

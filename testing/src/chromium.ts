@@ -17,3 +17,6 @@ export function chromiumOptions(): LaunchOptions {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch(chromiumOptions());
 }
+
+/** Screens further back in the stack stay in the page. This Playwright selector leaves them out. */
+export const IN_FRONT = ':visible:not([aria-hidden="true"] *)';

@@ -44,6 +44,11 @@ export class HiscoresStandIn {
     return this;
   }
 
+  update(name: string, change: (stats: Stats) => Stats): void {
+    const player = this.players.get(nameKeyOf(name));
+    if (player) this.set(name, change(player.stats), player.boards);
+  }
+
   remove(name: string): void {
     this.players.delete(nameKeyOf(name));
   }

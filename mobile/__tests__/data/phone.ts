@@ -1,19 +1,18 @@
-import { randomUUID } from "node:crypto";
-
 import { createHttpSource, HISCORES_TIMEOUT_MS } from "@rivalry/core/hiscores";
 import { HiscoresStandIn } from "@rivalry/testing/hiscores";
 import { MemoryStore } from "@rivalry/testing/memoryStore";
+import { openInNode } from "@rivalry/testing/nodePhone";
 import { savedEntries } from "@rivalry/testing/savedData";
 import { afterEach, beforeEach, vi } from "vitest";
 
-import { storageKeys } from "@/constants/storageKeys";
-import { closeTracker, openTracker } from "@/data/open";
+import { closeTracker } from "@/data/open";
 import { addPlayer, findByName } from "@/data/players/addPlayer";
 import { currentSession } from "@/data/session";
 import { readSnapshots } from "@/data/storage/archive";
-import { decodeFeedPage } from "@/data/storage/feedPages";
 import { useTracker } from "@/data/store";
 import { syncPlayers } from "@/data/sync/syncRun";
+
+export { storedEvents } from "@rivalry/testing/nodePhone";
 
 export const START = Date.parse("2027-01-06T12:00:00Z");
 
@@ -33,11 +32,6 @@ export const snapshotsOf = (name) => readSnapshots(currentSession().disk, player
 /** Lets work that nobody awaits, such as a sweep, come to its end. */
 export const rest = () => new Promise((resolve) => setImmediate(resolve));
 
-export async function storedEvents() {
-  const keys = Array.from({ length: state().feedPages }, (_, page) => storageKeys.feed(page));
-  return (await currentSession().disk.read(keys, decodeFeedPage)).flatMap((page) => page ?? []);
-}
-
 /** The real data layer, on a storage in memory and stand-in hiscores. */
 export async function openPhone(saved = undefined) {
   const hiscores = new HiscoresStandIn();
@@ -50,16 +44,12 @@ export async function openPhone(saved = undefined) {
     /** Opens whatever is stored now. Work left over from before can no longer reach the storage. */
     async restart(entries = phone.storage.values) {
       phone.storage = new MemoryStore(entries);
-      await openTracker({
-        storage: phone.storage,
-        hiscores: createHttpSource({
-          baseUrl: "",
-          get: (url) => Promise.race([hiscores.get(url), timeout()]),
-          now: Date.now,
-        }),
-        isOffline: async () => phone.isOffline,
-        newId: randomUUID,
-      });
+      const get = (url) => Promise.race([hiscores.get(url), timeout()]);
+      await openInNode(
+        phone.storage,
+        createHttpSource({ baseUrl: "", get, now: Date.now }),
+        () => phone.isOffline,
+      );
       await rest();
     },
 

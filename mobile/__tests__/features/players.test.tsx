@@ -4,6 +4,7 @@ import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
+import { waitFor } from "expo-router/testing-library";
 
 import {
   addPlayer,
@@ -178,8 +179,10 @@ describe("Player Detail", () => {
     await tap("answer-yes");
 
     expect(screen.getByTestId("player-moss-otter")).toBeOnTheScreen();
-    const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-    expect(stored).not.toMatch(new RegExp(`Tin Heron|${idOf("Tin Heron")}`));
+    await waitFor(async () => {
+      const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(stored.join()).not.toMatch(new RegExp(`Tin Heron|${idOf("Tin Heron")}`));
+    });
   });
 });
 

@@ -13,7 +13,7 @@ const withHistory = (name, ...steps) => ({
   name,
   history: steps.map(([daysAgo, stats]) => ({ stats, takenAt: Date.now() - daysAgo * DAY_MS })),
 });
-const dots = () => screen.queryAllByTestId("chart-point", { includeHiddenElements: true });
+const dots = () => screen.queryAllByTestId("chart-point");
 const gain = () => screen.queryByTestId("chart-gain")?.props["aria-label"];
 const chosen = () => screen.getByTestId("chart-scrubber").props["aria-valuetext"];
 
@@ -106,8 +106,6 @@ test("a rival can be put on the chart, and a week of history gives a pace", asyn
   expect(screen.getByText(/99 in about 41 days/)).toBeOnTheScreen();
   await tap("chart-rival-tin-heron");
   await tap("scale-gain");
-  expect(screen.getAllByTestId("chart-rival-point", { includeHiddenElements: true })).toHaveLength(
-    2,
-  );
+  expect(screen.getAllByTestId("chart-rival-point")).toHaveLength(2);
   expect(screen.getByText(/^\+900 since/)).toBeOnTheScreen();
 });

@@ -96,6 +96,7 @@ test("it syncs while open, keeps its filter, and marks a new lead until the next
   expect(rowKeys()).toEqual(["attack", "cooking"]);
   expect(screen.getByTestId("rivalry-row-cooking")).toHaveTextContent(/New lead/);
 
+  await settle();
   await restart(RIVALRY);
   await tap("filter-winning");
   expect(screen.getByTestId("rivalry-row-cooking")).not.toHaveTextContent(/New lead/);

@@ -34,7 +34,7 @@ export function useGains(
   return { gains: data, hasFailed: isError, retry: () => void refetch() };
 }
 
-async function readGains(
+export async function readGains(
   players: readonly TrackedPlayer[],
   measure: GainMeasure | null,
 ): Promise<Map<string, Gain>> {

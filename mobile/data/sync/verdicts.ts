@@ -24,8 +24,9 @@ const MAX_READING_GAP_MS = 2 * LOOKUP_INTERVAL_MS;
  * stored, so a judgement that a kill prevented is made the next time, and none is made twice.
  */
 export async function settleVerdicts(session: Session): Promise<void> {
+  let pending = new Set<string>();
   await transact((draft) => {
-    const pending = pendingPlayerIds(session);
+    pending = pendingPlayerIds(session);
     const settled = (id: string): TrackedPlayer | undefined =>
       pending.has(id) ? undefined : draft.players.get(id);
     for (const race of draft.races.values()) {
@@ -37,7 +38,8 @@ export async function settleVerdicts(session: Session): Promise<void> {
       if (me && rival) settleLeads(draft, rivalry, { me, rival });
     }
   }, session).catch(ignoreSaveError);
-  if (pendingPlayerIds(session).size === 0) announceNews(session);
+  // A look-up that ended during the write has yet to be judged, and its sync is announced as one.
+  if (pending.size + pendingPlayerIds(session).size === 0) announceNews(session);
 }
 
 function settleRace(draft: Draft, race: Race, first: TrackedPlayer, second: TrackedPlayer): void {

@@ -37,7 +37,7 @@ export const Plot = memo(function Plot({
   const fadeId = `fade${useId().replace(/\W/g, "")}`;
   const frame = { standalone: false, width, height, padding, domain };
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg width={width} height={height}>
       <Defs>
         <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={palette.gold} stopOpacity={0.28} />

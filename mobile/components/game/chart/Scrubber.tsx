@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, PointerType } from "react-native-gesture-handler";
 
 const SLOP_PT = 8;
 const STEPS: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
@@ -32,12 +32,16 @@ export function Scrubber({
 }: Props): ReactNode {
   const gesture = useMemo(() => {
     const point = ({ x }: { x: number }): void => onPoint(left + x);
+    // A browser reports a finger as hovering too, even one that is only scrolling.
+    const hover = (event: { x: number; pointerType: PointerType }): void => {
+      if (event.pointerType !== PointerType.TOUCH) point(event);
+    };
     // A drag that starts up or down is the page's scroll.
     const drag = Gesture.Pan().activeOffsetX([-SLOP_PT, SLOP_PT]).failOffsetY([-SLOP_PT, SLOP_PT]);
     return Gesture.Simultaneous(
       drag.runOnJS(true).withTestId("chart-drag").onStart(point).onUpdate(point),
       Gesture.Tap().maxDistance(SLOP_PT).runOnJS(true).onEnd(point),
-      Gesture.Hover().runOnJS(true).onBegin(point).onUpdate(point),
+      Gesture.Hover().runOnJS(true).onBegin(hover).onUpdate(hover),
     );
   }, [left, onPoint]);
 

@@ -58,7 +58,7 @@ export function XpChart({ traces, width, height, showsLevels, summary }: Props):
   const change = before ? signed(dot.value - before.value) : "";
   return (
     <Column space="xs">
-      <Row aria-hidden testID="chart-readout">
+      <Row testID="chart-readout">
         <Column space="none" grow>
           <Txt kind="label" tight>
             {xp}

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { useNow } from "@/components/ui/useNow";
+import { useTracker } from "@/data/store";
 import { countFinished, useSyncRuns, type SyncRun } from "@/data/sync/runStore";
 import { t } from "@/locales";
 import { waitUntil } from "@/locales/format";
@@ -50,6 +51,7 @@ export function SyncStatus({ sync, keepsCount = false }: Props): ReactNode {
 
 function Progress({ run }: { run: SyncRun }): ReactNode {
   const [finished, total] = [countFinished(run), run.playerIds.length];
+  const problems = useTracker((state) => describeProblems(run, state.players));
   const count = t("sync.progress", { finished, total });
   return (
     <Column space="xs">
@@ -58,7 +60,7 @@ function Progress({ run }: { run: SyncRun }): ReactNode {
           {count}
         </Txt>
         <Txt kind="small" tone="trail" align="right" grow tight={run.phase === "running"}>
-          {describeProblems(run)}
+          {problems}
         </Txt>
       </Row>
       <Bar thin label={count} parts={[{ fraction: finished / Math.max(1, total), tone: "gold" }]} />

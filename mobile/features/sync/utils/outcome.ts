@@ -1,7 +1,10 @@
+import { MAX_TRACKED_PLAYERS } from "@rivalry/core/player";
+
 import { toast } from "@/components/ui/toast";
 import type { AddFailure } from "@/data/players/addPlayer";
+import type { Records } from "@/data/storage/records";
 import { countAttempts, type SyncRun } from "@/data/sync/runStore";
-import { MAX_TRACKED_PLAYERS } from "@rivalry/core/player";
+import { lastAttemptOf } from "@/data/sync/syncPlayer";
 import { t } from "@/locales";
 import { waitUntil } from "@/locales/format";
 
@@ -21,9 +24,19 @@ export function toastOutcome(run: SyncRun): void {
     );
 }
 
-/** "2 not found, 1 failed", or nothing where all went well. */
-export function describeProblems(run: SyncRun): string {
-  return PROBLEMS.map((kind) => ({ kind, count: countAttempts(run, kind) }))
+/** "2 not found, 1 failed", leaving out what has since been put right, say by editing a name. */
+export function describeProblems({ attempts }: SyncRun, players: Records["players"]): string {
+  const standing = [...attempts].flatMap(([id, attempt]) => {
+    const player = players.get(id);
+    const isMended =
+      !player ||
+      (attempt !== "unsaved" && attempt !== "skipped" && lastAttemptOf(player) === "fresh");
+    return isMended ? [] : attempt;
+  });
+  return PROBLEMS.map((kind) => ({
+    kind,
+    count: standing.filter((attempt) => attempt === kind).length,
+  }))
     .filter(({ count }) => count > 0)
     .map(({ kind, count }) => t(`sync.problems.${kind}`, { count }))
     .join(", ");
