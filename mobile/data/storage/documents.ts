@@ -1,3 +1,4 @@
+import { RANGES } from "@rivalry/core/history";
 import { z } from "zod";
 
 const settingsSchema = z.object({
@@ -10,6 +11,7 @@ const settingsSchema = z.object({
       leadChange: z.boolean(),
     })
     .default({ levelUp: true, milestone: true, raceResult: true, leadChange: true }),
+  chartRange: z.enum(RANGES).default("7d"),
   backgroundSync: z.boolean().default(true),
 });
 

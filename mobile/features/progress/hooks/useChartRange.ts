@@ -1,22 +1,17 @@
 import type { Range } from "@rivalry/core/history";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
-import { currentSession, perSession } from "@/data/session";
+import { useTracker } from "@/data/store";
+import { ignoreSaveError, transact } from "@/data/transact";
 
-const lastChoice = perSession<{ range: Range }>(() => ({ range: "7d" }));
-
-function remember(range: Range): void {
-  lastChoice(currentSession()).range = range;
-}
-
-/** A chart opens on the range that was last chosen, for as long as the app stays open. */
+/** A chart opens on the range that was last chosen. The tap does not wait for it to be stored. */
 export function useChartRange(): [Range, (range: Range) => void] {
-  const [range, setRange] = useState(() => lastChoice(currentSession()).range);
-  return [
-    range,
-    (chosen) => {
-      remember(chosen);
-      setRange(chosen);
-    },
-  ];
+  const [range, setRange] = useState(() => useTracker.getState().settings.chartRange);
+  useEffect(() => {
+    transact((draft) => {
+      if (draft.settings.chartRange !== range)
+        draft.settings = { ...draft.settings, chartRange: range };
+    }).catch(ignoreSaveError);
+  }, [range]);
+  return [range, setRange];
 }
