@@ -1,3 +1,4 @@
+import { exchange } from "@/data/sharing/exchange";
 import { startTracker } from "@/data/start";
 import { useTracker, type TrackerState } from "@/data/store";
 import { syncClosePlayers } from "@/data/sync/automatic";
@@ -29,6 +30,8 @@ async function syncInBackground(): Promise<boolean> {
 
   startNotifying();
   const run = await syncClosePlayers();
+  // Only the server can decide a shared race.
+  await exchange();
   await noticesRaised();
   return run?.phase === "done";
 }
