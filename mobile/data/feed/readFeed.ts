@@ -1,13 +1,12 @@
 import { CONTEST_TYPES, isMyEvent, type FeedEvent, type FeedScope } from "@rivalry/core/feed";
-import type { TrackedPlayer } from "@rivalry/core/player";
 
 import { storageKeys } from "@/constants/storageKeys";
 
 import type { Disk } from "../storage/disk";
 import { decodeFeedPage, type StoredEvent } from "../storage/feedPages";
 
-/** A few screenfuls. */
-const EVENTS_PER_SLICE = 30;
+/** More than a screenful. */
+const EVENTS_PER_SLICE = 15;
 /** Where few events are mine, a slice ends early, so that those found so far are shown. */
 const PAGES_PER_READ = [1, 2, 4, 8, 16, 32];
 
@@ -49,13 +48,12 @@ export async function readFeedSlice(
 /** Under the players' present names, and without the events of those who are gone. */
 export function withPresentNames(
   events: readonly StoredEvent[],
-  players: ReadonlyMap<string, Pick<TrackedPlayer, "id" | "name">>,
+  namesById: ReadonlyMap<string, string>,
 ): FeedEvent[] {
-  return events.flatMap((event) => {
-    const player = players.get(event.playerId);
-    const opponent = event.opponent && players.get(event.opponent.id);
-    if (!player || opponent === undefined) return [];
-    const named = opponent && { id: opponent.id, name: opponent.name };
-    return [{ ...event, playerName: player.name, opponent: named }];
+  return events.flatMap(({ opponent, ...event }) => {
+    const playerName = namesById.get(event.playerId);
+    const name = opponent ? namesById.get(opponent.id) : "";
+    if (playerName === undefined || name === undefined) return [];
+    return [{ ...event, playerName, opponent: opponent && { id: opponent.id, name } }];
   });
 }

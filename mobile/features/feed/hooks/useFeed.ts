@@ -1,6 +1,7 @@
 import { feedRows, withoutKnown, type FeedRow, type FeedScope } from "@rivalry/core/feed";
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { withPresentNames } from "@/data/feed/readFeed";
 import { useStoredFeed, type StoredFeed } from "@/data/feed/useStoredFeed";
@@ -16,16 +17,19 @@ export function useFeed(scope: FeedScope): Feed {
   const isShown = useIsFocused();
   const { events, ...stored } = useStoredFeed(scope, isShown);
   const partners = usePartnerEvents();
-  const players = useTracker((state) => state.players);
+  // Names alone, or each reply of a sync would draw the feed again.
+  const names = useTracker(
+    useShallow(({ players }) => new Map([...players].map(([id, { name }]) => [id, name]))),
+  );
   const isEveryone = scope === "everyone";
 
   const rows = useMemo(() => {
-    const own = withPresentNames(events, players);
+    const own = withPresentNames(events, names);
     // A partner's older events wait until ours have been read as far back, to keep the order.
     const readBackTo = stored.hasMore ? (events.at(-1)?.occurredAt ?? Infinity) : -Infinity;
     const shared = isEveryone ? withoutKnown(partners.events, [...own, ...events]) : [];
     return feedRows([...own, ...shared.filter((event) => event.occurredAt >= readBackTo)]);
-  }, [events, players, stored.hasMore, isEveryone, partners.events]);
+  }, [events, names, stored.hasMore, isEveryone, partners.events]);
 
   const needsMore = isShown && rows.length < SCREENFUL && !stored.isReading && !stored.hasFailed;
   useEffect(() => {
