@@ -20,6 +20,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/__tests__/{features,lib}/**/*.test.{ts,tsx}"],
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/edges.ts"],
+    // Or a queue of writes would move on only when a timer happens to fire.
+    fakeTimers: { doNotFake: ["queueMicrotask", "nextTick"] },
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join("|")})`],
     moduleNameMapper: {
