@@ -1,3 +1,4 @@
+import buildProperties from "expo-build-properties/plugin";
 import type { ExpoConfig } from "expo/config";
 import {
   AndroidConfig,
@@ -52,10 +53,9 @@ const withLocalNotificationsOnly: ConfigPlugin = (config) => {
 const FIREBASE_PLUGINS: ExpoConfig["plugins"] = [
   ["@react-native-firebase/app", { ios: { disableSPM: true } }],
   "@react-native-firebase/crashlytics",
-  [
-    "expo-build-properties",
-    { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } },
-  ],
+  buildProperties({
+    ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] },
+  }),
 ];
 
 const config: ExpoConfig = {
