@@ -1,5 +1,4 @@
-import { isRunningInExpoGo } from "expo";
-import Constants from "expo-constants";
+import Constants, { ExecutionEnvironment } from "expo-constants";
 
 type Firebase = typeof import("@react-native-firebase/crashlytics");
 
@@ -28,7 +27,8 @@ export function reportCrash(error: unknown): void {
 
 /** Null unless this is a build that was made with Firebase's files; any other lacks the module. */
 function loadFirebase(): Firebase | null {
-  if (Constants.expoConfig?.extra?.hasFirebase !== true || isRunningInExpoGo()) return null;
+  const isExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+  if (isExpoGo || Constants.expoConfig?.extra?.hasFirebase !== true) return null;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw without it
   return require("@react-native-firebase/crashlytics");
 }

@@ -1,0 +1,20 @@
+import { KNOWN_SKILLS } from "@rivalry/core/game";
+import { levelBands } from "@rivalry/core/guide";
+import { expect, test } from "vitest";
+
+test.each(KNOWN_SKILLS)(
+  "%s has methods from its first level on, in order, with sound rates",
+  (skill) => {
+    const methods = levelBands(skill).flatMap((band) => band.methods);
+    const levels = methods.map(({ minLevel }) => minLevel);
+    expect(methods.length).toBeGreaterThanOrEqual(5);
+    expect(levels[0]).toBe(skill === "hitpoints" ? 10 : 1);
+    expect(levels).toEqual([...levels].sort((a, b) => a - b));
+    expect(new Set(methods.map(({ name }) => name)).size).toBe(methods.length);
+    for (const { xpPerHour, lowXpPerHour } of methods.filter(
+      (method) => method.xpPerHour !== null,
+    )) {
+      expect(xpPerHour).toBeGreaterThan(lowXpPerHour ?? 0);
+    }
+  },
+);

@@ -1,0 +1,89 @@
+import { HOUR_MS } from "@rivalry/core/time";
+import { idOf } from "@rivalry/testing/savedData";
+import { buildStats } from "@rivalry/testing/stats";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { readFeedSlice } from "@/data/feed/readFeed";
+import { currentSession } from "@/data/session";
+import { useTracker } from "@/data/store";
+
+import { openPhone, skip } from "./phone";
+
+const [OTTER, HERON] = [idOf("Moss Otter"), idOf("Tin Heron")];
+
+function feedOf(count, isMine) {
+  const events = Array.from({ length: count }, (_, i) => ({
+    playerId: isMine(i) ? OTTER : HERON,
+    playerName: "Someone",
+    type: "levelUp",
+    skillKey: "mining",
+    value: i,
+    occurredAt: i,
+    opponent: null,
+    subjectId: null,
+    outcome: null,
+  }));
+  return { players: [], events };
+}
+
+async function readAll(scope) {
+  const events = [];
+  for (let unread = useTracker.getState().feedPages; unread > 0;) {
+    const slice = await readFeedSlice(currentSession().disk, unread, scope, OTTER);
+    events.push(...slice.events);
+    unread = slice.unreadPages;
+  }
+  return events;
+}
+
+test("reading slice by slice gives each event of a scope once, newest first", async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.nat(1_500), fc.integer({ min: 1, max: 400 }), async (count, every) => {
+      await openPhone(feedOf(count, (i) => i % every === 0));
+      const all = Array.from({ length: count }, (_, i) => count - 1 - i);
+      const values = async (scope) => (await readAll(scope)).map(({ value }) => value);
+      expect(await values("everyone")).toEqual(all);
+      expect(await values("mine")).toEqual(all.filter((i) => i % every === 0));
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test("the first slice of 50,000 events reads one page, and a bounded few where none is mine", async () => {
+  const { storage } = await openPhone(feedOf(50_000, () => false));
+  for (const [scope, pagesRead] of [
+    ["everyone", 1],
+    ["mine", 63],
+  ]) {
+    storage.keysRead.length = 0;
+    await readFeedSlice(currentSession().disk, 500, scope, OTTER);
+    expect(storage.keysRead).toHaveLength(pagesRead);
+  }
+});
+
+test("a kill after any write of a sync neither loses its events nor doubles them", async () => {
+  const names = ["Moss Otter", "Tin Heron"];
+  const players = names.map((name, i) => ({
+    name,
+    history: [
+      { stats: buildStats({ levels: { fishing: 69 + i } }), takenAt: Date.now() - HOUR_MS },
+    ],
+  }));
+  for (let writes = 0, wasKilled = true; wasKilled; writes++) {
+    const phone = await openPhone({ players, rivalries: [names] });
+    phone.hiscores.set("Moss Otter", buildStats({ levels: { fishing: 71 } }));
+    phone.storage.maxWrites = writes;
+    await phone.pull(...names);
+    wasKilled = phone.storage.writeCount === writes;
+
+    skip(HOUR_MS);
+    await phone.restart();
+    await phone.pull(...names);
+    expect((await readAll("everyone")).map(({ type, value }) => `${type} ${value}`)).toEqual([
+      "leadChange 76818",
+      "levelUp 71",
+      "levelUp 70",
+    ]);
+  }
+});

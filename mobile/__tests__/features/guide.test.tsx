@@ -1,0 +1,42 @@
+import { buildStats } from "@rivalry/testing/stats";
+
+import { launch, savedPlayer, screen, tap } from "../support/app";
+
+const me = (recipe) => ({
+  me: "Moss Otter",
+  players: [savedPlayer("Moss Otter", buildStats(recipe))],
+});
+
+test("a skill's page has my progress, methods by band and the whole XP table", async () => {
+  await launch("/", me({ xp: { fishing: 700_000 } }));
+  await tap("Skilling Guide");
+  await tap("guide-fishing");
+  expect(screen.getByText("37,627 XP to level 70")).toBeOnTheScreen();
+  expect(screen.getByText("Unlocked at 50–69")).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText("Level 62, Monkfish, About 36,000 to 42,000 XP/h"),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText("Level 1, Netting shrimp and anchovies")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Level 99: 13,034,431 XP")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Level 69, your level: 668,051 XP")).toBeOnTheScreen();
+});
+
+test.each([
+  ["runs on to 200M at 99", { xp: { mining: 150_000_000 } }, "50,000,000 XP to 200M"],
+  ["is not made up for a hidden skill", { hidden: ["mining"] }, /show no Mining XP for Moss Otter/],
+])("progress %s", async (_, recipe, text) => {
+  await launch("/guide/mining", me(recipe));
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("with no account, the guide leads to adding one", async () => {
+  await launch("/guide/sailing");
+  expect(screen.getByText("The Gwenith Glide")).toBeOnTheScreen();
+  await tap("Add your account");
+  expect(screen.getByText("Add your account to begin")).toBeOnTheScreen();
+});
+
+test("an unknown skill gives a way back", async () => {
+  await launch("/guide/constructor");
+  expect(screen.getByLabelText("Go to Home")).toBeOnTheScreen();
+});
