@@ -54,6 +54,8 @@ describe("a race", () => {
   test("expires at its end, offline too, with the largest gain and no winner", async () => {
     await launch("/race/r", racing());
     await syncWith({ "Moss Otter": miner(1_104_000) });
+    await settle(MINUTE_MS);
+    expectStatus("Active22 hours 59 min left");
     world.isOffline = true;
     skip(DAY_MS);
     await settle(2_000);

@@ -1,6 +1,5 @@
 import { awaitsVerdict, decidedAt, racerGain, type Race } from "@rivalry/core/race";
 import { MINUTE_MS } from "@rivalry/core/time";
-import { formatDuration } from "date-fns/formatDuration";
 
 import { t } from "@/locales";
 import { dayAndTime, exact } from "@/locales/format";
@@ -42,7 +41,11 @@ function largestGain({ participants: [first, second] }: Race): string {
 function timeLeft(ms: number): string {
   const total = Math.ceil(ms / MINUTE_MS);
   const [days, hours] = [Math.floor(total / (24 * 60)), Math.floor(total / 60) % 24];
-  const time = formatDuration(days > 0 ? { days, hours } : { hours, minutes: total % 60 });
+  const say = (unit: "days" | "hours" | "minutes", count: number): string =>
+    count > 0 ? t(`races.${unit}`, { count }) : "";
+  const time = [say("days", days), say("hours", hours), say("minutes", days > 0 ? 0 : total % 60)]
+    .filter(Boolean)
+    .join(" ");
   return t("races.timeLeft", { time });
 }
 
