@@ -13,6 +13,7 @@ export function spacePrefix(space: number): string {
 export const storageKeys = {
   index: "index",
   record: (table: string, id: string) => `${table}/${id}`,
+  lookupNote: (playerId: string) => `lookups/${playerId}`,
   history: (playerId: string, chunk: number | "") => `history/${playerId}/${chunk}`,
   feed: (page: number | "") => `feed/${page}`,
   journal: "journal",

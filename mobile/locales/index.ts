@@ -1,10 +1,6 @@
 import { createInstance } from "i18next";
 
-import accountCopy from "./account.en.json";
-import en from "./en.json";
-import racesCopy from "./races.en.json";
-
-const translation = { ...en, ...racesCopy, ...accountCopy };
+import translation from "./en.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -103,14 +103,14 @@ describe("what is read and written", () => {
     }
   });
 
-  test("a look-up that finds no change writes no history", async () => {
+  test("a look-up that finds no change writes only a small note", async () => {
     const phone = await openPhone(twoPlayers(100));
     const before = new Map(phone.storage.values);
     await phone.pull(OTTER);
     const changed = [...phone.storage.values]
       .filter(([key, value]) => before.get(key) !== value)
       .map(([key]) => key);
-    expect(changed.sort()).toEqual(["rivalry/1/pace", `rivalry/1/players/${idOf(OTTER)}`]);
+    expect(changed.sort()).toEqual([`rivalry/1/lookups/${idOf(OTTER)}`, "rivalry/1/pace"]);
   });
 });
 

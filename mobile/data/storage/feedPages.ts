@@ -84,7 +84,11 @@ export async function appendToFeed(
   const firstPage = Math.max(0, pageCount - 1);
   const tail = (await disk.readOne(storageKeys.feed(firstPage), decodeFeedPage)) ?? [];
   const changes = packFeed([...tail, ...events], firstPage);
-  return { changes, pageCount: firstPage + changes.length };
+  // A last page that is full has not changed.
+  return {
+    changes: changes.slice(tail.length === PAGE_LENGTH ? 1 : 0),
+    pageCount: firstPage + changes.length,
+  };
 }
 
 export function packFeed(events: readonly StoredEvent[], firstPage = 0): Change[] {

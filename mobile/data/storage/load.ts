@@ -5,7 +5,8 @@ import { storageKeys } from "@/constants/storageKeys";
 import { keyNumbers, withArchivedLatest } from "./archive";
 import type { Change, Disk } from "./disk";
 import { DOCUMENT_NAMES, DOCUMENT_SCHEMAS, defaultDocuments, type Documents } from "./documents";
-import { encodePlayer } from "./playerRecord";
+import { lookupNoteSchema, withLookupNote } from "./lookupNote";
+import { playerChanges } from "./playerRecord";
 import {
   TABLE_DECODERS,
   encodeIndex,
@@ -22,9 +23,10 @@ export async function loadRecords(disk: Disk, onLoss: () => void): Promise<Recor
   const storedIndex = await disk.readOne(storageKeys.index, (json) => indexSchema.parse(json));
   const index = storedIndex ?? (await indexFromKeys(disk));
   const playerIds = index.players.map(([id]) => id);
-  const [documents, readPlayers, rivalries, clans, races] = await Promise.all([
+  const [documents, readPlayers, notes, rivalries, clans, races] = await Promise.all([
     readDocuments(disk),
     readTable(disk, "players", playerIds),
+    disk.read(playerIds.map(storageKeys.lookupNote), (json) => lookupNoteSchema.parse(json)),
     readTable(disk, "rivalries", index.rivalries),
     readTable(disk, "clans", index.clans),
     readTable(disk, "races", index.races),
@@ -32,11 +34,13 @@ export async function loadRecords(disk: Disk, onLoss: () => void): Promise<Recor
 
   const repairs: Change[] = [];
   const players = new Map<string, TrackedPlayer>();
-  for (const [id, name] of index.players) {
+  for (const [position, [id, name]] of index.players.entries()) {
+    const note = notes[position];
     let player = readPlayers.get(id);
+    if (player && note) player = withLookupNote(player, note);
     if (!player && name !== "") {
       player = await withArchivedLatest(disk, newPlayer(id, name, Date.now()));
-      repairs.push([storageKeys.record("players", id), JSON.stringify(encodePlayer(player))]);
+      repairs.push(...playerChanges(undefined, player), [storageKeys.lookupNote(id), null]);
     }
     if (player) players.set(id, withSentStamp(player, documents.pace.sentAt[id]));
   }

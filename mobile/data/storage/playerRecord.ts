@@ -3,7 +3,17 @@ import { BOARDS } from "@rivalry/core/hiscores";
 import { SYNC_STATES, type TrackedPlayer } from "@rivalry/core/player";
 import { z } from "zod";
 
-import { isStatColumns, packStats, unpackStats, type StatColumns } from "./columns";
+import { storageKeys } from "@/constants/storageKeys";
+
+import type { Change } from "./disk";
+import {
+  flatDifferences,
+  flatStatsSchema,
+  flattenStats,
+  unflattenStats,
+  withFlatDifferences,
+} from "./flatStats";
+import { lookupNoteOf, withLookupNote } from "./lookupNote";
 
 /** Far more than a sync every minute for ten years; it bounds the work that a bad count can cause. */
 const MAX_SNAPSHOT_COUNT = 6_000_000;
@@ -31,35 +41,58 @@ const recordSchema = z.object({
       takenAt: z.int(),
       confirmedAt: z.int(),
       source: z.enum(["manual", "auto"]),
+      /** How it differs from `stats`, which is mostly in its ranks. */
+      differences: flatStatsSchema,
     })
     .nullable(),
-  hasHeldBack: z.boolean(),
-  /** The newest reading, the latest snapshot, and the reading held back if there is one. */
-  readings: z.custom<StatColumns>(isStatColumns),
+  stats: flatStatsSchema.nullable(),
+  heldBack: flatStatsSchema.nullable(),
 });
 
-export function encodePlayer(player: TrackedPlayer): z.infer<typeof recordSchema> {
-  const { nameKey, stats, latest, heldBack, ...fields } = player;
+/** The writes that store a player. `before` is the player as last stored. */
+export function playerChanges(before: TrackedPlayer | undefined, player: TrackedPlayer): Change[] {
+  const text = JSON.stringify(encodePlayer(player));
+  const record: Change = [storageKeys.record("players", player.id), text];
+  if (!before) return [record];
+
+  const noteKey = storageKeys.lookupNote(player.id);
+  const note = lookupNoteOf(player);
+  const isNoteEnough = JSON.stringify(encodePlayer(withLookupNote(before, note))) === text;
+  return isNoteEnough ? [[noteKey, JSON.stringify(note)]] : [record, [noteKey, null]];
+}
+
+function encodePlayer(player: TrackedPlayer): z.infer<typeof recordSchema> {
+  const { nameKey, latest, heldBack, ...fields } = player;
+  const stats = player.stats && flattenStats(player.stats);
   return {
     ...fields,
+    stats,
     latest: latest && {
       id: latest.id,
       takenAt: latest.takenAt,
       confirmedAt: latest.confirmedAt,
       source: latest.source,
+      differences: flatDifferences(stats ?? [[], []], flattenStats(latest)),
     },
-    hasHeldBack: heldBack !== null,
-    readings: packStats([stats, latest, heldBack].filter((reading) => reading !== null)),
+    heldBack: heldBack && flattenStats(heldBack),
   };
 }
 
 export function decodePlayer(json: unknown): TrackedPlayer {
-  const { latest, hasHeldBack, readings, ...fields } = recordSchema.parse(json);
+  const record = recordSchema.parse(json);
+  const { id, name, stats, latest, heldBack } = record;
   return {
-    ...fields,
-    nameKey: nameKeyOf(fields.name),
-    stats: latest && unpackStats(readings, 0),
-    latest: latest && { ...latest, ...unpackStats(readings, 1), playerId: fields.id },
-    heldBack: hasHeldBack ? unpackStats(readings, 2) : null,
+    ...record,
+    nameKey: nameKeyOf(name),
+    stats: stats && unflattenStats(stats),
+    latest: latest && {
+      id: latest.id,
+      playerId: id,
+      takenAt: latest.takenAt,
+      confirmedAt: latest.confirmedAt,
+      source: latest.source,
+      ...unflattenStats(withFlatDifferences(stats ?? [[], []], latest.differences)),
+    },
+    heldBack: heldBack && unflattenStats(heldBack),
   };
 }

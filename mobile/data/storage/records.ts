@@ -8,7 +8,7 @@ import { storageKeys } from "@/constants/storageKeys";
 
 import type { Change, Decode } from "./disk";
 import { DOCUMENT_NAMES, defaultDocuments, type Documents } from "./documents";
-import { decodePlayer, encodePlayer } from "./playerRecord";
+import { decodePlayer, playerChanges } from "./playerRecord";
 
 export type Rows = { players: TrackedPlayer; rivalries: Rivalry; clans: Clan; races: Race };
 export type TableName = keyof Rows;
@@ -73,8 +73,8 @@ export function changesBetween(before: Records, after: Records): Change[] {
   for (const table of TABLE_NAMES) {
     for (const [id, row] of after[table]) {
       if (before[table].get(id) === row) continue;
-      const json = "nameKey" in row ? encodePlayer(row) : row;
-      changes.push([storageKeys.record(table, id), JSON.stringify(json)]);
+      if ("nameKey" in row) changes.push(...playerChanges(before.players.get(id), row));
+      else changes.push([storageKeys.record(table, id), JSON.stringify(row)]);
     }
     for (const id of before[table].keys()) {
       if (!after[table].has(id)) changes.push([storageKeys.record(table, id), null]);

@@ -113,17 +113,21 @@ function save(session: Session, draft: Draft, job: Job, lookup: Lookup, at: numb
 /** So that the minute between look-ups holds even if the app is closed before the reply. */
 function stampSent(session: Session, id: string, at: number): void {
   transact((draft) => {
-    const unanswered = Object.entries(draft.pace.sentAt).filter(
-      ([otherId, sentAt]) => jobsOf(session).has(otherId) || isCutShort(draft, otherId, sentAt, at),
+    // One write covers every request that has gone out by now.
+    if (draft.pace.sentAt[id] === at) return;
+    const cutShort = Object.entries(draft.pace.sentAt).filter(
+      ([otherId, sentAt]) =>
+        draft.players.get(otherId)?.lastAttemptAt === sentAt &&
+        isWithin(sentAt, LOOKUP_INTERVAL_MS, at),
     );
-    draft.pace = { ...draft.pace, sentAt: { ...Object.fromEntries(unanswered), [id]: at } };
+    const inFlight = [...jobsOf(session)].flatMap(([otherId, { job }]) =>
+      job.sentFor ? [[otherId, job.sentAt] as const] : [],
+    );
+    draft.pace = {
+      ...draft.pace,
+      sentAt: Object.fromEntries([...cutShort, ...inFlight, [id, at]]),
+    };
   }, session).catch(ignoreSaveError);
-}
-
-function isCutShort(draft: Draft, id: string, sentAt: number, now: number): boolean {
-  return (
-    draft.players.get(id)?.lastAttemptAt === sentAt && isWithin(sentAt, LOOKUP_INTERVAL_MS, now)
-  );
 }
 
 /** A full disk must not turn into a flood of requests. */
