@@ -39,6 +39,8 @@ test.each([
     "a Markdown table",
     `| Rank | Name |\n|---|---|\n${rows((name, i) => `| ${RANKS[i]} | ${name} |`)}`,
   ],
+  ["a figure that is missing", rows((name, i) => `${name},${i === 2 ? "n/a" : 1500 + i}`)],
+  ["a header word among the names", [...NAMES.slice(0, 2), "Player", ...NAMES.slice(2)].join("\n")],
   ["a total row", `Player,XP\n${rows((name) => `${name},5`)}\nTotal,20`],
   ["a code block", `\`\`\`json\n${JSON.stringify(NAMES)}\n\`\`\``],
   ["JSON names", JSON.stringify(NAMES, null, 2)],

@@ -26,7 +26,11 @@ export function raceScope(id: string): string {
 }
 
 /** Schedules a race between a rivalry's players, and looks both up so that it can start. */
-export async function createRace(rivalryId: string, terms: RaceTerms): Promise<Creation> {
+export async function createRace(
+  rivalryId: string,
+  terms: RaceTerms,
+  { isShared = true } = {},
+): Promise<Creation> {
   const session = currentSession();
   const id = session.edges.newId();
   const lookUp = (playerIds: readonly string[], asked: boolean): Promise<unknown> =>
@@ -41,7 +45,10 @@ export async function createRace(rivalryId: string, terms: RaceTerms): Promise<C
     );
   }
 
-  const creation = await transact((draft) => schedule(draft, id, rivalryId, terms), session);
+  const creation = await transact(
+    (draft) => schedule(draft, id, rivalryId, terms, isShared),
+    session,
+  );
   if (creation.kind === "created") void lookUp(creation.race.playerIds, true);
   return creation;
 }
@@ -58,7 +65,13 @@ export function deleteRace(id: string): Promise<void> {
   });
 }
 
-function schedule(draft: Draft, id: string, rivalryId: string, terms: RaceTerms): Creation {
+function schedule(
+  draft: Draft,
+  id: string,
+  rivalryId: string,
+  terms: RaceTerms,
+  isShared: boolean,
+): Creation {
   const racers = racersOf(draft, rivalryId);
   if (!racers) return { kind: "rivalryGone" };
   const open = [...draft.races.values()].filter((race) => race.isMine && isRaceOpen(race));
@@ -75,7 +88,7 @@ function schedule(draft: Draft, id: string, rivalryId: string, terms: RaceTerms)
     createdAt: Date.now(),
     playerIds: [me.id, rival.id],
     // A shared race goes by its own id until the server has given it one.
-    remoteId: draft.rivalries.get(rivalryId)?.remoteId ? id : null,
+    remoteId: isShared && draft.rivalries.get(rivalryId)?.remoteId ? id : null,
     isMine: true,
   };
   draft.races.set(id, race);

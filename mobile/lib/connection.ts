@@ -4,5 +4,6 @@ import NetInfo from "@react-native-community/netinfo";
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export async function isOffline(): Promise<boolean> {
-  return (await NetInfo.refresh()).isConnected === false;
+  // Not `isConnected`, which Android also denies for a connection of a kind that it does not know.
+  return (await NetInfo.refresh()).type === "none";
 }

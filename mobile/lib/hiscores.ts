@@ -18,7 +18,10 @@ async function get(url: string): Promise<HttpReply> {
     validateStatus: () => true,
     // React Native would otherwise keep the cookies that the service sets.
     withCredentials: false,
-    headers: IS_RELAYED ? {} : { "User-Agent": HISCORES_USER_AGENT },
+    // A reply from the phone's own HTTP cache would pass for a fresh reading.
+    headers: IS_RELAYED
+      ? {}
+      : { "User-Agent": HISCORES_USER_AGENT, "Cache-Control": "no-cache, no-store" },
   });
   return { status, body: data, retryAfter: headers["retry-after"] ?? null };
 }

@@ -1,3 +1,6 @@
+// Adds plural rules where the engine has none. Without them i18next throws and catches on each count.
+import "intl-pluralrules";
+
 import { createInstance } from "i18next";
 
 import translation from "./en.json";

@@ -41,7 +41,19 @@ export function findLayout(rows: RosterRow[]): Layout {
   const header = top[headerAt];
   if (header) {
     const columns = titledColumns(header, false);
-    return { ...splitTable(rows, headerAt + 1), columns, isInDoubt: columns.length > 1 };
+    const { headings, body } = splitTable(rows, headerAt + 1);
+    // Above a lone "Player", which could be someone's name, other names are not taken for a title.
+    const couldBeName =
+      header.cells.length === 1 && !NAME_TITLES[0]?.has(squeeze(header.cells[0] ?? ""));
+    const above = couldBeName
+      ? top.slice(0, headerAt).filter((row) => row.cells.every(isName))
+      : [];
+    return {
+      headings: headings.filter((row) => !above.includes(row)),
+      body: [...above, ...body],
+      columns,
+      isInDoubt: columns.length > 1,
+    };
   }
 
   const wide = rows.filter((row) => filled(row).length > 1);
@@ -61,10 +73,17 @@ function guessLayout(rows: RosterRow[], top: readonly RosterRow[]): Layout {
   );
   const all = Array.from({ length: width }, (_, index) => index);
   const figures = all.filter((column) => isMostly(cellsIn(rows, column), isFigure));
-  // A row with words where the figures belong is a header.
+  // Above the first figure, a row with words where the figures belong is a header.
+  const lead = top.slice(
+    0,
+    Math.max(
+      0,
+      top.findIndex((row) => row.cells.some(isFigure)),
+    ),
+  );
   const isHeader = (row: RosterRow): boolean =>
     figures.length > 0 && figures.every((column) => /^\D+$/.test(row.cells[column] ?? ""));
-  const { headings, body } = splitTable(rows, top.map(isHeader).lastIndexOf(true) + 1);
+  const { headings, body } = splitTable(rows, lead.map(isHeader).lastIndexOf(true) + 1);
 
   const wordy = all.filter(
     (column) => !figures.includes(column) && cellsIn(body, column).some(isName),

@@ -28,7 +28,7 @@ export function isDueDailySync(player: TrackedPlayer, now: number): boolean {
 
 /** Low ironmen can be missing from the main board, so they are tried there only once a day. */
 export function boardsToTry(player: TrackedPlayer, now: number): readonly Board[] {
-  if (player.stats === null) return BOARDS;
+  if (player.stats === null || player.syncState === "notFound") return BOARDS;
   if (player.board === "main") return ["main"];
   return isWithin(player.mainBoardTriedAt, DAY_MS, now) ? ["ironman"] : BOARDS;
 }

@@ -34,11 +34,13 @@ export type Comparison = {
   bossTally: Tally;
 };
 
+/** It has no rows until both players have been read. */
 export function compareStats(me: Stats | null, rival: Stats | null): Comparison {
   const compare = (kind: RowRef["kind"], key: string): ComparedRow =>
     compareRow({ kind, key }, me, rival);
-  const skills = skillKeysOf([me, rival]).map((key) => compare("skill", key));
-  const bosses = bossKeysOf([me, rival]).map((key) => compare("boss", key));
+  const readings = me && rival ? [me, rival] : [];
+  const skills = skillKeysOf(readings).map((key) => compare("skill", key));
+  const bosses = bossKeysOf(readings).map((key) => compare("boss", key));
   return {
     overall: compare("skill", OVERALL),
     skills,

@@ -16,6 +16,7 @@ import { currentSession } from "@/data/session";
 import { readSnapshots } from "@/data/storage/archive";
 import { defaultDocuments } from "@/data/storage/documents";
 import { useTracker } from "@/data/store";
+import { transact } from "@/data/transact";
 
 import { openPhone } from "./phone";
 
@@ -273,6 +274,15 @@ describe("any file is restored in working order or refused with a cause", () => 
       { numRuns: 300 },
     );
   });
+});
+
+test("a restore does not forget that this phone has signed in since", async () => {
+  await openStorage();
+  await transact((draft) => void (draft.sharing = { ...draft.sharing, account: "signedOut" }));
+  await restoreBackup(
+    fileOf(readFileSync(new URL("../formats/backup-1.0.0.jsonl", import.meta.url))),
+  );
+  expect(useTracker.getState().sharing.account).toBe("signedOut");
 });
 
 test("a backup made by release 1.0.0 restores", async () => {

@@ -8,6 +8,7 @@ import { acceptHeldBack, takeSnapshot } from "@/data/players/snapshots";
 import { currentSession } from "@/data/session";
 import { readArchive } from "@/data/storage/archive";
 import { doDueWork } from "@/data/sync/automatic";
+import { retryRun } from "@/data/sync/syncRun";
 
 import { START, openPhone, player, skip, snapshotsOf, storedEvents } from "./phone";
 
@@ -99,9 +100,27 @@ describe("less XP than before", () => {
 
 describe("Take snapshot", () => {
   test("reads the hiscores and stores one, changed or not", async () => {
-    await phoneWith(mining(100));
+    const phone = await phoneWith(mining(100));
+    for (const xp of [100, 700]) {
+      phone.hiscores.set(NAME, mining(xp));
+      skip(MINUTE_MS);
+      await snap();
+    }
+    expect(await history()).toEqual([
+      [100, "auto"],
+      [100, "manual"],
+      [700, "manual"],
+    ]);
+  });
+
+  test("is taken by Retry after a failure", async () => {
+    const phone = await phoneWith(mining(100));
     skip(MINUTE_MS);
-    expect(await snap()).toBe("taken");
+    phone.hiscores.failAll({ status: 503 });
+    await snap();
+    phone.hiscores.failAll(null);
+    skip(MINUTE_MS);
+    await retryRun("test", []);
     expect(await history()).toEqual([
       [100, "auto"],
       [100, "manual"],

@@ -5,6 +5,9 @@ import { describe, expect, test, vi } from "vitest";
 
 import { addMembers } from "@/data/clans";
 import { addPlayer } from "@/data/players/addPlayer";
+import { planRename, renamePlayer } from "@/data/players/renamePlayer";
+import { createRace } from "@/data/races";
+import { startRivalry } from "@/data/rivalries";
 import { syncOnOpen } from "@/data/sync/automatic";
 import { subscribeToNews } from "@/data/sync/news";
 import { clanScope, countFinished, useSyncRuns } from "@/data/sync/runStore";
@@ -189,4 +192,53 @@ test("a lead is judged after both replies, and a sync's events are announced tog
   await rest();
   unsubscribe();
   expect(batches).toEqual([["Moss Otter levelUp", "Tin Heron levelUp", "Moss Otter leadChange"]]);
+});
+
+test("members added during a clan's sync are counted with those still queued", async () => {
+  const phone = await openPhone();
+  NAMES.forEach((name) => phone.hiscores.set(name, STATS));
+  phone.hiscores.delayMs = () => 1_000;
+  const { clan } = await addMembers({ name: "Bog Lanterns" }, NAMES.slice(0, 35));
+  await after(1_500);
+  const { sync } = await addMembers(clan, NAMES.slice(35));
+  expect([countFinished(await after(10_000, sync)), asked(phone).length]).toEqual([40, 40]);
+});
+
+test("Retry asks only for those whom the last run missed", async () => {
+  const phone = await openPhone({ players: saved(NAMES) });
+  phone.hiscores.fail(NAMES[1], { status: 503 });
+  await phone.pull(...NAMES.slice(0, 2));
+  await after(61_000, retryRun("test", [...state().players.keys()]));
+  expect(asked(phone)).toEqual(keys([NAMES[0], NAMES[1], NAMES[1]]));
+});
+
+test("a player who drops off the main board is found again on the ironman board", async () => {
+  const phone = await openPhone({ players: saved(["Fen Shrew"]) });
+  phone.hiscores.set("Fen Shrew", STATS, ["ironman"]);
+  await phone.pull("Fen Shrew");
+  skip(MINUTE_MS);
+  await phone.pull("Fen Shrew");
+  expect(player("Fen Shrew")).toMatchObject({ syncState: "ok", board: "ironman" });
+});
+
+test("correcting a racer's name does not win them the race before the other is read", async () => {
+  const mining = (gain) => buildStats({ xp: { mining: 100_000 + gain } });
+  const phone = await openPhone();
+  const [me, rival] = [
+    await phone.add("Moss Otter", mining(0)),
+    await phone.add("Tin Heron", mining(0)),
+  ];
+  const rivalry = await startRivalry(me.player.id, rival.player.id);
+  await createRace(rivalry.id, { skillKey: "mining", targetXp: 10_000, durationDays: 1 });
+  await rest();
+
+  skip(10 * MINUTE_MS);
+  phone.hiscores.set("Moss Otter", mining(49_000)).set("New Heron", mining(11_000));
+  await renamePlayer(
+    rival.player.id,
+    "New Heron",
+    (await planRename(player("Tin Heron"), "New Heron")).found,
+  );
+  await rest();
+  expect([...state().races.values()]).toMatchObject([{ winnerName: "Moss Otter" }]);
 });

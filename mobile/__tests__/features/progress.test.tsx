@@ -105,7 +105,13 @@ test("a rival can be put on the chart, and a week of history gives a pace", asyn
   await tap("range-30d");
   expect(screen.getByText(/99 in about 41 days/)).toBeOnTheScreen();
   await tap("chart-rival-tin-heron");
+  const starts = () =>
+    ["chart-point", "chart-rival-point"].map(
+      (id) => screen.getAllByTestId(id)[0].props.d.match(/ ([\d.]+)a/)[1],
+    );
+  expect(new Set(starts()).size).toBe(2);
   await tap("scale-gain");
+  expect(new Set(starts()).size).toBe(1);
   expect(screen.getAllByTestId("chart-rival-point")).toHaveLength(2);
   expect(screen.getByText(/^\+900 since/)).toBeOnTheScreen();
 });

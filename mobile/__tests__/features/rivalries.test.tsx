@@ -145,3 +145,15 @@ test("the scoreline is shared as text, and deleting asks first", async () => {
   await restart("/rivalries");
   expect(screen.getByText("No rivalries yet")).toBeOnTheScreen();
 });
+
+test("there is no score against a player who has not been read", async () => {
+  await launch(
+    RIVALRY,
+    rivals([savedPlayer("Moss Otter", otter()), { name: "Tin Heron", history: [] }]),
+  );
+  expect(screen.getByTestId("rivalry-summary")).toHaveTextContent(
+    "Waiting for both players' stats",
+  );
+  expect(screen.getByText("Not found on hiscores")).toBeOnTheScreen();
+  expect(rowKeys()).toEqual([]);
+});

@@ -96,14 +96,15 @@ describe("a shared race", () => {
     expect(await results()).toMatchObject([{ playerId: stored().settings.meId }]);
   });
 
-  test("expires when its time is up", async () => {
+  test("expires when its time is up, with the largest gain", async () => {
     await becomeRivals();
     await startRace();
+    await play("Reed Pike", 4_000);
     await passTime(DAY_MS);
     await settle(20 * SECOND_MS);
     await calm();
     expect(race()).toMatchObject({ status: "expired", winnerName: null });
-    expect(await results()).toMatchObject([{ outcome: "expired" }]);
+    expect(await results()).toMatchObject([{ outcome: "expired", value: 4_000 }]);
   });
 
   test("stays deleted, although the server still lists it", async () => {

@@ -5,7 +5,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => ({
   configure: () => undefined,
-  refresh: async () => ({ isConnected: !require("./world").world.isOffline }),
+  refresh: async () => ({ type: require("./world").world.isOffline ? "none" : "wifi" }),
 }));
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),

@@ -43,7 +43,7 @@ export const stored = () => useTracker.getState();
 
 /** Set before the first test. */
 export const server = {};
-const { setTimeout: realSetTimeout, queueMicrotask: realQueueMicrotask } = globalThis;
+const { setTimeout: realSetTimeout } = globalThis;
 const realPause = () => act(() => new Promise((resolve) => realSetTimeout(resolve, 5)));
 let callsInFlight = 0;
 let aheadMs = 0;
@@ -85,8 +85,6 @@ function catchUpWithServer() {
 
 /** Waits in real time for every call, and whatever it sets off. No time-out can fire meanwhile. */
 export async function calm() {
-  // Fake timers hold microtasks too, and each turn of the write queue waits for one.
-  globalThis.queueMicrotask = realQueueMicrotask;
   for (let quietTurns = 0; quietTurns < 3; quietTurns++) {
     while (callsInFlight > 0) {
       quietTurns = 0;

@@ -1,4 +1,5 @@
 import { combatOf, skillName, type Stats } from "@rivalry/core/game";
+import type { Board } from "@rivalry/core/hiscores";
 import type { RowRef } from "@rivalry/core/history";
 
 import { t } from "@/locales";
@@ -15,8 +16,8 @@ export function combatText(stats: Stats | null): string {
   return `${level}${isLowerBound ? "+" : ""}`;
 }
 
-export function rankText(rank: number | null): string {
-  return t("game.rank", { rank: exact(rank) });
+export function rankText(rank: number | null, board: Board = "main"): string {
+  return t(board === "main" ? "game.rank" : "player.overallRank.ironman", { rank: exact(rank) });
 }
 
 /** "1,234 XP" or "3 kills". */

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { gap, palette } from "@/constants/theme";
 
 type Props = {
@@ -16,6 +17,7 @@ type Props = {
 
 /** Something is wrong, but the screen around it still works. */
 export function Notice({ title, message, children }: Props): ReactNode {
+  useAnnouncement(title);
   return (
     <Card role="alert" style={styles.card}>
       <Row space="ms" style={styles.top}>

@@ -9,7 +9,7 @@ export function ChipStrip({ label, children }: { label: string; children: ReactN
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import {
@@ -17,6 +18,7 @@ import { t } from "@/locales";
 import { Row } from "./layout";
 import { RoundButton } from "./RoundButton";
 import { Txt } from "./Txt";
+import { useSheetTurn } from "./useSheetTurn";
 
 type Props = {
   title: string;
@@ -29,6 +31,9 @@ type Props = {
 /** A panel over the screen; render it while it is open. iOS shows one at a time, so never nest them. */
 export function Sheet({ title, onClose, holdsList, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  // A link or a notification can open another screen, which iOS would leave behind the sheet.
+  const isInFront = useIsFocused();
+  if (!useSheetTurn() || !isInFront) return null;
   return (
     <Modal
       transparent

@@ -24,7 +24,8 @@ export function SwitchRow({ label, detail, isOn, onChange }: Props): ReactNode {
         ) : null}
       </Column>
       <Switch
-        aria-label={label}
+        // Switch does not pass `aria-label` on to a phone.
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
         thumbColor={palette.ink}

@@ -9,6 +9,7 @@ import { t } from "@/locales";
 
 import { Txt } from "./Txt";
 import { useAnnouncement } from "./useAnnouncement";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const SHOWN_MS = 3_500;
 const ABOVE_TABS_PT = 76;
@@ -27,8 +28,11 @@ export function shareWithToast(text: string): void {
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <View style={[styles.host, { bottom: bottom + ABOVE_TABS_PT }]}>
+    <View
+      style={[styles.host, { bottom: bottom + Math.max(ABOVE_TABS_PT, keyboardHeight + gap.sm) }]}
+    >
       <FlashMessage
         position="bottom"
         hideOnPress={false}

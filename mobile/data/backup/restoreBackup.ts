@@ -5,9 +5,10 @@ import { STORAGE_VERSION, storageKeys } from "@/constants/storageKeys";
 import type { PickedFile } from "@/lib/fileAccess";
 
 import { replaceAllData } from "../open";
-import type { Change, Decode } from "../storage/disk";
-import { DOCUMENT_NAMES } from "../storage/documents";
+import type { Change, Decode, Disk } from "../storage/disk";
+import { DOCUMENT_NAMES, DOCUMENT_SCHEMAS } from "../storage/documents";
 import { indexSchema, type Index } from "../storage/records";
+import { useTracker } from "../store";
 import {
   BackupError,
   MAX_BACKUP_BYTES,
@@ -53,7 +54,16 @@ export async function restoreBackup(file: PickedFile): Promise<void> {
       await disk.apply(orRefuse("damaged", () => lines.flatMap((line) => checker.check(line))));
     }
     if (unfinished !== "" || !checker.isComplete) throw new BackupError("damaged");
+    await keepAccount(disk);
   });
+}
+
+/** Whether the server holds records of this phone's user is a fact about now, not about the backup. */
+async function keepAccount(disk: Disk): Promise<void> {
+  const { account } = useTracker.getState().sharing;
+  if (account === "never") return;
+  const restored = await disk.readOne("sharing", (json) => DOCUMENT_SCHEMAS.sharing.parse(json));
+  await disk.apply([["sharing", JSON.stringify({ ...restored, account })]]);
 }
 
 function orRefuse<T>(fault: BackupFault, read: () => T): T {

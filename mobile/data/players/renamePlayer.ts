@@ -7,8 +7,8 @@ import { useTracker } from "../store";
 import { lookUpName, type Found, type LookupFailure } from "../sync/lookUpName";
 import { saveReading } from "../sync/saveReading";
 import { syncPlayers } from "../sync/syncRun";
-import { settleVerdicts } from "../sync/verdicts";
-import { transact, type Draft } from "../transact";
+import { transactWithRacers } from "../sync/withRacers";
+import type { Draft } from "../transact";
 import { findByName } from "./addPlayer";
 
 /** "lessXp" and "merge" need the user's yes; "taken" is a refusal. */
@@ -45,7 +45,7 @@ export async function renamePlayer(
   found: Found | null,
 ): Promise<boolean> {
   const session = currentSession();
-  const isRenamed = await transact((draft) => {
+  return transactWithRacers(id, (draft) => {
     const player = draft.players.get(id);
     if (!player || (findByName(draft, name) ?? player).id !== id) return false;
 
@@ -55,8 +55,6 @@ export async function renamePlayer(
     renameRacer(draft, renamed);
     return true;
   });
-  await settleVerdicts(session);
-  return isRenamed;
 }
 
 /** Shared races keep the names that the server knows. */

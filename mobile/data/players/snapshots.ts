@@ -5,13 +5,13 @@ import { setRun, type SyncRun } from "../sync/runStore";
 import { saveReading } from "../sync/saveReading";
 import { pendingPlayerIds } from "../sync/syncPlayer";
 import { syncPlayers } from "../sync/syncRun";
-import { settleVerdicts } from "../sync/verdicts";
+import { transactWithRacers } from "../sync/withRacers";
 import { transact } from "../transact";
 
 /** "takenFromFresh" is brought up to date when the player's minute ends. */
-export type SnapshotResult = "taken" | "takenFromFresh" | SyncRun;
+export type SnapshotResult = "takenFromFresh" | SyncRun;
 
-/** Stores one manual snapshot. Where it cannot, it gives the run, which says why. */
+/** Stores one manual snapshot. Where that takes a look-up, it gives the run, which says how it went. */
 export async function takeSnapshot(id: string, scope: string): Promise<SnapshotResult> {
   const session = currentSession();
   if (!(await session.edges.isOffline())) {
@@ -27,20 +27,17 @@ export async function takeSnapshot(id: string, scope: string): Promise<SnapshotR
     }
   }
 
-  const run = await syncPlayers(scope, [id], { asked: true, urgent: true, manual: true });
-  const attempt = run.attempts.get(id);
-  return attempt === "changed" || attempt === "unchanged" ? "taken" : run;
+  return syncPlayers(scope, [id], { asked: true, urgent: true, manual: true });
 }
 
 /** Accepts the reading that was held back for having less XP than before. */
 export async function acceptHeldBack(id: string): Promise<void> {
   const session = currentSession();
-  await transact((draft) => {
+  await transactWithRacers(id, (draft) => {
     const player = draft.players.get(id);
     if (!player?.heldBack) return;
     const { heldBack: stats, board, lastAttemptAt } = player;
     const found = { kind: "found", stats, board, at: lastAttemptAt ?? Date.now() } as const;
     saveReading(session, draft, player, found, { acceptLower: true, triedMainBoard: false });
   });
-  await settleVerdicts(session);
 }

@@ -44,10 +44,7 @@ export function applyRace(draft: Draft, userId: string, shared: SharedRace): voi
 
   const createdAt = copy?.createdAt ?? shared.createdAt;
   const told = raceSchema.parse({ ...shared, id, createdAt, playerIds, remoteId: shared.id });
-  const race =
-    copy && told.status === "active"
-      ? withProgress(told, [laterReading(copy, told, 0), laterReading(copy, told, 1)])
-      : told;
+  const race = copy ? withOwnReadings(told, copy) : told;
   if (JSON.stringify(race) !== JSON.stringify(copy)) storeRace(draft, race);
   if (!isRaceOpen(race)) changeSharing(draft, { endedRaceIds: [...endedRaceIds, shared.id] });
 }
@@ -64,16 +61,7 @@ export function callOff(draft: Draft, id: string): void {
   const race = draft.races.get(id);
   if (!race || !isRaceOpen(race)) return;
   const endAt = race.endAt && Math.min(race.endAt, Date.now());
-  const [first, second] = race.participants;
-  storeRace(draft, {
-    ...race,
-    status: "expired",
-    endAt,
-    participants: [
-      { ...first, finishedAt: null },
-      { ...second, finishedAt: null },
-    ],
-  });
+  storeRace(draft, withNoFinisher({ ...race, status: "expired", endAt }));
 }
 
 /** From now on the phone judges the race itself. */
@@ -98,6 +86,24 @@ function racerIdsOf(
   );
   const pair = known ? pairOf(draft, known) : null;
   return pair && (isMine ? pair : [pair[1], pair[0]]);
+}
+
+/** The server reads no one at a race's end, so an expired race's gains are those seen from here. */
+function withOwnReadings(told: Race, copy: Race): Race {
+  if (told.status !== "active" && told.status !== "expired") return told;
+  const race = withProgress(told, [laterReading(copy, told, 0), laterReading(copy, told, 1)]);
+  return isRaceOpen(race) ? race : withNoFinisher(race);
+}
+
+function withNoFinisher(race: Race): Race {
+  const [first, second] = race.participants;
+  return {
+    ...race,
+    participants: [
+      { ...first, finishedAt: null },
+      { ...second, finishedAt: null },
+    ],
+  };
 }
 
 /** The phone syncs more often than the server reads, and its bars must not fall back. */

@@ -15,7 +15,10 @@ export type SyncRun = {
   phase: "running" | "waiting" | "done" | "stopped" | "offline";
   playerIds: readonly string[];
   attempts: ReadonlyMap<string, Attempt>;
+  startedAt: number;
   resumesAt: number | null;
+  /** It is for "Take snapshot", and so is its Retry. */
+  manual: boolean;
 };
 
 /** The newest run of each scope. A scope names what asked: "home", "clan:<id>" and so on. */

@@ -94,7 +94,9 @@ function save(session: Session, draft: Draft, job: Job, lookup: Lookup, at: numb
 
   if (lookup.kind !== "found") {
     const syncState = lookup.kind === "notFound" ? "notFound" : "error";
-    draft.players.set(player.id, { ...player, syncState, lastAttemptAt: at, recheckAt: null });
+    // A reading held back is dated by the last attempt, so it cannot outlive another one.
+    const failed = { syncState, lastAttemptAt: at, recheckAt: null, heldBack: null } as const;
+    draft.players.set(player.id, { ...player, ...failed });
     return syncState === "notFound" ? "notFound" : "failed";
   }
 

@@ -3,9 +3,10 @@ import { coolsDownAt, wasLastAttemptAnswered } from "@rivalry/core/player";
 import { currentSession, perSession, type Session } from "../session";
 import { useTracker } from "../store";
 import { closePlayerIds, withFellowRacers } from "./priorities";
+import { isProblem, openProblems } from "./problems";
 import { countBackOffs, pausedUntil } from "./queue";
 import { setRun, useSyncRuns, type Attempt, type SyncRun } from "./runStore";
-import { lastAttemptOf, syncPlayer, type SyncOptions } from "./syncPlayer";
+import { lastAttemptOf, pendingPlayerIds, syncPlayer, type SyncOptions } from "./syncPlayer";
 import { settleVerdicts } from "./verdicts";
 
 export type RunOptions = SyncOptions & {
@@ -29,12 +30,17 @@ export async function syncPlayers(
   ownersOf(session).set(scope, owner);
   const isCurrent = (): boolean => session.isOpen && ownersOf(session).get(scope) === owner;
 
-  const wanted = options.only ?? playerIds;
+  const { only = playerIds, manual = false } = options;
+  // Those whom an earlier run has queued are waited for, or the count would end short.
+  const pending = pendingPlayerIds(session);
+  const wanted = playerIds.filter((id) => only.includes(id) || pending.has(id));
   let run: SyncRun = {
     phase: "running",
     playerIds,
     attempts: knownAttempts(playerIds, wanted),
+    startedAt: Date.now(),
     resumesAt: null,
+    manual,
   };
   const report = (change: Partial<SyncRun>): SyncRun => {
     run = { ...run, ...change };
@@ -63,12 +69,17 @@ export async function syncPlayers(
   return report({ phase });
 }
 
-/** Tries again whoever got no answer, in the scope's last run or, failing that, their own last sync. */
+/** Tries again whoever is in trouble among the scope's last run or, with no such run, these players. */
 export function retryRun(scope: string, playerIds: readonly string[]): Promise<SyncRun> {
-  const attempts = useSyncRuns.getState().get(scope)?.attempts ?? knownAttempts(playerIds, []);
-  const answered: (Attempt | undefined)[] = ["changed", "unchanged", "fresh", "heldBack"];
-  const only = playerIds.filter((id) => !answered.includes(attempts.get(id)));
-  return syncPlayers(scope, playerIds, { asked: true, only });
+  const last = useSyncRuns.getState().get(scope);
+  const { players } = useTracker.getState();
+  const ids = (last?.playerIds ?? playerIds).filter((id) => players.has(id));
+  const troubles = [...knownAttempts(ids, []), ...(last ? openProblems(last, players) : [])];
+  const only =
+    last?.phase === "offline"
+      ? ids
+      : troubles.filter(([, attempt]) => isProblem(attempt)).map(([id]) => id);
+  return syncPlayers(scope, ids, { asked: true, only, manual: last?.manual });
 }
 
 async function runPass(

@@ -1,8 +1,8 @@
 import type { Clan } from "@rivalry/core/clan";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
@@ -11,6 +11,7 @@ import { ErrorText, Field } from "@/components/ui/Field";
 import { Column } from "@/components/ui/layout";
 import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
+import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
 import { gap, palette } from "@/constants/theme";
 import { addMembers } from "@/data/clans";
 import { useTracker } from "@/data/store";
@@ -34,6 +35,8 @@ function ClanForm({ clan }: { clan: Clan | undefined }): ReactNode {
   const { draft, roster, names, excess } = form;
   const { fieldProps, validate } = useClanNameField(clan?.name ?? draft.name);
   const { bottom } = useSafeAreaInsets();
+  const [isTypingOne, setTypingOne] = useState(false);
+  const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard(isTypingOne);
 
   /** Gives the reason where nothing was added. */
   async function save(): Promise<string | null> {
@@ -55,7 +58,7 @@ function ClanForm({ clan }: { clan: Clan | undefined }): ReactNode {
   const refusal = excess ? describeExcess(excess) : submit.data;
   return (
     <Screen title={t(clan ? "clans.addMembers" : "clans.add")}>
-      <Page>
+      <Page ref={pageRef}>
         {!clan && (
           <Field
             {...fieldProps}
@@ -86,7 +89,9 @@ function ClanForm({ clan }: { clan: Clan | undefined }): ReactNode {
             onChoose={(choice) => form.change({ choice })}
           />
         )}
-        <OneAtATime {...form} />
+        <View onLayout={onFieldsLayout}>
+          <OneAtATime form={form} onFocusChange={setTypingOne} />
+        </View>
         <RosterPreview names={names} skipped={roster.kind === "read" ? roster.skipped : []} />
       </Page>
       <Column style={[styles.foot, { paddingBottom: bottom + gap.ms }]}>

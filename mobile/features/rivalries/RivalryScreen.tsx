@@ -49,6 +49,7 @@ function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
     ({ key }) => key === opened?.key,
   );
 
+  const hasRows = comparison.skills.length > 0;
   const { id } = rivalry;
   const race = useCallback(
     (skill?: string) => {
@@ -74,6 +75,7 @@ function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
           />
           <RoundButton
             icon={Share2}
+            disabled={!hasRows}
             label={t("rivalry.share")}
             onPress={() => shareWithToast(scoreline(comparison, names))}
           />
@@ -92,12 +94,14 @@ function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
           <>
             <DuelCard duel={duel} comparison={comparison} />
             <SyncStatus sync={sync} />
-            <Prospects
-              skills={comparison.skills}
-              names={names}
-              onOpenRow={setOpened}
-              onRace={raceAnySkill}
-            />
+            {hasRows && (
+              <Prospects
+                skills={comparison.skills}
+                names={names}
+                onOpenRow={setOpened}
+                onRace={raceAnySkill}
+              />
+            )}
             <RaceList rivalry={rivalry} />
           </>
         }

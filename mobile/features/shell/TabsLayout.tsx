@@ -4,7 +4,7 @@ import Newspaper from "lucide-react-native/icons/newspaper";
 import Swords from "lucide-react-native/icons/swords";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
@@ -17,6 +17,9 @@ const TABS = [
   { name: "feed", Icon: Newspaper },
   { name: "leaderboard", Icon: Trophy },
 ] as const;
+
+// VoiceOver has no word for a tab.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabsLayout(): ReactNode {
   return (
@@ -38,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             label={label}
             onPress={() => navigation.navigate(name)}

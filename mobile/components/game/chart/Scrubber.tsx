@@ -1,10 +1,15 @@
 import { useMemo, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 import { Gesture, GestureDetector, PointerType } from "react-native-gesture-handler";
 
 const SLOP_PT = 8;
 const STEPS: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+// iOS gives its adjustable trait only for the older name of the role.
+const ADJUSTABLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: "adjustable" },
+  default: { role: "slider" },
+});
 
 type Props = {
   /** The chart in a sentence. */
@@ -52,7 +57,7 @@ export function Scrubber({
       <View
         accessible
         testID="chart-scrubber"
-        role="slider"
+        {...ADJUSTABLE}
         tabIndex={0}
         aria-label={label}
         aria-valuemin={1}

@@ -9,6 +9,7 @@ import { AppState } from "react-native";
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
 import { Txt } from "@/components/ui/Txt";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { WaitingLink } from "@/data/sharing/document";
 import { exchange } from "@/data/sharing/exchange";
 import { useTracker } from "@/data/store";
@@ -49,6 +50,7 @@ function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLea
   const [showsCode, setShowsCode] = useState(false);
   // A toast would be behind the sheet.
   const [remark, setRemark] = useState("");
+  useAnnouncement(remark);
 
   useEffect(() => {
     if (!sharesAtOnce) return;

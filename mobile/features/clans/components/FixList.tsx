@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
+import { useTracker } from "@/data/store";
 import { useSyncRuns } from "@/data/sync/runStore";
 import { troubleOf } from "@/features/players";
 import { hasFailed, type Sync } from "@/features/sync";
@@ -19,13 +20,14 @@ type Props = { members: readonly TrackedPlayer[]; sync: Sync; onEditName: (id: s
 /** The members whose stats are missing or in doubt, once a sync has ended. */
 export function FixList({ members, sync, onEditName }: Props): ReactNode {
   const run = useSyncRuns((runs) => runs.get(sync.scope));
+  const isFailing = useTracker((state) => hasFailed(run, state.players));
   const [showsAll, setShowsAll] = useState(false);
   const troubled = members.filter((member) => troubleOf(member) !== null);
   if (troubled.length === 0 || run?.phase === "running") return null;
 
   const hiddenCount = showsAll ? 0 : Math.max(0, troubled.length - SHOWN_AT_FIRST);
   // The run's own notice has a Retry, and a countdown is one already.
-  const needsRetry = !run || (!hasFailed(run) && run.phase !== "waiting");
+  const needsRetry = !isFailing && run?.phase !== "waiting";
   return (
     <Card testID="clan-fix-list" style={styles.card}>
       <Row style={styles.line}>

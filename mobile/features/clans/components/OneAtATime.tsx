@@ -9,7 +9,16 @@ import { t } from "@/locales";
 
 import type { RosterDraft } from "../hooks/useRosterDraft";
 
-export function OneAtATime({ draft: { typedNames }, change, isListed }: RosterDraft): ReactNode {
+type Props = { form: RosterDraft; onFocusChange: (isFocused: boolean) => void };
+
+export function OneAtATime({
+  form: {
+    draft: { typedNames },
+    change,
+    isListed,
+  },
+  onFocusChange,
+}: Props): ReactNode {
   async function add(name: string): Promise<string | null> {
     if (isListed(name)) return t("roster.alreadyListed", { name });
     change({ typedNames: [...typedNames, name] });
@@ -20,6 +29,7 @@ export function OneAtATime({ draft: { typedNames }, change, isListed }: RosterDr
       <NameForm
         testID="clan-member"
         isMain={false}
+        onFocusChange={onFocusChange}
         label={t("roster.oneAtATime")}
         submitLabel={t("common.add")}
         onSubmit={add}

@@ -35,7 +35,7 @@ export function valueText(
 
 /** A second fact about the player, which the figure does not already give. */
 export function detailText(
-  { player: { stats } }: Standing,
+  { player: { stats, board } }: Standing,
   measure: Measure,
   gain: Gain | undefined,
 ): string {
@@ -46,7 +46,7 @@ export function detailText(
     case "skill":
       return t("game.level", { level: exact(visibleSkill(stats, measure.key)?.level) });
     case "boss":
-      return rankText(visibleRank(visibleBoss(stats, measure.key)));
+      return rankText(visibleRank(visibleBoss(stats, measure.key)), board);
     case "gain":
       return gain ? t("rivalry.trend.since", { day: day(gain.from) }) : "";
     default:

@@ -21,6 +21,7 @@ type Props = {
   initialName?: string;
   autoFocus?: boolean;
   isMain?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
   /** Gets a valid name. Gives a message to show under the field, or null to clear the field. */
   onSubmit: (name: string) => Promise<string | null>;
 };
@@ -32,6 +33,7 @@ export function NameForm({
   initialName = "",
   autoFocus,
   isMain = true,
+  onFocusChange,
   onSubmit,
 }: Props): ReactNode {
   const form = useForm({
@@ -60,6 +62,8 @@ export function NameForm({
       autoComplete="off"
       autoFocus={autoFocus}
       returnKeyType="go"
+      onFocus={() => onFocusChange?.(true)}
+      onBlur={() => onFocusChange?.(false)}
       value={field.value}
       onChangeText={(text) => {
         form.clearErrors();

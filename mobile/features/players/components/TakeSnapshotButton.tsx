@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/ui/Button";
 import { toast } from "@/components/ui/toast";
 import { takeSnapshot, type SnapshotResult } from "@/data/players/snapshots";
-import { countAttempts } from "@/data/sync/runStore";
 import { toastOutcome } from "@/features/sync";
 import { t } from "@/locales";
 
@@ -35,11 +34,6 @@ export function TakeSnapshotButton({ playerId, scope, kind = "main" }: Props): R
 }
 
 function announce(result: SnapshotResult): void {
-  if (result === "taken") toast(t("snapshot.taken"));
-  else if (result === "takenFromFresh") toast(t("snapshot.taken"), t("snapshot.willLookAgain"));
-  else if (countAttempts(result, "notFound") > 0)
-    toast(t("snapshot.notTaken"), t("lookup.notFound"));
-  else if (countAttempts(result, "heldBack") > 0)
-    toast(t("snapshot.notTaken"), t("player.heldBack.title"));
+  if (result === "takenFromFresh") toast(t("snapshot.taken"), t("snapshot.willLookAgain"));
   else toastOutcome(result);
 }

@@ -18,13 +18,14 @@ import { ErrorText, Field } from "@/components/ui/Field";
 import { Column, Row } from "@/components/ui/layout";
 import { Page } from "@/components/ui/Page";
 import { Txt } from "@/components/ui/Txt";
+import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
 import { createRace, type RaceRefusal } from "@/data/races";
 import { usePlayer } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
+import { withSignIn } from "@/features/account";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
-import { useFieldsAboveKeyboard } from "../hooks/useFieldsAboveKeyboard";
 import { SkillChoice } from "./SkillChoice";
 
 const DAY_LIMITS = { min: MIN_RACE_DAYS, max: MAX_RACE_DAYS };
@@ -52,7 +53,9 @@ export function RaceForm({ rivalry, skill }: { rivalry: Rivalry; skill?: string 
   const { errors, isSubmitting } = formState;
 
   const submit = handleSubmit(async (terms) => {
-    const result = await createRace(rivalry.id, terms).catch(ignoreSaveError);
+    // Someone who will not sign in still gets their race, on this phone.
+    const isShared = rivalry.remoteId !== null && (await withSignIn(async () => true)) !== null;
+    const result = await createRace(rivalry.id, terms, { isShared }).catch(ignoreSaveError);
     if (!result || !navigation.isFocused()) return;
     if (result.kind === "created") router.replace(`/race/${result.race.id}`);
     else setError("root", { message: describeRefusal(result) });

@@ -43,19 +43,21 @@ export const DuelCard = memo(function DuelCard({
     <Hero>
       <Scoreboard duel={duel} tally={skillTally} size="large" />
       <Column space="ms" style={styles.foot}>
-        <FigureStrip
-          kind="figure"
-          figures={[
-            gapFigure(t("game.totalLevel"), levelGap(overall), exact),
-            gapFigure(t("game.totalXp"), overall.gap, short),
-            {
-              testID: "rivalry-bosses",
-              label: t("game.bosses"),
-              value: `${bossTally.winning}–${bossTally.losing}`,
-              spoken: t("rivalry.bossTally", bossTally),
-            },
-          ]}
-        />
+        {skillTally.total > 0 && (
+          <FigureStrip
+            kind="figure"
+            figures={[
+              gapFigure(t("game.totalLevel"), levelGap(overall), exact),
+              gapFigure(t("game.totalXp"), overall.gap, short),
+              {
+                testID: "rivalry-bosses",
+                label: t("game.bosses"),
+                value: `${bossTally.winning}–${bossTally.losing}`,
+                spoken: t("rivalry.bossTally", bossTally),
+              },
+            ]}
+          />
+        )}
         <Row style={styles.ages}>
           {SIDES.map((side) => {
             const align = side === "me" ? "left" : "right";

@@ -53,9 +53,7 @@ export function RowSheet({ row, duel, names, trend, onRace, onClose }: Props): R
                 {value === null ? NO_VALUE : amountText(row.kind, value)}
               </Txt>
               <Txt kind="small" tone="quiet" align={align}>
-                {duel[side].board === "ironman"
-                  ? t("player.overallRank.ironman", { rank: exact(rank) })
-                  : rankText(rank)}
+                {rankText(rank, duel[side].board)}
               </Txt>
             </Column>
           );

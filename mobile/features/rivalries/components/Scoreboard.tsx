@@ -8,6 +8,7 @@ import { useIsNarrow } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
 import { t } from "@/locales";
+import { NO_VALUE } from "@/locales/format";
 
 import { SIDE_TONES, summaryText, type Duel } from "../utils/rivalryText";
 
@@ -32,7 +33,7 @@ export function Scoreboard({ duel, tally, size }: Props): ReactNode {
           {duel[side].name}
         </Txt>
         <Txt kind={isLarge ? "score" : "title"} align={align} tight>
-          {score}
+          {tally.total > 0 ? score : NO_VALUE}
         </Txt>
       </Column>
     );
@@ -58,7 +59,7 @@ export function Scoreboard({ duel, tally, size }: Props): ReactNode {
           {summaryText(tally)}
         </Txt>
         <Txt kind="small" tone="quiet">
-          {t(tally.level > 0 ? "rivalry.restWithLevel" : "rivalry.rest", tally)}
+          {tally.total > 0 && t(tally.level > 0 ? "rivalry.restWithLevel" : "rivalry.rest", tally)}
         </Txt>
       </Row>
     </Column>

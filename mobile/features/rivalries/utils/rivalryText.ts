@@ -27,7 +27,7 @@ export const OUTCOME_TONES: Record<Outcome, Tone> = {
 };
 
 export function summaryText({ winning, total }: Tally): string {
-  return t("rivalry.summary", { winning, total });
+  return total === 0 ? t("rivalry.awaitingStats") : t("rivalry.summary", { winning, total });
 }
 
 /** Marks a figure in which a hidden value was counted as 0. */

@@ -27,17 +27,18 @@ type Props = {
 /** A run's progress, its countdown, and what went wrong, with Retry. */
 export function SyncStatus({ sync, keepsCount = false }: Props): ReactNode {
   const run = useSyncRuns((runs) => runs.get(sync.scope));
+  const isFailing = useTracker((state) => hasFailed(run, state.players));
   if (!run) return null;
 
   const isLong = run.phase === "running" && run.playerIds.length > MAX_UNSHOWN_PLAYERS;
   const showsCount = run.phase !== "offline" && (keepsCount || isLong);
-  if (!showsCount && !hasFailed(run) && run.resumesAt === null) return null;
+  if (!showsCount && !isFailing && run.resumesAt === null) return null;
 
   return (
     <Column>
       {showsCount && <Progress run={run} />}
       {run.resumesAt !== null && <Countdown until={run.resumesAt} />}
-      {hasFailed(run) && (
+      {isFailing && (
         <Notice
           title={t("sync.notAnswering")}
           message={t(run.phase === "stopped" ? "sync.stopped" : "sync.savedStay")}

@@ -1,5 +1,7 @@
 import { useEffect, useRef, type RefObject } from "react";
-import { Keyboard, type LayoutChangeEvent, type ScrollView } from "react-native";
+import type { LayoutChangeEvent, ScrollView } from "react-native";
+
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 type Handles = {
   pageRef: RefObject<ScrollView | null>;
@@ -7,14 +9,12 @@ type Handles = {
 };
 
 /** Scrolls to fields that lie low on a page, where the keyboard would open over them. */
-export function useFieldsAboveKeyboard(): Handles {
+export function useFieldsAboveKeyboard(areInUse = true): Handles {
   const pageRef = useRef<ScrollView>(null);
   const fieldsTop = useRef(0);
+  const isCovered = useKeyboardHeight() > 0 && areInUse;
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () =>
-      pageRef.current?.scrollTo({ y: fieldsTop.current }),
-    );
-    return () => subscription.remove();
-  }, []);
+    if (isCovered) pageRef.current?.scrollTo({ y: fieldsTop.current });
+  }, [isCovered]);
   return { pageRef, onFieldsLayout: (event) => (fieldsTop.current = event.nativeEvent.layout.y) };
 }
