@@ -2,10 +2,28 @@ import { delMany, getMany, keys, setMany } from "idb-keyval";
 
 import type { KeyValueStore } from "./keyValueStore";
 
+type Batch = { keys: string[]; values: Promise<(string | undefined)[]> };
+
+let batch: Batch | null = null;
+
+/** Reads asked for together share a transaction, as AsyncStorage's do: a hundred apart are slow. */
+async function read(wanted: readonly string[]): Promise<(string | null)[]> {
+  if (!batch) {
+    const all: string[] = [];
+    const values = Promise.resolve().then(() => {
+      batch = null;
+      return getMany<string | undefined>(all);
+    });
+    batch = { keys: all, values };
+  }
+  const start = batch.keys.length;
+  batch.keys.push(...wanted);
+  return (await batch.values).slice(start, start + wanted.length).map((value) => value ?? null);
+}
+
 // In a browser AsyncStorage is localStorage, which is full at 5 MB.
 export const storage: KeyValueStore = {
-  read: async (wanted) =>
-    (await getMany<string | undefined>([...wanted])).map((value) => value ?? null),
+  read,
   write: (entries) => setMany(entries.map(([key, value]) => [key, value])),
   remove: (unwanted) => delMany([...unwanted]),
   keys: () => keys<string>(),

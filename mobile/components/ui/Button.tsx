@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { corner, gap, gradients, palette, type Tone } from "@/constants/theme";
 
+import { Glyph } from "./Glyph";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { Txt } from "./Txt";
 
@@ -24,7 +25,7 @@ type Props = Omit<TouchableProps, "children"> & {
 
 export function Button({
   kind = "plain",
-  icon: Icon,
+  icon,
   busy = false,
   grow,
   style,
@@ -43,7 +44,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} size={18} />
       ) : (
-        Icon && <Icon color={color} size={18} style={styles.icon} />
+        icon && <Glyph icon={icon} color={color} size={18} style={styles.icon} />
       )}
       <Txt kind="label" tone={INKS[kind]} align="center" style={styles.label}>
         {rest.label}

@@ -4,17 +4,18 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { corner, palette } from "@/constants/theme";
 
+import { Glyph } from "./Glyph";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type Props = Omit<TouchableProps, "children"> & { icon: LucideIcon; busy?: boolean };
 
-export function RoundButton({ icon: Icon, busy = false, style, ...rest }: Props): ReactNode {
+export function RoundButton({ icon, busy = false, style, ...rest }: Props): ReactNode {
   return (
     <Touchable aria-busy={busy} style={[styles.button, style]} {...rest}>
       {busy ? (
         <ActivityIndicator aria-hidden color={palette.gold} size={20} />
       ) : (
-        <Icon color={palette.ink} size={20} />
+        <Glyph icon={icon} color={palette.ink} size={20} />
       )}
     </Touchable>
   );

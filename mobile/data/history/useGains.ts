@@ -1,15 +1,18 @@
 import type { GainMeasure } from "@rivalry/core/clan";
 import { rangeStart, trendGain, type Gain } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { queryClient } from "../queryClient";
 import { seriesEnds } from "./series";
 import { archiveQuery } from "./useHistory";
 
+/** By player id. A player without enough history has no entry. */
+type Gains = Map<string, Gain>;
+
 export type GainsResult = {
-  /** By player id. A player without enough history has no entry. Undefined until it is read. */
-  gains: ReadonlyMap<string, Gain> | undefined;
+  /** The gains last read, and of what. They lag behind the measure asked for while that is read. */
+  read: { measure: GainMeasure; gains: Gains } | undefined;
   hasFailed: boolean;
   retry: () => void;
 };
@@ -18,29 +21,26 @@ export function useGains(
   players: readonly TrackedPlayer[],
   measure: GainMeasure | null,
 ): GainsResult {
-  const board = measure && `${measure.key} ${measure.range}`;
   const { data, isError, refetch } = useQuery({
     queryKey: [
       "gains",
-      board,
+      measure,
       measure && players.map(({ id, latest }) => `${id}${latest?.confirmedAt}`).join(),
     ],
-    queryFn: () => readGains(players, measure),
-    enabled: measure !== null,
+    queryFn: measure
+      ? async () => ({ measure, gains: await readGains(players, measure) })
+      : skipToken,
     gcTime: 0,
-    // During a sync the board stays up, but one board's figures never stand in for another's.
-    placeholderData: (previous, query) => (query?.queryKey[1] === board ? previous : undefined),
+    placeholderData: (previous, query) => (query?.queryKey[1] ? previous : undefined),
   });
-  return { gains: data, hasFailed: isError, retry: () => void refetch() };
+  return { read: measure ? data : undefined, hasFailed: isError, retry: () => void refetch() };
 }
 
 export async function readGains(
   players: readonly TrackedPlayer[],
-  measure: GainMeasure | null,
-): Promise<Map<string, Gain>> {
-  const gains = new Map<string, Gain>();
-  if (!measure) return gains;
-
+  measure: GainMeasure,
+): Promise<Gains> {
+  const gains: Gains = new Map();
   const { key, range } = measure;
   const now = Date.now();
   await Promise.all(

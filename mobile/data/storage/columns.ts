@@ -98,7 +98,10 @@ export function isStatColumns(value: unknown): value is StatColumns {
 }
 
 export function isColumn(value: unknown): value is Column {
-  return Array.isArray(value) && value.every(Number.isSafeInteger);
+  if (!Array.isArray(value)) return false;
+  for (let index = 0; index < value.length; index++)
+    if (!Number.isSafeInteger(value[index])) return false;
+  return true;
 }
 
 function areColumns(value: unknown, count: number): boolean {

@@ -52,6 +52,7 @@ function Progress({ player, firstSkill, firstRivalId }: ProgressProps): ReactNod
   const rivalHistory = useHistory(rival ?? player, range).history;
   // The chart comes first. The table follows in a later frame.
   const tableHistory = useDeferredValue(history, null);
+  const tableSkill = useDeferredValue(skill);
   const sync = useSync(`player:${player.id}`, () => (rival ? [player.id, rival.id] : [player.id]));
 
   const page = useRef<ScrollView>(null);
@@ -92,7 +93,7 @@ function Progress({ player, firstSkill, firstRivalId }: ProgressProps): ReactNod
             <GainsTable
               stats={player.stats}
               history={tableHistory}
-              chosen={skill}
+              chosen={tableSkill}
               onChoose={chooseSkill}
             />
             <WarmRanges player={player} />

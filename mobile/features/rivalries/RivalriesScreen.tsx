@@ -27,7 +27,6 @@ export function RivalriesScreen(): ReactNode {
   );
   const [isChoosing, setChoosing] = useState(false);
   const refreshSharing = useSharingRefresh();
-  useFocusEffect(refreshSharing);
   const sync = useSync(
     "rivalries",
     () => [...new Set(rivalries.flatMap(({ meId, rivalId }) => [meId, rivalId]))],
@@ -67,9 +66,16 @@ export function RivalriesScreen(): ReactNode {
         }
         ListFooterComponent={<RaceList />}
       />
+      <OnFocus effect={refreshSharing} />
       {isChoosing && <NewRivalrySheet onClose={() => setChoosing(false)} />}
     </Screen>
   );
+}
+
+/** Apart from the screen, because the hook renders its component a second time. */
+function OnFocus({ effect }: { effect: () => void }): null {
+  useFocusEffect(effect);
+  return null;
 }
 
 const styles = StyleSheet.create({ header: { paddingBottom: gap.md } });

@@ -6,6 +6,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useCallback, useMemo, useState, type ReactNode } from "react";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
+import { AfterPaint } from "@/components/ui/AfterPaint";
 import { confirmLoss } from "@/components/ui/ask";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen, goBack } from "@/components/ui/Screen";
@@ -14,17 +15,18 @@ import { deleteRivalry } from "@/data/rivalries";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
 import { RaceList } from "@/features/races";
-import { SyncButton, SyncStatus } from "@/features/sync";
+import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { DuelCard } from "./components/DuelCard";
 import { DuelList } from "./components/DuelList";
+import { LiveWork } from "./components/LiveWork";
 import { Prospects } from "./components/Prospects";
 import { RowSheet } from "./components/RowSheet";
 import { useDuel } from "./hooks/useDuel";
-import { useLiveSync } from "./hooks/useLiveSync";
+import { rivalryScope } from "./hooks/useLiveSync";
 import { useNewLeads } from "./hooks/useNewLeads";
-import { useTrends } from "./hooks/useTrends";
+import { noTrend } from "./hooks/useTrends";
 import { scoreline, type Duel, type Names } from "./utils/rivalryText";
 
 export function RivalryScreen({ id }: { id: string }): ReactNode {
@@ -37,9 +39,9 @@ export function RivalryScreen({ id }: { id: string }): ReactNode {
 type Props = { rivalry: Rivalry; duel: Duel; comparison: Comparison };
 
 function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
-  const sync = useLiveSync(rivalry);
-  const trendOf = useTrends(duel);
-  const isNewLead = useNewLeads(rivalry, comparison);
+  const sync = useSync(rivalryScope(rivalry.id), () => [rivalry.meId, rivalry.rivalId]);
+  const [{ trendOf }, setTrends] = useState({ trendOf: noTrend });
+  const { seen, isNewLead } = useNewLeads(rivalry, comparison);
   const names = useMemo(
     () => ({ me: duel.me.name, rival: duel.rival.name }),
     [duel.me.name, duel.rival.name],
@@ -106,6 +108,15 @@ function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
           </>
         }
       />
+      <AfterPaint>
+        <LiveWork
+          rivalry={rivalry}
+          duel={duel}
+          comparison={comparison}
+          seen={seen}
+          onTrends={setTrends}
+        />
+      </AfterPaint>
       {openedRow && (
         <RowSheet
           row={openedRow}

@@ -6,6 +6,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { Glyph } from "@/components/ui/Glyph";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { corner, gap, palette } from "@/constants/theme";
@@ -48,7 +49,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             style={styles.tab}
           >
             <View style={[styles.dot, isActive && styles.activeDot]} />
-            <Icon color={palette[tone]} size={21} />
+            <Glyph icon={Icon} color={palette[tone]} size={21} />
             <Txt kind="tiny" tone={tone} tight>
               {label}
             </Txt>

@@ -1,7 +1,7 @@
 import { memo, useId, type ReactNode } from "react";
 import Svg, { Defs, G, Line, LinearGradient, Stop, Text } from "react-native-svg";
-import { VictoryArea } from "victory-native/lib/components/victory-area";
 import { VictoryAxis } from "victory-native/lib/components/victory-axis";
+import { Area } from "victory-native/lib/components/victory-primitives/area";
 
 import { palette, typeface } from "@/constants/theme";
 import { t } from "@/locales";
@@ -9,21 +9,9 @@ import { t } from "@/locales";
 import { Dots } from "./Dots";
 import { LABEL_FONT_PT, type Geometry, type Trace } from "./geometry";
 
-const LABELS = {
-  fontFamily: typeface.medium,
-  fontSize: LABEL_FONT_PT,
-  fill: palette.quiet,
-  padding: 6,
-};
-const UNSEEN = { stroke: "transparent" };
-const VALUE_AXIS = { axis: UNSEEN, grid: { stroke: palette.raised }, tickLabels: LABELS };
-const TIME_AXIS = { axis: { stroke: palette.hairline }, grid: UNSEEN, tickLabels: LABELS };
+const VALUE_AXIS = { grid: { stroke: palette.raised }, tickLabels: { padding: 6 } };
+const TIME_AXIS = { axis: { stroke: palette.hairline }, tickLabels: { padding: 12 } };
 const MIN_LEVEL_LABEL_GAP_PT = 14;
-
-/** Loading the chart library takes longer than drawing a chart, so it is done ahead of the first. */
-export function preloadChart(): unknown {
-  return [VictoryArea, VictoryAxis];
-}
 
 /** Standalone parts, since a whole `VictoryChart` takes twice as long to draw. */
 export const Plot = memo(function Plot({
@@ -33,7 +21,7 @@ export const Plot = memo(function Plot({
   traces: readonly Trace[];
   geometry: Geometry;
 }): ReactNode {
-  const { width, height, padding, domain, timeTicks, valueTicks, paths } = geometry;
+  const { width, height, padding, domain, timeTicks, valueTicks, paths, toX, toY } = geometry;
   const fadeId = `fade${useId().replace(/\W/g, "")}`;
   const frame = { standalone: false, width, height, padding, domain };
   return (
@@ -47,16 +35,22 @@ export const Plot = memo(function Plot({
       <VictoryAxis
         {...frame}
         dependentAxis
+        axisComponent={<Nothing />}
         crossAxis={false}
         offsetX={padding.left}
         style={VALUE_AXIS}
+        tickComponent={<Nothing />}
+        tickLabelComponent={<TickLabel />}
         tickValues={valueTicks.map(({ at }) => at)}
         tickFormat={(_, index) => valueTicks[index]?.label ?? ""}
       />
       <VictoryAxis
         {...frame}
+        gridComponent={<Nothing />}
         offsetY={padding.bottom}
         style={TIME_AXIS}
+        tickComponent={<Nothing />}
+        tickLabelComponent={<TickLabel />}
         tickValues={timeTicks.map(({ at }) => at)}
         tickFormat={(_, index) => timeTicks[index]?.label ?? ""}
       />
@@ -66,15 +60,12 @@ export const Plot = memo(function Plot({
         const fill = index === 0 ? `url(#${fadeId})` : "none";
         return (
           path.length > 0 && (
-            <VictoryArea
-              {...frame}
+            <Area
               key={tone}
-              data={path}
-              y0={() => domain.y[0]}
-              groupComponent={<G />}
-              style={{
-                data: { fill, stroke: palette[tone], strokeWidth: 2.5, strokeLinejoin: "round" },
-              }}
+              data={path.map(({ x, y }) => ({ _x: x, _y1: y, _y0: domain.y[0] }))}
+              scale={{ x: toX, y: toY }}
+              interpolation="linear"
+              style={{ fill, stroke: palette[tone], strokeWidth: 2.5, strokeLinejoin: "round" }}
             />
           )
         );
@@ -85,6 +76,28 @@ export const Plot = memo(function Plot({
     </Svg>
   );
 });
+
+type TickProps = { x?: number; y?: number; text?: string; textAnchor?: "start" | "middle" | "end" };
+
+/** The library's own label measures its text, which takes a fifth of the time that a chart does. */
+function TickLabel({ x, y = 0, text, textAnchor }: TickProps): ReactNode {
+  return (
+    <Text
+      x={x}
+      y={y + LABEL_FONT_PT / 3}
+      textAnchor={textAnchor}
+      fill={palette.quiet}
+      fontFamily={typeface.medium}
+      fontSize={LABEL_FONT_PT}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function Nothing(): null {
+  return null;
+}
 
 function LevelLines({
   geometry: { levels, padding, width, toY },

@@ -2,7 +2,7 @@ import { sumOfStandings } from "@rivalry/core/clan";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 
-import { EmptyCard, ErrorCard, LoadingCard } from "@/components/states/StateCard";
+import { EmptyCard, ErrorCard } from "@/components/states/StateCard";
 import { Card } from "@/components/ui/Card";
 import { FigureStrip } from "@/components/ui/FigureStrip";
 import { t } from "@/locales";
@@ -13,9 +13,8 @@ import { Podium } from "./Podium";
 
 /** The podium or, where there is none, the reason. A gains board also gives its total. */
 export function BoardHead({ board, isSyncing }: { board: Board; isSyncing: boolean }): ReactNode {
-  const { standings, measure, isLoading, hasFailed, retry } = board;
+  const { standings, measure, hasFailed, retry } = board;
   if (hasFailed) return <ErrorCard title={t("chart.unreadable")} onRetry={retry} />;
-  if (isLoading) return <LoadingCard />;
 
   const counted = standings.filter(({ value }) => value !== null).length;
   const hasPodium = Boolean(standings[0]?.medal);

@@ -55,6 +55,7 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
   const { listProps, onHeaderLayout, headerHeight } = useFixedRows(
     items,
     useCallback(() => height, [height]),
+    draw,
   );
   const list = useRef<FlatList<Item>>(null);
   const pickRow = useCallback(() => setPicking(true), []);
@@ -62,7 +63,7 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
 
   function chooseRow(row: RowRef): void {
     setPicking(false);
-    setMeasure(isGain ? { ...measure, key: row.key } : row);
+    setMeasure(board.chosen.kind === "gain" ? { ...board.chosen, key: row.key } : row);
   }
 
   function scrollToMe(): void {
@@ -71,7 +72,7 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
     list.current?.scrollToOffset({ offset: headerHeight() + (index - 3) * height });
   }
 
-  function renderItem({ item }: { item: Item }): ReactElement {
+  function draw(item: Item): ReactElement {
     if (item === APART) {
       return (
         <View style={[styles.apart, { height }]}>
@@ -98,13 +99,16 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
         {...listProps}
         {...touchProps}
         ref={list}
-        data={items}
-        renderItem={renderItem}
         initialNumToRender={6}
         ListHeaderComponent={
           <Column space="ms" onLayout={onHeaderLayout} style={styles.header}>
             {header}
-            <MeasurePicker measure={measure} onChange={setMeasure} onPickRow={pickRow} />
+            <MeasurePicker
+              measure={board.chosen}
+              isLoading={board.isLoading}
+              onChange={setMeasure}
+              onPickRow={pickRow}
+            />
             <BoardHead board={board} isSyncing={isSyncing} />
             {(standings.length >= MIN_SEARCHED_PLAYERS || search !== "") && (
               <Field
@@ -142,7 +146,7 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
       {isPicking && (
         <RowPickerSheet
           readings={standings.map(({ player }) => player.stats)}
-          forGains={isGain}
+          forGains={board.chosen.kind === "gain"}
           onChoose={chooseRow}
           onClose={() => setPicking(false)}
         />

@@ -4,7 +4,7 @@ import type { RowRef } from "@rivalry/core/history";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { rowName } from "@/components/game/labels";
 import { RangePicker } from "@/components/game/RangePicker";
@@ -16,13 +16,20 @@ import { Segments } from "@/components/ui/Segments";
 import { palette } from "@/constants/theme";
 import { t } from "@/locales";
 
-type Props = { measure: Measure; onChange: (measure: Measure) => void; onPickRow: () => void };
+type Props = {
+  measure: Measure;
+  isLoading: boolean;
+  onChange: (measure: Measure) => void;
+  onPickRow: () => void;
+};
 
 const CHEVRON = <ChevronDown color={palette.quiet} size={16} />;
 const RISE = <TrendingUp color={palette.lead} size={16} />;
+const SPINNER = <ActivityIndicator aria-hidden color={palette.lead} size={16} />;
 
 export const MeasurePicker = memo(function MeasurePicker({
   measure,
+  isLoading,
   onChange,
   onPickRow,
 }: Props): ReactNode {
@@ -65,7 +72,7 @@ export const MeasurePicker = memo(function MeasurePicker({
           role="switch"
           label={t("board.gains")}
           chosen={isGain}
-          before={RISE}
+          before={isLoading ? SPINNER : RISE}
           onPress={toggleGains}
           style={styles.gains}
         />

@@ -1,25 +1,42 @@
 import { rankPlayers, type Measure, type Standing } from "@rivalry/core/clan";
+import type { Gain } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
+import { shallow } from "zustand/shallow";
 
 import { useGains, type GainsResult } from "@/data/history/useGains";
 
-export type Board = GainsResult & {
-  measure: Measure;
+export type Board = Omit<GainsResult, "read"> & {
+  /** What the user has asked for. */
+  chosen: Measure;
   setMeasure: (measure: Measure) => void;
-  /** Best first. Empty while a gains board is being read. */
-  standings: readonly Standing[];
+  /** What the standings go by. While a gains board is being read, the board before it stays up. */
+  measure: Measure;
   isLoading: boolean;
+  /** Best first. */
+  standings: readonly Standing[];
+  gains: ReadonlyMap<string, Gain> | undefined;
 };
 
+const FIRST: Measure = { kind: "level" };
+
 export function useBoard(players: readonly TrackedPlayer[]): Board {
-  const [measure, setMeasure] = useState<Measure>({ kind: "level" });
-  const result = useGains(players, measure.kind === "gain" ? measure : null);
-  const { gains } = result;
-  const isLoading = measure.kind === "gain" && gains === undefined;
-  const standings = useMemo(
-    () => (isLoading ? [] : rankPlayers(players, measure, gains)),
-    [players, measure, gains, isLoading],
+  const [{ chosen, lastPlain }, setChoice] = useState<Record<"chosen" | "lastPlain", Measure>>({
+    chosen: FIRST,
+    lastPlain: FIRST,
+  });
+  const setMeasure = useCallback(
+    (next: Measure) =>
+      setChoice((choice) => ({
+        chosen: next,
+        lastPlain: next.kind === "gain" ? choice.lastPlain : next,
+      })),
+    [],
   );
-  return { ...result, measure, setMeasure, standings, isLoading };
+  const { read, ...status } = useGains(players, chosen.kind === "gain" ? chosen : null);
+  const measure = read?.measure ?? lastPlain;
+  const gains = read?.gains;
+  const standings = useMemo(() => rankPlayers(players, measure, gains), [players, measure, gains]);
+  const isLoading = !status.hasFailed && !shallow(chosen, measure);
+  return { ...status, chosen, setMeasure, measure, isLoading, standings, gains };
 }

@@ -50,18 +50,17 @@ export function DuelList({
     (item: RivalryItem) => Math.round(scale * ITEM_HEIGHT_PT[item.kind]),
     [scale],
   );
-  const { listProps, onHeaderLayout, headerHeight } = useFixedRows(items, heightOf);
+  const { listProps, onHeaderLayout, headerHeight, scrolled } = useFixedRows(items, heightOf, draw);
 
   // A new filter or order starts from its first row, if the old ones had been scrolled.
   const list = useRef<FlatList<RivalryItem>>(null);
-  const scrolled = useRef(0);
   function rewinding<Value>(choose: (value: Value) => void, value: Value): void {
     choose(value);
-    if (scrolled.current > headerHeight())
+    if (scrolled() > headerHeight())
       list.current?.scrollToOffset({ offset: headerHeight(), animated: false });
   }
 
-  function renderItem({ item }: { item: RivalryItem }): ReactElement {
+  function draw(item: RivalryItem): ReactElement {
     const height = heightOf(item);
     if (item.kind === "controls") {
       return (
@@ -103,11 +102,8 @@ export function DuelList({
       {...usePageProps(refresh)}
       {...listProps}
       ref={list}
-      data={items}
-      renderItem={renderItem}
-      initialNumToRender={5}
+      initialNumToRender={4}
       stickyHeaderIndices={STICKY_INDICES}
-      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
       ListHeaderComponent={
         <Column space="ms" onLayout={onHeaderLayout} style={styles.header}>
           {header}

@@ -4,14 +4,17 @@ import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 
 import { syncUnlessBusy } from "@/data/sync/automatic";
-import { useSync, type Sync } from "@/features/sync";
 import { isInFront } from "@/lib/foreground";
 
 const LIVE_INTERVAL_MS = 3 * MINUTE_MS;
 
+export function rivalryScope(id: string): string {
+  return `rivalry:${id}`;
+}
+
 /** Syncs both players when the rivalry is opened, and every few minutes while it stays in view. */
-export function useLiveSync({ id, meId, rivalId }: Rivalry): Sync {
-  const scope = `rivalry:${id}`;
+export function useLiveSync({ id, meId, rivalId }: Rivalry): void {
+  const scope = rivalryScope(id);
   useFocusEffect(
     useCallback(() => {
       const sync = (): void => void (isInFront() && syncUnlessBusy(scope, [meId, rivalId]));
@@ -20,5 +23,4 @@ export function useLiveSync({ id, meId, rivalId }: Rivalry): Sync {
       return () => clearInterval(timer);
     }, [scope, meId, rivalId]),
   );
-  return useSync(scope, () => [meId, rivalId]);
 }

@@ -11,28 +11,30 @@ import { useCallback, useState } from "react";
 import { rememberSeenLeaders } from "@/data/rivalries";
 import { ignoreSaveError } from "@/data/transact";
 
-type Seen = NonNullable<Rivalry["seenLeaders"]>;
+export type SeenLeaders = NonNullable<Rivalry["seenLeaders"]>;
+
+type NewLeads = { seen: SeenLeaders; isNewLead: (row: ComparedRow) => boolean };
 
 /** Tells whether a row's lead has changed since the user last looked. The marks stay for this visit. */
-export function useNewLeads(
-  rivalry: Rivalry,
-  comparison: Comparison,
-): (row: ComparedRow) => boolean {
+export function useNewLeads(rivalry: Rivalry, comparison: Comparison): NewLeads {
   const [seen] = useState(
     () => rivalry.seenLeaders ?? seenAfter({ skills: {}, bosses: {} }, comparison),
   );
-  const { id } = rivalry;
+  return {
+    seen,
+    isNewLead: (row) => hasChangedHands(row.kind === "skill" ? seen.skills : seen.bosses, row),
+  };
+}
+
+/** Stores the leads that are in view, for the next visit. */
+export function useRememberLeads(id: string, seen: SeenLeaders, comparison: Comparison): void {
   useFocusEffect(
     useCallback(() => {
       rememberSeenLeaders(id, seenAfter(seen, comparison)).catch(ignoreSaveError);
     }, [id, seen, comparison]),
   );
-  return useCallback(
-    (row) => hasChangedHands(row.kind === "skill" ? seen.skills : seen.bosses, row),
-    [seen],
-  );
 }
 
-function seenAfter(seen: Seen, { skills, bosses }: Comparison): Seen {
+function seenAfter(seen: SeenLeaders, { skills, bosses }: Comparison): SeenLeaders {
   return { skills: leadersAfter(seen.skills, skills), bosses: leadersAfter(seen.bosses, bosses) };
 }

@@ -1,5 +1,5 @@
 import { gapTrend, type ComparedRow, type GapTrend } from "@rivalry/core/rivalry";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import { seriesOf } from "@/data/history/series";
 import { useHistory, type LoadedHistory } from "@/data/history/useHistory";
@@ -8,16 +8,12 @@ import type { Duel } from "../utils/rivalryText";
 
 export type TrendOf = (row: ComparedRow) => GapTrend | null;
 
-const noTrend: TrendOf = () => null;
+export const noTrend: TrendOf = () => null;
 
-/** Rows come first; their trends follow when the week's history has been read. */
 export function useTrends({ me, rival }: Duel): TrendOf {
   const mine = useHistory(me, "7d").history;
   const theirs = useHistory(rival, "7d").history;
-  return useDeferredValue(
-    useMemo(() => (mine && theirs ? trendsFrom(mine, theirs) : noTrend), [mine, theirs]),
-    noTrend,
-  );
+  return useMemo(() => (mine && theirs ? trendsFrom(mine, theirs) : noTrend), [mine, theirs]);
 }
 
 /** Worked out when a row is first shown, and then kept. */

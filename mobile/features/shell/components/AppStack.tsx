@@ -1,12 +1,12 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-import { preloadChart } from "@/components/game/chart/Plot";
 import { palette } from "@/constants/theme";
 import { useSharing } from "@/features/challenges";
 import { useNotifications } from "@/features/notifications";
 
 import { useAutomaticSync } from "../hooks/useAutomaticSync";
+import { usePreloadedScreens } from "../hooks/usePreloadedScreens";
 
 const THEME = {
   ...DarkTheme,
@@ -20,8 +20,6 @@ const THEME = {
 
 // Forms rise, but are not native modals: on iOS those would cover our sheets and toasts.
 const FORMS = ["clan/new", "race/new", "sign-in"];
-
-const AFTER_LAUNCH_MS = 1_000;
 
 export function AppStack(): ReactNode {
   return (
@@ -44,9 +42,6 @@ function Services(): null {
   useAutomaticSync();
   useNotifications();
   useSharing();
-  useEffect(() => {
-    const timer = setTimeout(preloadChart, AFTER_LAUNCH_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  usePreloadedScreens();
   return null;
 }

@@ -1,0 +1,10 @@
+import type { LucideIcon, LucideProps } from "lucide-react-native";
+import { memo, type ReactNode } from "react";
+
+/** An icon is several SVG nodes, too many to draw again each time that its button is. */
+export const Glyph = memo(function Glyph({
+  icon: Icon,
+  ...props
+}: LucideProps & { icon: LucideIcon }): ReactNode {
+  return <Icon {...props} />;
+});

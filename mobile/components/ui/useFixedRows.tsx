@@ -1,0 +1,95 @@
+import { useDeferredValue, useMemo, useRef, type ReactElement } from "react";
+import { useWindowDimensions, type FlatListProps, type LayoutChangeEvent } from "react-native";
+
+import { MAX_FONT_SCALE } from "@/constants/theme";
+
+/** How much taller than designed a row of tight text must be, at the user's text size. */
+export function useRowScale(): number {
+  return Math.min(MAX_FONT_SCALE.figure, Math.max(1, useWindowDimensions().fontScale));
+}
+
+type FixedRows<Item> = {
+  listProps: Pick<FlatListProps<Item>, "data" | "renderItem"> & Partial<FlatListProps<Item>>;
+  /** For the view around the list's header. */
+  onHeaderLayout: (event: LayoutChangeEvent) => void;
+  headerHeight: () => number;
+  scrolled: () => number;
+};
+
+/**
+ * The quickest settings for a long list whose rows have known heights. Rows are keyed by position, so
+ * a new order changes their text in place, and those out of sight change after the next paint.
+ */
+export function useFixedRows<Item>(
+  items: readonly Item[],
+  heightOf: (item: Item) => number,
+  draw: (item: Item) => ReactElement,
+): FixedRows<Item> {
+  const view = useRef({ header: 0, top: 0, height: Infinity });
+  const offsets = useMemo(() => runningTotals(items.map(heightOf)), [items, heightOf]);
+
+  function getItemLayout(
+    _: unknown,
+    index: number,
+  ): { index: number; offset: number; length: number } {
+    const offset = offsets[index] ?? 0;
+    return {
+      index,
+      offset: view.current.header + offset,
+      length: (offsets[index + 1] ?? offset) - offset,
+    };
+  }
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const { offset, length } = getItemLayout(null, index);
+    const { top, height } = view.current;
+    // The first row may be stuck to the top.
+    return (
+      <Slot isInSight={index === 0 || (offset + length > top && offset < top + height)}>
+        {draw(item)}
+      </Slot>
+    );
+  }
+
+  // A screen that is covered by another measures as empty.
+  const measure = (part: "header" | "height", { nativeEvent }: LayoutChangeEvent): void => {
+    view.current[part] = nativeEvent.layout.height || view.current[part];
+  };
+  return {
+    listProps: {
+      data: items,
+      renderItem,
+      getItemLayout,
+      keyExtractor: byPosition,
+      windowSize: 3,
+      maxToRenderPerBatch: 4,
+      updateCellsBatchingPeriod: 30,
+      onLayout: (event) => measure("height", event),
+      onScroll: ({ nativeEvent }) => void (view.current.top = nativeEvent.contentOffset.y),
+    },
+    onHeaderLayout: (event) => measure("header", event),
+    headerHeight: () => view.current.header,
+    scrolled: () => view.current.top,
+  };
+}
+
+function Slot({
+  isInSight,
+  children,
+}: {
+  isInSight: boolean;
+  children: ReactElement;
+}): ReactElement {
+  const lagging = useDeferredValue(children);
+  return isInSight ? children : lagging;
+}
+
+function byPosition(_: unknown, index: number): string {
+  return String(index);
+}
+
+function runningTotals(heights: readonly number[]): number[] {
+  const totals = [0];
+  for (const height of heights) totals.push((totals.at(-1) ?? 0) + height);
+  return totals;
+}
