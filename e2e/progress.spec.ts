@@ -96,7 +96,7 @@ test.describe("by touch", () => {
       await screen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
     }
 
-    await drag(-box.width / 2, 0);
+    await drag(-box.width / 2.5, 0);
     await expect(scrubber).toHaveAttribute("aria-valuenow", "2");
     await drag(0, -150);
     await expect.poll(async () => (await scrubber.boundingBox()).y).toBeLessThan(box.y - 50);

@@ -45,12 +45,13 @@ export function ordinal(place: number): string {
 const YEARLESS_SPAN_MS = 300 * DAY_MS;
 
 /** "6 Jan", with the year where that could be mistaken. */
-export function day(moment: number): string {
-  return format(moment, Math.abs(Date.now() - moment) < YEARLESS_SPAN_MS ? "d MMM" : "d MMM yyyy");
+export function day(moment: number, thenPattern = ""): string {
+  const pattern = Math.abs(Date.now() - moment) < YEARLESS_SPAN_MS ? "d MMM" : "d MMM yyyy";
+  return format(moment, pattern + thenPattern);
 }
 
 export function dayAndTime(moment: number): string {
-  return `${day(moment)}, ${format(moment, "HH:mm")}`;
+  return day(moment, ", HH:mm");
 }
 
 export function ago(moment: number, now: number): string {

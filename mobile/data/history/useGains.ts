@@ -1,11 +1,12 @@
 import type { GainMeasure } from "@rivalry/core/clan";
-import { rangeStart, trendGain, type Gain } from "@rivalry/core/history";
+import { rangeStart, trendGain, trendHorizon, type Gain } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { queryClient } from "../queryClient";
+import { currentSession } from "../session";
+import { readArchive, type Archive } from "../storage/archive";
 import { seriesEnds } from "./series";
-import { archiveQuery } from "./useHistory";
 
 /** By player id. A player without enough history has no entry. */
 type Gains = Map<string, Gain>;
@@ -43,9 +44,18 @@ export async function readGains(
   const gains: Gains = new Map();
   const { key, range } = measure;
   const now = Date.now();
+  const { disk } = currentSession();
+  // Kept for a change of skill or the next reply of a sync. One entry, since a hundred are slow.
+  const known = await queryClient.ensureQueryData({
+    queryKey: ["archives", range],
+    queryFn: () => new Map<string, Archive>(),
+  });
   await Promise.all(
     players.map(async (player) => {
-      const { archive } = await queryClient.fetchQuery(archiveQuery(player, range));
+      const version = `${player.id} ${player.snapshotCount}`;
+      const archive =
+        known.get(version) ?? (await readArchive(disk, player, trendHorizon(range, now)));
+      known.set(version, archive);
       const points = seriesEnds(
         { archive, latest: player.latest },
         { kind: "skill", key },

@@ -2,8 +2,8 @@ import { nearestDot } from "@rivalry/core/history";
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
+import { useRowScale } from "@/components/ui/useFixedRows";
 import { corner, palette } from "@/constants/theme";
 import { hapticTick } from "@/lib/haptics";
 import { t } from "@/locales";
@@ -12,8 +12,10 @@ import { dayAndTime, exact, signed } from "@/locales/format";
 import { measureChart, type Geometry, type Trace } from "./geometry";
 import { Plot } from "./Plot";
 import { Scrubber } from "./Scrubber";
+import { Stepper } from "./Stepper";
 
 const MARKER_PT = 14;
+const READOUT_PT = 42;
 
 type Props = {
   /** The first is the one that is scrubbed, and has at least one dot. */
@@ -30,6 +32,7 @@ export function XpChart({ traces, width, height, showsLevels, summary }: Props):
     () => measureChart(traces, width, height, showsLevels),
     [traces, width, height, showsLevels],
   );
+  const rowScale = useRowScale();
   const [trace] = traces;
   const { dots, previous } = trace.line;
   // A moment and not an index, so that the choice outlasts a change of skill, range or history.
@@ -49,54 +52,50 @@ export function XpChart({ traces, width, height, showsLevels, summary }: Props):
   if (!dot) return null;
 
   const before = dots[index - 1] ?? previous;
-  const when =
-    dot.source === "manual"
-      ? t("chart.manualAt", { when: dayAndTime(dot.takenAt) })
-      : dayAndTime(dot.takenAt);
+  const moment = dayAndTime(dot.takenAt);
+  const when = dot.source === "manual" ? t("chart.manualAt", { when: moment }) : moment;
   const xp = t("game.xp", { amount: exact(dot.value) });
   const level = t("game.level", { level: exact(dot.level) });
   const change = before ? signed(dot.value - before.value) : "";
   return (
-    <Column space="xs">
-      <Row testID="chart-readout">
-        <Column space="none" grow>
-          <Txt kind="label" tight>
-            {xp}
-          </Txt>
-          <Txt kind="small" tone="quiet" tight>
-            {when}
-          </Txt>
-        </Column>
-        <Column space="none">
-          <Txt kind="label" align="right" tight>
-            {level}
-          </Txt>
-          <Txt
-            kind="small"
-            tone={before && dot.value > before.value ? "lead" : "quiet"}
-            align="right"
-            tight
-          >
-            {change || " "}
-          </Txt>
-        </Column>
-      </Row>
-      <View>
+    <View>
+      <View
+        testID="chart-readout"
+        style={[styles.readout, { width, height: READOUT_PT * rowScale }]}
+      >
+        <Txt kind="label" tight style={styles.start}>
+          {xp}
+        </Txt>
+        <Txt kind="label" align="right" tight style={styles.end}>
+          {level}
+        </Txt>
+        <Txt kind="small" tone="quiet" tight style={styles.start}>
+          {when}
+        </Txt>
+        <Txt
+          kind="small"
+          tone={before && dot.value > before.value ? "lead" : "quiet"}
+          align="right"
+          tight
+          style={styles.end}
+        >
+          {change}
+        </Txt>
+      </View>
+      <Stepper
+        label={summary}
+        valueText={[when, xp, level, change].filter(Boolean).join(", ")}
+        index={index}
+        count={dots.length}
+        onStep={(by) => choose(index + by)}
+      >
         <Plot traces={traces} geometry={geometry} />
         {chosenAt !== null && (
           <Marker geometry={geometry} moment={dot.takenAt} value={dot.value - trace.baseline} />
         )}
-        <Scrubber
-          label={summary}
-          valueText={[when, xp, level, change].filter(Boolean).join(", ")}
-          index={index}
-          count={dots.length}
-          left={geometry.padding.left - MARKER_PT}
-          onPoint={point}
-          onStep={(by) => choose(index + by)}
-        />
-      </View>
-    </Column>
+        <Scrubber left={geometry.padding.left - MARKER_PT} onPoint={point} />
+      </Stepper>
+    </View>
   );
 }
 
@@ -120,6 +119,9 @@ function Marker({
 }
 
 const styles = StyleSheet.create({
+  readout: { flexDirection: "row", flexWrap: "wrap", alignContent: "flex-start" },
+  start: { width: "64%" },
+  end: { width: "35.9%" },
   rule: { position: "absolute", top: 0, left: 0, width: 1, backgroundColor: palette.outline },
   marker: {
     position: "absolute",
