@@ -159,7 +159,7 @@ describe("Delete all my data", () => {
     await tap("Sign out");
     await confirmDeletion();
     await tap("Back");
-    expect(screen.getByText(SERVER_FAILED)).toBeOnTheScreen();
+    expect(await screen.findByText(SERVER_FAILED)).toBeOnTheScreen();
     await tap("Retry");
     await enterCode(email);
     await expectEmptyPhone();
@@ -173,7 +173,7 @@ describe("Delete all my data", () => {
     const { pike, id } = await becomeRivals();
     await server.setFault({ route: "DELETE /me", refuse: "internal", times: 1 });
     await confirmDeletion();
-    expect(screen.getByText(SERVER_FAILED)).toBeOnTheScreen();
+    expect(await screen.findByText(SERVER_FAILED)).toBeOnTheScreen();
     expect(rivalries()).toHaveLength(1);
 
     await tap(answer);

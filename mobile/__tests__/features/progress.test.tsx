@@ -115,3 +115,11 @@ test("a rival can be put on the chart, and a week of history gives a pace", asyn
   expect(screen.getAllByTestId("chart-rival-point")).toHaveLength(2);
   expect(screen.getByText(/^\+900 since/)).toBeOnTheScreen();
 });
+
+test("a player who has not played in the range is said to be idle", async () => {
+  const history = [
+    { stats: mining(5), takenAt: Date.now() - 20 * DAY_MS, confirmedAt: Date.now() },
+  ];
+  await launch(CHART, { players: [{ name: "Moss Otter", history }] });
+  expect(screen.getByText(/^No XP has been gained since 1[78] Dec/)).toBeOnTheScreen();
+});

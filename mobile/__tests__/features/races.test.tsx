@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { act } from "expo-router/testing-library";
 
 import { closeTracker } from "@/data/open";
+import { useAccount } from "@/data/sharing/account";
 import { useTracker } from "@/data/store";
 import { transact } from "@/data/transact";
 
@@ -118,7 +119,7 @@ describe("a race", () => {
 });
 
 describe("a shared race", () => {
-  test("is left for the server to start", async () => {
+  async function openSharedSetup() {
     await launch(NEW_RACE_PAGE, rivals());
     await act(() =>
       transact(({ rivalries }) =>
@@ -127,6 +128,20 @@ describe("a shared race", () => {
         ),
       ),
     );
+  }
+
+  test("asks for a sign-in first, and stays on this phone without one", async () => {
+    await openSharedSetup();
+    await startRace("1.5m");
+    expect(screen).toHavePathname("/sign-in");
+    await tap("Back");
+    expect(await screen.findByText("On this phone only")).toBeOnTheScreen();
+    expect(storedRaces()).toMatchObject([{ remoteId: null, status: "active" }]);
+  });
+
+  test("is left for the server to start", async () => {
+    await openSharedSetup();
+    await act(async () => useAccount.setState({ token: "signed-in" }));
     await startRace("1.5m");
     const [race] = storedRaces();
     expect(race).toMatchObject({ remoteId: race.id, status: "scheduled", targetXp: 1_500_000 });

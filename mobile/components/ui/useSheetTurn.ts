@@ -1,20 +1,28 @@
+import { isWithin } from "@rivalry/core/player";
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
 const IOS_DISMISSAL_MS = 450;
 
-let lastClosedAt = -Infinity;
+const sheets = { openCount: 0, lastClosedAt: -Infinity };
+
+function mustWait(): boolean {
+  const isTaken =
+    sheets.openCount > 0 || isWithin(sheets.lastClosedAt, IOS_DISMISSAL_MS, Date.now());
+  return Platform.OS === "ios" && isTaken;
+}
 
 /** iOS fails to present a sheet while the last one is still leaving, and can then block all touches. */
 export function useSheetTurn(): boolean {
-  const [isReady, setReady] = useState(Platform.OS !== "ios");
+  const [isWaiting, setWaiting] = useState(mustWait);
   useEffect(() => {
-    const waitMs = Math.min(IOS_DISMISSAL_MS, lastClosedAt + IOS_DISMISSAL_MS - performance.now());
-    const timer = setTimeout(() => setReady(true), Math.max(0, waitMs));
+    sheets.openCount++;
+    const timer = setTimeout(() => setWaiting(false), IOS_DISMISSAL_MS);
     return () => {
       clearTimeout(timer);
-      lastClosedAt = performance.now();
+      sheets.openCount--;
+      sheets.lastClosedAt = Date.now();
     };
   }, []);
-  return isReady;
+  return !isWaiting;
 }

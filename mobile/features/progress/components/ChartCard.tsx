@@ -1,4 +1,5 @@
 import { OVERALL, skillName, type SkillKey } from "@rivalry/core/game";
+import { rangeStart } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { useMemo, type ReactNode } from "react";
 
@@ -50,8 +51,12 @@ export function ChartCard({
   }, [history, skill, player.name, scale, rivalName, rivalHistory]);
 
   const [{ line, points }] = traces;
-  const { gain, dots } = line;
-  const hasOlder = history.range !== "all" && line.previous !== null && player.snapshotCount > 1;
+  const { gain, dots, previous } = line;
+  const isIdle =
+    dots.length === 0 &&
+    previous !== null &&
+    previous.confirmedAt >= rangeStart(history.range, history.now);
+  const hasOlder = history.range !== "all" && previous !== null && player.snapshotCount > 1;
   return (
     <Card>
       <Row wrap>
@@ -83,6 +88,7 @@ export function ChartCard({
           player={player}
           skill={skill}
           scope={scope}
+          unchangedSince={isIdle ? previous.takenAt : null}
           onShowAll={hasOlder ? onShowAll : null}
         />
       )}

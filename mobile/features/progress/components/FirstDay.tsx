@@ -8,18 +8,25 @@ import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { TakeSnapshotButton } from "@/features/players";
 import { t } from "@/locales";
+import { day } from "@/locales/format";
 
 type Props = {
   player: TrackedPlayer;
   skill: SkillKey;
   scope: string;
+  /** Given where syncs in the range have found the XP as it was before it. */
+  unchangedSince: number | null;
   /** Given where older snapshots lie outside the range. */
   onShowAll: (() => void) | null;
 };
 
 /** What a chart with fewer than two snapshots offers in place of a line. */
-export function FirstDay({ player, skill, scope, onShowAll }: Props): ReactNode {
+export function FirstDay({ player, skill, scope, unchangedSince, onShowAll }: Props): ReactNode {
   const stat = visibleSkill(player.stats, skill);
+  const reason =
+    unchangedSince === null
+      ? t("sync.whenHiscoresMove")
+      : t("chart.unchanged", { day: day(unchangedSince) });
   return (
     <Column space="ms">
       <Column space="xs">
@@ -27,7 +34,7 @@ export function FirstDay({ player, skill, scope, onShowAll }: Props): ReactNode 
           {t("chart.takeAnother")}
         </Txt>
         <Txt kind="small" tone="quiet" align="center">
-          {t(player.stats && !stat ? "chart.hidden" : "sync.whenHiscoresMove")}
+          {player.stats && !stat ? t("chart.hidden") : reason}
         </Txt>
       </Column>
       <Row wrap>

@@ -14,6 +14,7 @@ import { rowName } from "@/components/game/labels";
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { Bar } from "@/components/ui/Bar";
 import { Glyph } from "@/components/ui/Glyph";
+import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { corner, gap, palette } from "@/constants/theme";
@@ -52,11 +53,13 @@ export const DuelRow = memo(function DuelRow({
       ? 0
       : Math.max(MIN_BAR_SHARE, Math.abs(difference) / Math.max(me.value ?? 0, rival.value ?? 0)) /
         2;
+  const xpKind = useIsNarrow() ? "tiny" : "small";
   const Arrow = difference > 0 ? ArrowUp : ArrowDown;
 
   const amount = ({ value }: RowFigures, align: "left" | "right"): ReactNode => (
     <Txt
-      kind={isSkill ? "small" : "figure"}
+      kind={isSkill ? xpKind : "figure"}
+      adjustsFontSizeToFit
       tone={isSkill || !value ? "quiet" : "ink"}
       align={align}
       tight

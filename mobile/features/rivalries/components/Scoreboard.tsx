@@ -18,13 +18,14 @@ type Props = { duel: Duel; tally: Tally; size: "large" | "small" };
 export function Scoreboard({ duel, tally, size }: Props): ReactNode {
   const isLarge = size === "large";
   const isNarrow = useIsNarrow();
+  const nameKind = isLarge ? "strong" : "label";
   const share = (count: number): number => count / Math.max(1, tally.total);
   const contender = (side: Side, score: number): ReactNode => {
     const align = side === "me" ? "left" : "right";
     return (
       <Column space="none" grow>
         <Txt
-          kind={isLarge && !isNarrow ? "strong" : "label"}
+          kind={isNarrow ? "small" : nameKind}
           tone={SIDE_TONES[side]}
           align={align}
           tight
