@@ -76,6 +76,14 @@ export function Sheet({ title, onClose, holdsList, children }: Props): ReactNode
   );
 }
 
+/** For the list in a sheet that `holdsList`. */
+export const SHEET_LIST_PROPS = {
+  initialNumToRender: 8,
+  windowSize: 5,
+  keyboardShouldPersistTaps: "handled",
+  contentContainerStyle: { paddingHorizontal: gap.md, paddingBottom: gap.md },
+} as const;
+
 const styles = StyleSheet.create({
   scrim: {
     flex: 1,

@@ -12,7 +12,7 @@ import { surfaces } from "@/components/ui/Card";
 import { Field } from "@/components/ui/Field";
 import { Column, Row } from "@/components/ui/layout";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { Sheet } from "@/components/ui/Sheet";
+import { SHEET_LIST_PROPS, Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
 import { removeMember, renameClan } from "@/data/clans";
@@ -50,10 +50,7 @@ export function ManageSheet({ clan, members, onClose }: Props): ReactNode {
     <Sheet holdsList title={t("clans.manage")} onClose={onClose}>
       <FlatList
         data={[...members].sort(byName)}
-        initialNumToRender={8}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        {...SHEET_LIST_PROPS}
         ListHeaderComponent={
           <Column space="md" style={styles.header}>
             <Field
@@ -98,6 +95,5 @@ export function ManageSheet({ clan, members, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: gap.md, paddingBottom: gap.md },
   header: { paddingVertical: gap.sm },
 });

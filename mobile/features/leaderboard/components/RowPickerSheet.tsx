@@ -7,7 +7,7 @@ import { rowName } from "@/components/game/labels";
 import { RowIcon } from "@/components/game/SkillIcon";
 import { Field } from "@/components/ui/Field";
 import { ListRow } from "@/components/ui/ListRow";
-import { Sheet } from "@/components/ui/Sheet";
+import { SHEET_LIST_PROPS, Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
 import { t } from "@/locales";
@@ -50,9 +50,7 @@ export function RowPickerSheet({ readings, forGains, onChoose, onClose }: Props)
       <FlatList
         data={rows.filter(({ key }) => letters(key).includes(letters(search)))}
         keyExtractor={({ kind, key }) => kind + key}
-        initialNumToRender={9}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
+        {...SHEET_LIST_PROPS}
         style={styles.list}
         ListEmptyComponent={<Txt tone="quiet">{t("board.noMatch")}</Txt>}
         renderItem={({ item }) => (
@@ -72,5 +70,5 @@ export function RowPickerSheet({ readings, forGains, onChoose, onClose }: Props)
 const styles = StyleSheet.create({
   search: { paddingHorizontal: gap.md, paddingVertical: gap.sm },
   // A fixed height, so that the field stays put as the matches dwindle.
-  list: { height: 480, flexShrink: 1, paddingHorizontal: gap.md },
+  list: { height: 480, flexShrink: 1 },
 });

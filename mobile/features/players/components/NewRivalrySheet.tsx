@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Column } from "@/components/ui/layout";
-import { Sheet } from "@/components/ui/Sheet";
+import { SHEET_LIST_PROPS, Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
 import { addPlayer, setAsMe } from "@/data/players/addPlayer";
@@ -50,10 +50,7 @@ export function NewRivalrySheet({ rival, onClose }: Props): ReactNode {
     <Sheet holdsList title={t(`newRivalry.${step}.title`)} onClose={onClose}>
       <FlatList
         data={candidates}
-        initialNumToRender={8}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+        {...SHEET_LIST_PROPS}
         ListHeaderComponent={
           <Column space="md" style={styles.header}>
             <NameForm
@@ -90,6 +87,5 @@ export async function openRivalryWith(rivalId: string, beforeOpening?: () => voi
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: gap.md, paddingBottom: gap.md },
   header: { paddingTop: gap.sm },
 });
