@@ -1,3 +1,4 @@
+import "@/lib/validation";
 import "expo-router/entry";
 
 import { startBackgroundSync } from "@/features/background";

@@ -1,5 +1,3 @@
-import "@/lib/validation";
-
 export { CrashScreen as ErrorBoundary, RootLayout as default } from "@/features/shell";
 
 // A screen opened by a link still has Home behind it.

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { KNOWN_SKILLS } from "@rivalry/core/game";
-import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
@@ -120,6 +120,15 @@ describe("pull-to-refresh", () => {
     expect(screen.getByText("Nothing new")).toBeOnTheScreen();
     expect(world.hiscores.requests).toHaveLength(2);
   });
+});
+
+test("an app that is left open syncs everyone once a day", async () => {
+  await launch("/", { players: [savedPlayer("Tin Heron", OTTER)] });
+  await settle(HOUR_MS);
+  expect(world.hiscores.requests).toHaveLength(0);
+  skip(DAY_MS);
+  await settle(HOUR_MS);
+  expect(world.hiscores.requests).toHaveLength(1);
 });
 
 describe("Player Detail", () => {

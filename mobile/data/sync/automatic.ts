@@ -24,10 +24,18 @@ export async function syncOnOpen(): Promise<void> {
   await settleVerdicts(session);
   if (!session.isOpen) return;
 
-  const state = useTracker.getState();
-  const due = [...state.players.values()].filter((player) => isDueDailySync(player, Date.now()));
-  const ids = [...new Set([...closePlayerIds(state), ...due.map((player) => player.id)])];
+  const ids = [...new Set([...closePlayerIds(useTracker.getState()), ...dayOldPlayerIds()])];
   await Promise.all([syncUnlessBusy(HOME_SCOPE, ids), ...resumeClans()]);
+}
+
+/** For an app that is left open, so that no one's history gets a gap. */
+export async function syncDayOldPlayers(): Promise<void> {
+  if (findSession()) await syncUnlessBusy(HOME_SCOPE, dayOldPlayerIds());
+}
+
+function dayOldPlayerIds(): string[] {
+  const players = [...useTracker.getState().players.values()];
+  return players.filter((player) => isDueDailySync(player, Date.now())).map((player) => player.id);
 }
 
 /** Me, rivals and racers alone, for a background task with little time. */
