@@ -43,6 +43,7 @@ export async function pickFile(): Promise<PickedFile | null> {
   };
 }
 
-function outbox(): Directory {
+/** Where files wait for the app that they are shared with. "Delete all my data" empties it. */
+export function outbox(): Directory {
   return new Directory(Paths.cache, "offered");
 }
