@@ -1,9 +1,8 @@
 import { achievementsBetween, type EventDraft } from "../feed/index.ts";
 import { isHidden, ownValue, visibleSkill, type SkillKey, type Stats } from "../game/index.ts";
 import type { Snapshot } from "../history/index.ts";
-import { MINUTE_MS } from "../time/index.ts";
+import { MINUTE_MS, isWithin } from "../time/index.ts";
 import type { SkillMarks, TrackedPlayer } from "./player.ts";
-import { isWithin } from "./schedule.ts";
 
 /** A look that comes later than this, say after the app was closed, is an ordinary sync. */
 const RECHECK_GRACE_MS = 2 * MINUTE_MS;

@@ -1,11 +1,6 @@
 import { BOARDS, LOOKUP_INTERVAL_MS, type Board } from "../hiscores/index.ts";
-import { DAY_MS } from "../time/index.ts";
+import { DAY_MS, isWithin } from "../time/index.ts";
 import type { TrackedPlayer } from "./player.ts";
-
-/** A stamp in the future means that the clock was set back, and has expired. */
-export function isWithin(stamp: number | null, spanMs: number, now: number): boolean {
-  return stamp !== null && stamp <= now && now - stamp < spanMs;
-}
 
 /** When the player may next be looked up, or null if they may be now. */
 export function coolsDownAt({ lastAttemptAt }: TrackedPlayer, now: number): number | null {

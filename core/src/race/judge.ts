@@ -1,5 +1,5 @@
 import { LOOKUP_INTERVAL_MS } from "../hiscores/index.ts";
-import { DAY_MS } from "../time/index.ts";
+import { DAY_MS, isWithin } from "../time/index.ts";
 import { racerGain, type Racer, type RaceState } from "./race.ts";
 
 /** A racer's newest reading. `xp` is null where the skill is hidden. */
@@ -48,7 +48,7 @@ function start<T extends RaceState>(race: T, [first, second]: RaceReadings, now:
 }
 
 function isFresh(reading: RacerReading | null, now: number): reading is RacerReading {
-  return reading !== null && reading.readAt <= now && now - reading.readAt < LOOKUP_INTERVAL_MS;
+  return reading !== null && isWithin(reading.readAt, LOOKUP_INTERVAL_MS, now);
 }
 
 function advance(race: RaceState, racer: Racer, reading: RacerReading | null): Racer {

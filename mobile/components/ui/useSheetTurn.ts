@@ -1,4 +1,4 @@
-import { isWithin } from "@rivalry/core/player";
+import { isWithin } from "@rivalry/core/time";
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 

@@ -1,5 +1,6 @@
 import { LOOKUP_INTERVAL_MS } from "@rivalry/core/hiscores";
-import { coolsDownAt, isDueDailySync, isWithin } from "@rivalry/core/player";
+import { coolsDownAt, isDueDailySync } from "@rivalry/core/player";
+import { isWithin } from "@rivalry/core/time";
 import { isRaceOpen } from "@rivalry/core/race";
 
 import { membersOf } from "../clans";

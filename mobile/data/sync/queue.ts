@@ -4,8 +4,7 @@ import {
   type Board,
   type Lookup,
 } from "@rivalry/core/hiscores";
-import { isWithin } from "@rivalry/core/player";
-import { DAY_MS } from "@rivalry/core/time";
+import { DAY_MS, isWithin } from "@rivalry/core/time";
 import PQueue from "p-queue";
 
 import { perSession, type Session } from "../session";

@@ -1,5 +1,6 @@
 import { LOOKUP_INTERVAL_MS, type Lookup } from "@rivalry/core/hiscores";
-import { boardsToTry, coolsDownAt, isWithin, type TrackedPlayer } from "@rivalry/core/player";
+import { boardsToTry, coolsDownAt, type TrackedPlayer } from "@rivalry/core/player";
+import { isWithin } from "@rivalry/core/time";
 
 import { perSession, type Session } from "../session";
 import { useTracker } from "../store";

@@ -4,7 +4,6 @@ import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import Share2 from "lucide-react-native/icons/share-2";
 import Swords from "lucide-react-native/icons/swords";
 import { useEffect, useState, type ReactNode } from "react";
-import { AppState } from "react-native";
 
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
@@ -13,6 +12,7 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { WaitingLink } from "@/data/sharing/document";
 import { exchange } from "@/data/sharing/exchange";
 import { useTracker } from "@/data/store";
+import { isInFront } from "@/lib/foreground";
 import { shareText } from "@/lib/shareText";
 import { t } from "@/locales";
 import { dayAndTime } from "@/locales/format";
@@ -58,7 +58,7 @@ function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLea
     return () => clearTimeout(timer);
   }, [url, sharesAtOnce]);
   useEffect(() => {
-    const poll = (): unknown => AppState.currentState !== "background" && exchange();
+    const poll = (): unknown => isInFront() && exchange();
     const timer = setInterval(poll, POLL_MS);
     return () => clearInterval(timer);
   }, []);

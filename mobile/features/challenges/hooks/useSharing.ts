@@ -1,6 +1,5 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
 
 import { toast } from "@/components/ui/toast";
 import { currentToken } from "@/data/sharing/account";
@@ -8,13 +7,14 @@ import { exchange } from "@/data/sharing/exchange";
 import { subscribeToNotices } from "@/data/sharing/notices";
 import { watchForExchanges } from "@/data/sharing/watch";
 import { useTracker } from "@/data/store";
+import { isInFront } from "@/lib/foreground";
 import { t } from "@/locales";
 
 /** Keeps the phone and the server in step for as long as the app is open. Call it once. */
 export function useSharing(): void {
   const pathname = usePathname();
   const reopen = useEffectEvent(() => reopenInvitation(pathname));
-  useEffect(() => watchForExchanges(() => AppState.currentState !== "background"), []);
+  useEffect(() => watchForExchanges(isInFront), []);
   useEffect(
     () => subscribeToNotices(({ kind, name }) => toast(t(`challenge.notice.${kind}`, { name }))),
     [],
