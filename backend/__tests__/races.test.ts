@@ -70,7 +70,7 @@ describe.each(DATABASES)("shared races on %s", (database) => {
     expect(hiscores.requestsFor(HERON)).toHaveLength(3);
   });
 
-  it("stays scheduled until both racers are read, on either board", async () => {
+  it("stays scheduled until both racers are read, on either table", async () => {
     const { start, judge, hiscores } = await withPartners();
     hiscores.fail(HERON, "html");
     const race = await start();

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { BOARD_PATHS, createHttpSource } from "@rivalry/core/hiscores";
+import { TABLE_PATHS, createHttpSource } from "@rivalry/core/hiscores";
 import { DAY_MS } from "@rivalry/core/time";
 import { buildStats } from "@rivalry/testing/stats";
 import { describe, expect, it } from "vitest";
@@ -11,7 +11,7 @@ import { HERON, OTTER, startWorld, tempFolder } from "./support/world.ts";
 
 const PAGE = "<!doctype html><title>The app</title>";
 const SCRIPT = `/js/entry-${"0123456789abcdef".repeat(2)}.js`;
-const relayed = (name) => `GET /hiscores${BOARD_PATHS.main}?player=${encodeURIComponent(name)}`;
+const relayed = (name) => `GET /hiscores${TABLE_PATHS.main}?player=${encodeURIComponent(name)}`;
 
 function withBuild(env = {}) {
   const webRoot = join(tempFolder(), "dist");
@@ -71,7 +71,7 @@ describe("the relay", () => {
     const { lookUp } = createHttpSource({ baseUrl: `${url}/hiscores`, get, now: Date.now });
     const stats = buildStats({ baseLevel: 40 });
     hiscores.set(HERON, stats, ["ironman"]);
-    expect(await lookUp(HERON, "ironman")).toEqual({ kind: "found", stats, board: "ironman" });
+    expect(await lookUp(HERON, "ironman")).toEqual({ kind: "found", stats, table: "ironman" });
     expect(await lookUp(HERON, "main")).toEqual({ kind: "notFound" });
 
     hiscores.failAll({ status: 429, retryAfter: "30" });

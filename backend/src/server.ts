@@ -19,7 +19,7 @@ import { sweepExpired } from "./services/sweep.ts";
 
 const SWEEP_INTERVAL_MS = 10 * MINUTE_MS;
 
-export type Surroundings = {
+export type Dependencies = {
   database?: DatabasePlace;
   now?: () => number;
   log?: LogSink;
@@ -35,8 +35,8 @@ export type Server = {
   close: () => Promise<void>;
 };
 
-export async function createServer(config: Config, around: Surroundings = {}): Promise<Server> {
-  const { now = Date.now, log = process.stdout, webRoot = WEB_ROOT } = around;
+export async function createServer(config: Config, deps: Dependencies = {}): Promise<Server> {
+  const { now = Date.now, log = process.stdout, webRoot = WEB_ROOT } = deps;
   const { SMTP_URL, MAIL_FROM, OIDC_ISSUER, OIDC_CLIENT_ID } = config;
   const app = createApp(config, log);
   let localUrl = "";
@@ -47,7 +47,7 @@ export async function createServer(config: Config, around: Surroundings = {}): P
     provider: OIDC_ISSUER && OIDC_CLIENT_ID ? openIdProvider(OIDC_ISSUER, OIDC_CLIENT_ID) : null,
     openHiscores: hiscoresForRaces(config.HISCORES_URL, now),
     publicUrl: () => config.PUBLIC_URL ?? localUrl,
-    db: await openDatabase(around.database ?? databaseOf(config)),
+    db: await openDatabase(deps.database ?? databaseOf(config)),
   };
   await addRoutes(app, { config, context, webRoot });
 

@@ -2,7 +2,7 @@ import {
   MAX_REPLY_LENGTH,
   createHttpSource,
   createLocalSource,
-  lookUpOnBoards,
+  lookUpOnTables,
   readReply,
 } from "@rivalry/core/hiscores";
 import { replyBody } from "@rivalry/testing/hiscores";
@@ -79,7 +79,7 @@ describe("the source over HTTP", () => {
     ).toEqual(lookup);
   });
 
-  test("takes no answer as an error, and asks the right board for the encoded name", async () => {
+  test("takes no answer as an error, and asks the right table for the encoded name", async () => {
     const urls = [];
     const source = answering(async (url) => {
       urls.push(url);
@@ -92,12 +92,12 @@ describe("the source over HTTP", () => {
   });
 });
 
-test("a name missing from the main board is tried on the ironman board", async () => {
-  const source = createLocalSource([{ name: "Fen Shrew", stats: STATS, boards: ["ironman"] }]);
-  expect(await lookUpOnBoards(source, "fen_shrew")).toEqual({
+test("a name missing from the main table is tried on the ironman table", async () => {
+  const source = createLocalSource([{ name: "Fen Shrew", stats: STATS, tables: ["ironman"] }]);
+  expect(await lookUpOnTables(source, "fen_shrew")).toEqual({
     kind: "found",
     stats: STATS,
-    board: "ironman",
+    table: "ironman",
   });
-  expect(await lookUpOnBoards(source, "No Such Eel")).toEqual({ kind: "notFound" });
+  expect(await lookUpOnTables(source, "No Such Eel")).toEqual({ kind: "notFound" });
 });

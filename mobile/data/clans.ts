@@ -3,7 +3,7 @@ import { nameKeyOf } from "@rivalry/core/game";
 import { newPlayer, type TrackedPlayer } from "@rivalry/core/player";
 
 import { removeFromDraft } from "./players/removePlayer";
-import { currentSession } from "./session";
+import { currentDatabase } from "./database";
 import type { Records } from "./storage/records";
 import { transactAndSweep } from "./sweep";
 import { clanScope, type SyncRun } from "./sync/runStore";
@@ -24,7 +24,7 @@ export async function addMembers(
   target: { id: string } | { name: string },
   names: readonly string[],
 ): Promise<Joined | Excess | null> {
-  const { newId } = currentSession().edges;
+  const { newId } = currentDatabase().deps;
   const result = await transact((draft) => {
     const clan =
       "id" in target

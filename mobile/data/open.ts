@@ -1,7 +1,7 @@
 import { spacePrefix } from "@/constants/storageKeys";
 
 import { queryClient } from "./queryClient";
-import { Session, currentSession, setSession, type Edges } from "./session";
+import { Database, currentDatabase, setDatabase, type Dependencies } from "./database";
 import { Disk } from "./storage/disk";
 import { loadRecords } from "./storage/load";
 import { findSpace, switchSpace } from "./storage/root";
@@ -10,13 +10,13 @@ import { sweepDeparted } from "./sweep";
 import { useSyncRuns } from "./sync/runStore";
 
 /** Loads the saved data into the store. How it went is in the store's `status`. */
-export async function openTracker(edges: Edges): Promise<void> {
+export async function openTracker(deps: Dependencies): Promise<void> {
   closeTracker("loading");
-  await load(edges);
+  await load(deps);
 }
 
 export function closeTracker(status: Exclude<TrackerStatus, "ready">): void {
-  endSession();
+  closeData();
   useTracker.setState({ ...initialState(), status });
 }
 
@@ -25,41 +25,41 @@ export function closeTracker(status: Exclude<TrackerStatus, "ready">): void {
  * stopped. If it rejects, the old data is whole and open again.
  */
 export async function replaceAllData(fill: (disk: Disk) => Promise<void>): Promise<void> {
-  const { edges, space, writes } = currentSession();
+  const { deps, space, writes } = currentDatabase();
   // A turn in the queue, so that a change made meanwhile is refused and not half stored.
   await writes.add(async () => {
     try {
-      await switchSpace(edges.storage, space, fill);
+      await switchSpace(deps.storage, space, fill);
     } finally {
-      await load(edges);
+      await load(deps);
     }
   });
 }
 
-async function load(edges: Edges): Promise<void> {
+async function load(deps: Dependencies): Promise<void> {
   const onDamage = (): void => reportProblem("damaged");
   try {
-    const space = await findSpace(edges.storage, onDamage);
+    const space = await findSpace(deps.storage, onDamage);
     if (space === "newer") return closeTracker("newer");
 
-    const disk = new Disk(edges.storage, spacePrefix(space), onDamage);
+    const disk = new Disk(deps.storage, spacePrefix(space), onDamage);
     const records = await loadRecords(disk, onDamage);
-    const session = new Session(edges, space, disk);
-    endSession();
-    setSession(session);
+    const db = new Database(deps, space, disk);
+    closeData();
+    setDatabase(db);
     useTracker.setState((state) => ({
       ...records,
       status: "ready",
       feedRevision: state.feedRevision + 1,
     }));
-    void sweepDeparted(session);
+    void sweepDeparted(db);
   } catch {
     closeTracker("unreadable");
   }
 }
 
-function endSession(): void {
-  setSession(null);
+function closeData(): void {
+  setDatabase(null);
   queryClient.clear();
   useSyncRuns.setState(new Map(), true);
 }

@@ -10,7 +10,7 @@ import {
   type RaceTerms,
 } from "@rivalry/core/race";
 
-import { currentSession } from "./session";
+import { currentDatabase } from "./database";
 import type { Records } from "./storage/records";
 import { useTracker } from "./store";
 import { syncPlayers } from "./sync/syncRun";
@@ -31,8 +31,8 @@ export async function createRace(
   terms: RaceTerms,
   { isShared = true } = {},
 ): Promise<Creation> {
-  const session = currentSession();
-  const id = session.edges.newId();
+  const db = currentDatabase();
+  const id = db.deps.newId();
   const lookUp = (playerIds: readonly string[], asked: boolean): Promise<unknown> =>
     syncPlayers(raceScope(id), playerIds, { urgent: true, asked });
 
@@ -45,10 +45,7 @@ export async function createRace(
     );
   }
 
-  const creation = await transact(
-    (draft) => schedule(draft, id, rivalryId, terms, isShared),
-    session,
-  );
+  const creation = await transact((draft) => schedule(draft, id, rivalryId, terms, isShared), db);
   if (creation.kind === "created") void lookUp(creation.race.playerIds, true);
   return creation;
 }

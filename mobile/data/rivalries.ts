@@ -2,7 +2,7 @@ import type { TrackedPlayer } from "@rivalry/core/player";
 import { isBetween, judgeLeads, type Rivalry } from "@rivalry/core/rivalry";
 
 import { trackInOwnRight } from "./players/addPlayer";
-import { currentSession } from "./session";
+import { currentDatabase } from "./database";
 import { transact, type Draft } from "./transact";
 
 /** The pair's rivalry, made if they have none. Null where a player is gone, or both are the same. */
@@ -19,7 +19,7 @@ export function rivalryInDraft(draft: Draft, me: TrackedPlayer, rival: TrackedPl
   const rivalry = [...draft.rivalries.values()].find((known) =>
     isBetween(known, me.id, rival.id),
   ) ?? {
-    id: currentSession().edges.newId(),
+    id: currentDatabase().deps.newId(),
     meId: me.id,
     rivalId: rival.id,
     createdAt: Date.now(),

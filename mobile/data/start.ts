@@ -4,13 +4,13 @@ import { newId } from "@/lib/ids";
 import { claimStorage, storage } from "@/lib/storage";
 
 import { closeTracker, openTracker } from "./open";
-import { findSession } from "./session";
+import { findDatabase } from "./database";
 
 let opening: Promise<void> | null = null;
 
 /** Opens this device's data, unless it is open already. The screens and a background task share it. */
 export async function startTracker(): Promise<void> {
-  if (findSession()) return;
+  if (findDatabase()) return;
   opening ??= open().finally(() => (opening = null));
   await opening;
 }

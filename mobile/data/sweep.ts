@@ -1,6 +1,6 @@
 import { storageKeys } from "@/constants/storageKeys";
 
-import { currentSession, type Session } from "./session";
+import { currentDatabase, type Database } from "./database";
 import type { Disk } from "./storage/disk";
 import { decodeFeedPage, encodeFeedPage, type StoredEvent } from "./storage/feedPages";
 import type { Records } from "./storage/records";
@@ -14,10 +14,10 @@ const PAGES_PER_TURN = 20;
 /** For a change that may remove players. */
 export async function transactAndSweep<T>(
   work: (draft: Draft) => T,
-  session = currentSession(),
+  db = currentDatabase(),
 ): Promise<T> {
-  const result = await transact(work, session);
-  void sweepDeparted(session);
+  const result = await transact(work, db);
+  void sweepDeparted(db);
   return result;
 }
 
@@ -25,11 +25,11 @@ export async function transactAndSweep<T>(
  * Clears away the history and events of players who are gone. That is too much for one transaction,
  * so they stay listed until it is done, and a launch finishes what was interrupted.
  */
-export async function sweepDeparted(session: Session): Promise<void> {
+export async function sweepDeparted(db: Database): Promise<void> {
   const { departed, feedPages } = useTracker.getState();
   if (departed.length === 0) return;
 
-  const { disk, writes } = session;
+  const { disk, writes } = db;
   const heirs = heirsOf(departed);
   try {
     const leftovers = (await disk.keys()).filter((key) =>
@@ -42,7 +42,7 @@ export async function sweepDeparted(session: Session): Promise<void> {
     }
     await transact((draft) => {
       draft.departed = draft.departed.filter(({ id }) => !heirs.has(id));
-    }, session);
+    }, db);
     useTracker.setState((state) => ({ feedRevision: state.feedRevision + 1 }));
   } catch {
     // Nothing that is left can be seen, and the next launch tries again.

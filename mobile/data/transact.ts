@@ -1,6 +1,6 @@
 import type { EventDraft } from "@rivalry/core/feed";
 
-import { currentSession, type Session } from "./session";
+import { currentDatabase, type Database } from "./database";
 import { archiveLatest } from "./storage/archive";
 import { appendToFeed } from "./storage/feedPages";
 import {
@@ -17,32 +17,32 @@ export type Draft = Omit<Records, TableName> & {
   [Name in TableName]: Map<string, Rows[Name]>;
 } & { events: EventDraft[] };
 
-/** The change was not stored. The user has already been told, unless the session had ended. */
+/** The change was not stored. The user has already been told, unless the database had ended. */
 export class SaveError extends Error {}
 
 /**
  * The only way to change what the phone knows: all of the change is stored and then shown, or none.
- * Work that waited on the network passes the session that it began in.
+ * Work that waited on the network passes the database that it began in.
  */
 export function transact<T>(
   work: (draft: Draft) => T,
-  session: Session = currentSession(),
+  db: Database = currentDatabase(),
 ): Promise<T> {
-  return session.writes.add(async () => {
-    if (!session.isOpen) throw new SaveError("The data was closed before the change could be made");
+  return db.writes.add(async () => {
+    if (!db.isOpen) throw new SaveError("The data was closed before the change could be made");
     const before = useTracker.getState();
     const draft = draftOf(before);
     const result = work(draft);
-    await reportingFailure(session, () => save(session, before, draft));
+    await reportingFailure(db, () => save(db, before, draft));
     return result;
   });
 }
 
-export async function reportingFailure<T>(session: Session, write: () => Promise<T>): Promise<T> {
+export async function reportingFailure<T>(db: Database, write: () => Promise<T>): Promise<T> {
   try {
     return await write();
   } catch (cause) {
-    if (session.isOpen) reportProblem("writeFailed");
+    if (db.isOpen) reportProblem("writeFailed");
     throw new SaveError("The change could not be stored", { cause });
   }
 }
@@ -65,12 +65,12 @@ function draftOf(state: Records): Draft {
 }
 
 async function save(
-  session: Session,
+  db: Database,
   before: Records,
   { events: drafts, ...draft }: Draft,
 ): Promise<void> {
-  const { disk, edges } = session;
-  const events = drafts.map((event) => ({ ...event, id: edges.newId(), shared: false }));
+  const { disk, deps } = db;
+  const events = drafts.map((event) => ({ ...event, id: deps.newId(), shared: false }));
   const feed = await appendToFeed(disk, before.feedPages, events);
   const after: Records = { ...draft, feedPages: feed.pageCount };
   const changes = [...changesBetween(before, after), ...feed.changes];
@@ -82,9 +82,9 @@ async function save(
       await archiveLatest(disk, player);
   }
   await disk.commit(changes);
-  if (!session.isOpen) return;
+  if (!db.isOpen) return;
 
-  session.news.push(...events);
+  db.news.push(...events);
   useTracker.setState((state) => ({
     ...changedFields(before, after),
     feedRevision: state.feedRevision + Math.sign(events.length),

@@ -1,7 +1,7 @@
 export type PushPermission = "granted" | "askable" | "blocked" | "unavailable";
 
 /** `path` is the route that a tap opens. */
-export type PushNotice = { title: string; body: string; path: string };
+export type PushMessage = { title: string; body: string; path: string };
 
 /** How news reaches the user outside the app's screens. No vendor is involved. */
 export type PushChannel = {
@@ -9,7 +9,7 @@ export type PushChannel = {
   /** Asks the user for permission, where the system still allows the question. */
   register(): Promise<PushPermission>;
   /** Raises one notification, if that is permitted. */
-  onEvent(notice: PushNotice): Promise<void>;
+  onEvent(message: PushMessage): Promise<void>;
   /** Hears of each tap once, including the one that launched the app. */
   onTap(listener: (path: string) => void): () => void;
 };

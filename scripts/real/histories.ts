@@ -2,7 +2,7 @@ import { OVERALL } from "@rivalry/core/game";
 import { chartLine } from "@rivalry/core/history";
 
 import { seriesOf } from "@/data/history/series";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { readArchive, readSnapshots } from "@/data/storage/archive";
 
 import { replayHistory } from "./replay.ts";
@@ -23,7 +23,7 @@ export async function checkHistories(folder: string): Promise<void> {
   const total = { bytes: 0, snapshots: 0 };
   for (const [name, expected] of Object.entries(HISTORY_FIGURES)) {
     const { player, shown, events, bytes } = await replayHistory(folder, name);
-    const { disk } = currentSession();
+    const { disk } = currentDatabase();
     check(
       `${name}: ${shown.length} snapshots come back exactly`,
       await readSnapshots(disk, player),

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { readConfig, type Environment } from "@rivalry/backend/config";
-import { createServer, type Server, type Surroundings } from "@rivalry/backend/server";
+import { createServer, type Server, type Dependencies } from "@rivalry/backend/server";
 
 import { FaultSwitch } from "./faultSwitch.ts";
 import type { Listening } from "./loopback.ts";
 
-export type BackendOptions = Omit<Surroundings, "now"> & {
+export type BackendOptions = Omit<Dependencies, "now"> & {
   hiscoresUrl: string;
   /** More settings, such as the `env` of an inbox or a provider. */
   env?: Environment;
@@ -22,7 +22,7 @@ export type Backend = Listening & {
 
 /** The real server in this process, on loopback and an in-memory database. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const { hiscoresUrl, env, port = 0, ...surroundings } = options;
+  const { hiscoresUrl, env, port = 0, ...deps } = options;
   const config = readConfig({
     SECRET_KEY: randomUUID(),
     ...env,
@@ -34,7 +34,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const server = await createServer(config, {
     database: { sqliteFile: ":memory:" },
     now: () => Date.now() + aheadMs,
-    ...surroundings,
+    ...deps,
   });
   const faults = new FaultSwitch(server.app);
   return {

@@ -1,10 +1,15 @@
 import { OTHER_ACTIVITIES, UNRANKED, nameKeyOf, skillName, type Stats } from "@rivalry/core/game";
-import { BOARDS, BOARD_PATHS, type Board, type HttpReply } from "@rivalry/core/hiscores";
+import {
+  HISCORE_TABLES,
+  TABLE_PATHS,
+  type HiscoreTable,
+  type HttpReply,
+} from "@rivalry/core/hiscores";
 
 /** How the stand-in answers in place of the truth. "silence" never answers. */
 export type Fault = { status: number; retryAfter?: string } | "html" | "silence";
 
-export type SeenRequest = { nameKey: string; board: Board; at: number };
+export type SeenRequest = { nameKey: string; table: HiscoreTable; at: number };
 
 const PAGE = "<!DOCTYPE html><html><body>Nothing to see here</body></html>";
 
@@ -34,19 +39,19 @@ export class HiscoresStandIn {
   /** How long each reply takes. */
   delayMs: (nameKey: string) => number = () => 0;
 
-  private readonly players = new Map<string, { stats: Stats; boards: readonly Board[] }>();
+  private readonly players = new Map<string, { stats: Stats; tables: readonly HiscoreTable[] }>();
   private readonly faults = new Map<string, Fault>();
   private faultForAll: Fault | null = null;
   private inFlight = 0;
 
-  set(name: string, stats: Stats, boards: readonly Board[] = ["main"]): this {
-    this.players.set(nameKeyOf(name), { stats, boards });
+  set(name: string, stats: Stats, tables: readonly HiscoreTable[] = ["main"]): this {
+    this.players.set(nameKeyOf(name), { stats, tables });
     return this;
   }
 
   update(name: string, change: (stats: Stats) => Stats): void {
     const player = this.players.get(nameKeyOf(name));
-    if (player) this.set(name, change(player.stats), player.boards);
+    if (player) this.set(name, change(player.stats), player.tables);
   }
 
   remove(name: string): void {
@@ -69,27 +74,27 @@ export class HiscoresStandIn {
 
   readonly get = async (url: string): Promise<HttpReply> => {
     const { pathname, searchParams } = new URL(url, "http://127.0.0.1");
-    const board = BOARDS.find((candidate) => pathname.endsWith(BOARD_PATHS[candidate]));
-    if (!board) return { status: 400, body: PAGE, retryAfter: null };
+    const table = HISCORE_TABLES.find((candidate) => pathname.endsWith(TABLE_PATHS[candidate]));
+    if (!table) return { status: 400, body: PAGE, retryAfter: null };
 
     const name = searchParams.get("player") ?? "";
     const nameKey = nameKeyOf(name);
-    this.requests.push({ nameKey, board, at: Date.now() });
+    this.requests.push({ nameKey, table, at: Date.now() });
     this.mostAtOnce = Math.max(this.mostAtOnce, ++this.inFlight);
     const delayMs = this.delayMs(nameKey);
     await (delayMs > 0 ? new Promise((resolve) => setTimeout(resolve, delayMs)) : null);
     this.inFlight--;
-    return this.answer(name, board);
+    return this.answer(name, table);
   };
 
-  private async answer(name: string, board: Board): Promise<HttpReply> {
+  private async answer(name: string, table: HiscoreTable): Promise<HttpReply> {
     const fault = this.faults.get(nameKeyOf(name)) ?? this.faultForAll;
     if (fault === "silence") return new Promise(() => undefined);
     if (fault === "html") return { status: 200, body: PAGE, retryAfter: null };
     if (fault) return { status: fault.status, body: PAGE, retryAfter: fault.retryAfter ?? null };
 
     const player = this.players.get(nameKeyOf(name));
-    return player?.boards.includes(board)
+    return player?.tables.includes(table)
       ? { status: 200, body: replyBody(name, player.stats), retryAfter: null }
       : { status: 404, body: PAGE, retryAfter: null };
   }

@@ -4,7 +4,7 @@ import type { HiscoreSource } from "@rivalry/core/hiscores";
 
 import { storageKeys } from "@/constants/storageKeys";
 import { openTracker } from "@/data/open";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { decodeFeedPage, type StoredEvent } from "@/data/storage/feedPages";
 import { useTracker } from "@/data/store";
 import type { KeyValueStore } from "@/lib/keyValueStore";
@@ -23,5 +23,5 @@ export async function storedEvents(): Promise<StoredEvent[]> {
   const keys = Array.from({ length: useTracker.getState().feedPages }, (_, page) =>
     storageKeys.feed(page),
   );
-  return (await currentSession().disk.read(keys, decodeFeedPage)).flatMap((page) => page ?? []);
+  return (await currentDatabase().disk.read(keys, decodeFeedPage)).flatMap((page) => page ?? []);
 }

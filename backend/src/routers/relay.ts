@@ -1,8 +1,8 @@
 import { RELAY_PATH } from "@rivalry/core/api";
 import { playerNameSchema } from "@rivalry/core/game";
 import {
-  BOARDS,
-  BOARD_PATHS,
+  HISCORE_TABLES,
+  TABLE_PATHS,
   HISCORES_TIMEOUT_MS,
   hiscoresUrl,
   readReply,
@@ -17,9 +17,9 @@ const schema = { hide: true, querystring: z.object({ player: playerNameSchema })
 
 /** Browsers may not call the hiscores. Only a well-formed reading's body is ever passed on. */
 export const relayRouter: FastifyPluginAsyncZod<{ upstream: string }> = async (app, options) => {
-  for (const board of BOARDS) {
-    app.get(RELAY_PATH + BOARD_PATHS[board], { schema }, async ({ query }, reply) => {
-      const url = hiscoresUrl(options.upstream, query.player, board);
+  for (const table of HISCORE_TABLES) {
+    app.get(RELAY_PATH + TABLE_PATHS[table], { schema }, async ({ query }, reply) => {
+      const url = hiscoresUrl(options.upstream, query.player, table);
       const answer = await getFromHiscores(url, AbortSignal.timeout(HISCORES_TIMEOUT_MS)).catch(
         () => null,
       );

@@ -1,5 +1,5 @@
 import { visibleSkill } from "@rivalry/core/game";
-import { lookUpOnBoards } from "@rivalry/core/hiscores";
+import { lookUpOnTables } from "@rivalry/core/hiscores";
 import {
   passesXpCap,
   type RaceReadings,
@@ -14,7 +14,7 @@ import type { Context } from "./context.ts";
 export function readRacers(context: Context, race: RaceState): Promise<RaceReadings> {
   const source = context.openHiscores();
   const read = async ({ playerName }: Racer): Promise<RacerReading | null> => {
-    const lookup = await lookUpOnBoards(source, playerName);
+    const lookup = await lookUpOnTables(source, playerName);
     if (lookup.kind !== "found") return null;
     return { xp: visibleSkill(lookup.stats, race.skillKey)?.xp ?? null, readAt: context.now() };
   };

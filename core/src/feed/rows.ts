@@ -4,7 +4,7 @@ import type { EventType, FeedEvent } from "./event.ts";
 /** An event as it is shown. One skill's levels from one sync share a row, with the highest as `value`. */
 export type FeedRow = FeedEvent & { count: number };
 
-export type FeedScope = "mine" | "everyone";
+export type FeedFilter = "mine" | "everyone";
 
 /** Every race and rivalry on a phone is its user's, whoever is "me" now. */
 export const CONTEST_TYPES: readonly EventType[] = ["raceResult", "leadChange"];

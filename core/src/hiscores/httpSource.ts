@@ -1,13 +1,13 @@
 import { SECOND_MS } from "../time/index.ts";
 import { readReply } from "./reply.ts";
-import type { Board, HiscoreSource, Lookup } from "./source.ts";
+import type { HiscoreTable, HiscoreSource, Lookup } from "./source.ts";
 
 export const OFFICIAL_HISCORES_URL = "https://secure.runescape.com";
 export const HISCORES_TIMEOUT_MS = 10 * SECOND_MS;
 /** The service can refuse a request that has no User-Agent. */
 export const HISCORES_USER_AGENT = "RivalryTracker";
 
-export const BOARD_PATHS: Record<Board, string> = {
+export const TABLE_PATHS: Record<HiscoreTable, string> = {
   main: "/m=hiscore_oldschool/index_lite.json",
   ironman: "/m=hiscore_oldschool_ironman/index_lite.json",
 };
@@ -17,22 +17,22 @@ export type HttpReply = { status: number; body: string; retryAfter: string | nul
 /** Resolves for every status, and rejects when no reply comes within `HISCORES_TIMEOUT_MS`. */
 export type HttpGet = (url: string) => Promise<HttpReply>;
 
-export function hiscoresUrl(baseUrl: string, name: string, board: Board): string {
-  return `${baseUrl.replace(/\/$/, "")}${BOARD_PATHS[board]}?player=${encodeURIComponent(name)}`;
+export function hiscoresUrl(baseUrl: string, name: string, table: HiscoreTable): string {
+  return `${baseUrl.replace(/\/$/, "")}${TABLE_PATHS[table]}?player=${encodeURIComponent(name)}`;
 }
 
 type HttpSourceOptions = { baseUrl: string; get: HttpGet; now: () => number };
 
 export function createHttpSource({ baseUrl, get, now }: HttpSourceOptions): HiscoreSource {
   return {
-    async lookUp(name, board): Promise<Lookup> {
-      const reply = await get(hiscoresUrl(baseUrl, name, board)).catch(() => null);
+    async lookUp(name, table): Promise<Lookup> {
+      const reply = await get(hiscoresUrl(baseUrl, name, table)).catch(() => null);
       if (reply?.status === 404) return { kind: "notFound" };
       if (reply?.status === 429) {
         return { kind: "rateLimited", retryAfterMs: readRetryAfter(reply.retryAfter, now()) };
       }
       const stats = reply?.status === 200 ? readReply(reply.body) : null;
-      return stats ? { kind: "found", stats, board } : { kind: "error" };
+      return stats ? { kind: "found", stats, table } : { kind: "error" };
     },
   };
 }

@@ -1,5 +1,5 @@
 import { nameKeyOf, tidyName, type SkillKey, type SkillStat, type Stats } from "../game/index.ts";
-import type { Board } from "../hiscores/index.ts";
+import type { HiscoreTable } from "../hiscores/index.ts";
 import type { Snapshot } from "../history/index.ts";
 
 export const MAX_TRACKED_PLAYERS = 200;
@@ -19,7 +19,7 @@ export type TrackedPlayer = {
   clanOnly: boolean;
 
   /** The board that the ranks belong to. */
-  board: Board;
+  board: HiscoreTable;
   mainBoardTriedAt: number | null;
   /** When `stats` was read. */
   lastSyncedAt: number | null;

@@ -1,4 +1,4 @@
-import { BOARDS, LOOKUP_INTERVAL_MS, type Board } from "../hiscores/index.ts";
+import { HISCORE_TABLES, LOOKUP_INTERVAL_MS, type HiscoreTable } from "../hiscores/index.ts";
 import { DAY_MS, isWithin } from "../time/index.ts";
 import type { TrackedPlayer } from "./player.ts";
 
@@ -22,8 +22,8 @@ export function isDueDailySync(player: TrackedPlayer, now: number): boolean {
 }
 
 /** Low ironmen can be missing from the main board, so they are tried there only once a day. */
-export function boardsToTry(player: TrackedPlayer, now: number): readonly Board[] {
-  if (player.stats === null || player.syncState === "notFound") return BOARDS;
+export function tablesToTry(player: TrackedPlayer, now: number): readonly HiscoreTable[] {
+  if (player.stats === null || player.syncState === "notFound") return HISCORE_TABLES;
   if (player.board === "main") return ["main"];
-  return isWithin(player.mainBoardTriedAt, DAY_MS, now) ? ["ironman"] : BOARDS;
+  return isWithin(player.mainBoardTriedAt, DAY_MS, now) ? ["ironman"] : HISCORE_TABLES;
 }

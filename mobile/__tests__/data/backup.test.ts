@@ -12,7 +12,7 @@ import { restoreBackup } from "@/data/backup/restoreBackup";
 import { writeBackup } from "@/data/backup/writeBackup";
 import { readFeedSlice } from "@/data/feed/readFeed";
 import { replaceAllData } from "@/data/open";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { readSnapshots } from "@/data/storage/archive";
 import { defaultDocuments } from "@/data/storage/documents";
 import { useTracker } from "@/data/store";
@@ -237,7 +237,7 @@ describe("any file is restored in working order or refused with a cause", () => 
       expect(error).toBeInstanceOf(BackupError);
       expect(storage.values).toEqual(new Map(OTHER_PHONE));
     }
-    const { disk } = currentSession();
+    const { disk } = currentDatabase();
     const { players, feedPages } = useTracker.getState();
     for (const restored of players.values()) await readSnapshots(disk, restored);
     await readFeedSlice(disk, feedPages, "everyone", null);
@@ -292,7 +292,7 @@ test("a backup made by release 1.0.0 restores", async () => {
   );
 
   const { players, rivalries, clans, races, settings, feedPages, problem } = useTracker.getState();
-  const { disk } = currentSession();
+  const { disk } = currentDatabase();
   const me = players.get(settings.meId);
   const snapshots = await readSnapshots(disk, me);
   expect(problem).toBeNull();

@@ -5,7 +5,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { readFeedSlice } from "@/data/feed/readFeed";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { useTracker } from "@/data/store";
 
 import { openPhone, skip } from "./phone";
@@ -27,22 +27,22 @@ function feedOf(count, isMine) {
   return { players: [], events };
 }
 
-async function readAll(scope) {
+async function readAll(filter) {
   const events = [];
   for (let unread = useTracker.getState().feedPages; unread > 0;) {
-    const slice = await readFeedSlice(currentSession().disk, unread, scope, OTTER);
+    const slice = await readFeedSlice(currentDatabase().disk, unread, filter, OTTER);
     events.push(...slice.events);
     unread = slice.unreadPages;
   }
   return events;
 }
 
-test("reading slice by slice gives each event of a scope once, newest first", async () => {
+test("reading slice by slice gives each event of a filter once, newest first", async () => {
   await fc.assert(
     fc.asyncProperty(fc.nat(1_500), fc.integer({ min: 1, max: 400 }), async (count, every) => {
       await openPhone(feedOf(count, (i) => i % every === 0));
       const all = Array.from({ length: count }, (_, i) => count - 1 - i);
-      const values = async (scope) => (await readAll(scope)).map(({ value }) => value);
+      const values = async (filter) => (await readAll(filter)).map(({ value }) => value);
       expect(await values("everyone")).toEqual(all);
       expect(await values("mine")).toEqual(all.filter((i) => i % every === 0));
     }),
@@ -52,12 +52,12 @@ test("reading slice by slice gives each event of a scope once, newest first", as
 
 test("the first slice of 50,000 events reads one page, and a bounded few where none is mine", async () => {
   const { storage } = await openPhone(feedOf(50_000, () => false));
-  for (const [scope, pagesRead] of [
+  for (const [filter, pagesRead] of [
     ["everyone", 1],
     ["mine", 63],
   ]) {
     storage.keysRead.length = 0;
-    await readFeedSlice(currentSession().disk, 500, scope, OTTER);
+    await readFeedSlice(currentDatabase().disk, 500, filter, OTTER);
     expect(storage.keysRead).toHaveLength(pagesRead);
   }
 });

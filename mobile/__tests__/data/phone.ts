@@ -7,7 +7,7 @@ import { afterEach, beforeEach, vi } from "vitest";
 
 import { closeTracker } from "@/data/open";
 import { addPlayer, findByName } from "@/data/players/addPlayer";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { readSnapshots } from "@/data/storage/archive";
 import { useTracker } from "@/data/store";
 import { syncPlayers } from "@/data/sync/syncRun";
@@ -27,7 +27,7 @@ afterEach(() => {
 export const state = () => useTracker.getState();
 export const player = (name) => findByName(state(), name);
 export const skip = (ms) => vi.setSystemTime(Date.now() + ms);
-export const snapshotsOf = (name) => readSnapshots(currentSession().disk, player(name));
+export const snapshotsOf = (name) => readSnapshots(currentDatabase().disk, player(name));
 
 /** Lets work that nobody awaits, such as a sweep, come to its end. */
 export const rest = () => new Promise((resolve) => setImmediate(resolve));
@@ -53,8 +53,8 @@ export async function openPhone(saved = undefined) {
       await rest();
     },
 
-    add(name, stats, boards = undefined) {
-      hiscores.set(name, stats, boards);
+    add(name, stats, tables = undefined) {
+      hiscores.set(name, stats, tables);
       return addPlayer(name);
     },
 

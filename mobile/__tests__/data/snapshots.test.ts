@@ -5,7 +5,7 @@ import { describe, expect, test } from "vitest";
 import { seriesOf } from "@/data/history/series";
 import { planRename } from "@/data/players/renamePlayer";
 import { acceptHeldBack, takeSnapshot } from "@/data/players/snapshots";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { readArchive } from "@/data/storage/archive";
 import { doDueWork } from "@/data/sync/automatic";
 import { retryRun } from "@/data/sync/syncRun";
@@ -25,7 +25,7 @@ async function phoneWith(stats) {
 }
 
 async function valuesOf(row) {
-  const archive = await readArchive(currentSession().disk, player(NAME), -Infinity);
+  const archive = await readArchive(currentDatabase().disk, player(NAME), -Infinity);
   return seriesOf({ archive, latest: player(NAME).latest }, row, Date.now()).map(
     ({ value }) => value,
   );

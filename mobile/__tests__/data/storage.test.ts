@@ -14,7 +14,7 @@ import { mergePlayers } from "@/data/players/mergePlayers";
 import { removePlayer } from "@/data/players/removePlayer";
 import { takeSnapshot } from "@/data/players/snapshots";
 import { startRivalry } from "@/data/rivalries";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { readArchive } from "@/data/storage/archive";
 import { chunkSnapshots, decodeChunk, packChunk } from "@/data/storage/chunk";
 import { ignoreSaveError } from "@/data/transact";
@@ -71,7 +71,7 @@ describe("what is read and written", () => {
   test("launch reads no history or feed, and a range only its own chunks", async () => {
     const phone = await openPhone(twoPlayers(400));
     expect(phone.storage.keysRead.filter((key) => /history|feed/.test(key))).toEqual([]);
-    await readArchive(currentSession().disk, player(OTTER), trendHorizon("7d", START));
+    await readArchive(currentDatabase().disk, player(OTTER), trendHorizon("7d", START));
     expect(phone.storage.keysRead.filter((key) => /history/.test(key))).toHaveLength(1);
   });
 
@@ -85,7 +85,7 @@ describe("what is read and written", () => {
       ],
     });
     const read = async (since) => ({
-      archive: await readArchive(currentSession().disk, player(OTTER), since),
+      archive: await readArchive(currentDatabase().disk, player(OTTER), since),
       latest: player(OTTER).latest,
     });
     const row = { kind: "skill", key: "overall" };

@@ -9,7 +9,7 @@ import { act } from "expo-router/testing-library";
 import { AppState, Share } from "react-native";
 
 import { storageKeys } from "@/constants/storageKeys";
-import { currentSession } from "@/data/session";
+import { currentDatabase } from "@/data/database";
 import { decodeFeedPage } from "@/data/storage/feedPages";
 import { useTracker } from "@/data/store";
 
@@ -124,7 +124,7 @@ export async function reinstall(path) {
 
 export async function storedEvents() {
   const keys = Array.from({ length: stored().feedPages }, (_, page) => storageKeys.feed(page));
-  return (await currentSession().disk.read(keys, decodeFeedPage)).flat();
+  return (await currentDatabase().disk.read(keys, decodeFeedPage)).flat();
 }
 
 /** Moves the phone's clock and the server's on together. */

@@ -1,5 +1,5 @@
 import { combatOf, skillName, type Stats } from "@rivalry/core/game";
-import type { Board } from "@rivalry/core/hiscores";
+import type { HiscoreTable } from "@rivalry/core/hiscores";
 import type { RowRef } from "@rivalry/core/history";
 
 import { t } from "@/locales";
@@ -16,7 +16,7 @@ export function combatText(stats: Stats | null): string {
   return `${level}${isLowerBound ? "+" : ""}`;
 }
 
-export function rankText(rank: number | null, board: Board = "main"): string {
+export function rankText(rank: number | null, board: HiscoreTable = "main"): string {
   return t(board === "main" ? "game.rank" : "player.overallRank.ironman", { rank: exact(rank) });
 }
 

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { corner, gap, gradients, palette, type Tone } from "@/constants/theme";
 
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { Txt } from "./Txt";
 
@@ -44,7 +44,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} size={18} />
       ) : (
-        icon && <Glyph icon={icon} color={color} size={18} style={styles.icon} />
+        icon && <Icon icon={icon} color={color} size={18} style={styles.icon} />
       )}
       <Txt kind="label" tone={INKS[kind]} align="center" style={styles.label}>
         {rest.label}

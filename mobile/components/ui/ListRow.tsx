@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { gap, palette, type Tone } from "@/constants/theme";
 
 import { surfaces } from "./Card";
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 import { Column } from "./layout";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { Txt } from "./Txt";
@@ -46,7 +46,7 @@ export function ListRow({
           </Txt>
         ) : null}
       </Column>
-      {after ?? <Glyph icon={ChevronRight} color={palette.quiet} size={18} />}
+      {after ?? <Icon icon={ChevronRight} color={palette.quiet} size={18} />}
     </Touchable>
   );
 }

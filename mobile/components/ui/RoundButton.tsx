@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { corner, palette } from "@/constants/theme";
 
-import { Glyph } from "./Glyph";
+import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type Props = Omit<TouchableProps, "children"> & { icon: LucideIcon; busy?: boolean };
@@ -15,7 +15,7 @@ export function RoundButton({ icon, busy = false, style, ...rest }: Props): Reac
       {busy ? (
         <ActivityIndicator aria-hidden color={palette.gold} size={20} />
       ) : (
-        <Glyph icon={icon} color={palette.ink} size={20} />
+        <Icon icon={icon} color={palette.ink} size={20} />
       )}
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import { STORAGE_VERSION, storageKeys } from "@/constants/storageKeys";
 
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { decodeChunk } from "../storage/chunk";
 import type { Change, Decode, Disk } from "../storage/disk";
 import { decodeFeedPage } from "../storage/feedPages";
@@ -20,7 +20,7 @@ const VALUES_PER_READ = 32;
 
 /** Hands over all saved data, a piece at a time. Changes wait meanwhile, so it is of one moment. */
 export function writeBackup(append: (text: string) => void): Promise<void> {
-  const { disk, writes } = currentSession();
+  const { disk, writes } = currentDatabase();
   return writes.add(async () => {
     const records = useTracker.getState();
     const writer = new LineWriter(append, {

@@ -1,4 +1,4 @@
-import { CONTEST_TYPES, isMyEvent, type FeedEvent, type FeedScope } from "@rivalry/core/feed";
+import { CONTEST_TYPES, isMyEvent, type FeedEvent, type FeedFilter } from "@rivalry/core/feed";
 
 import { storageKeys } from "@/constants/storageKeys";
 
@@ -21,11 +21,11 @@ export type FeedSlice = {
 export async function readFeedSlice(
   disk: Disk,
   unreadPages: number,
-  scope: FeedScope,
+  filter: FeedFilter,
   meId: string | null,
 ): Promise<FeedSlice> {
   const marks = meId === null ? CONTEST_TYPES : [meId, ...CONTEST_TYPES];
-  const isAll = scope === "everyone";
+  const isAll = filter === "everyone";
   const events: StoredEvent[] = [];
   for (const most of PAGES_PER_READ) {
     const length = Math.min(most, unreadPages);

@@ -1,8 +1,8 @@
-import type { FeedScope } from "@rivalry/core/feed";
+import type { FeedFilter } from "@rivalry/core/feed";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
-import { currentSession, findSession } from "../session";
+import { currentDatabase, findDatabase } from "../database";
 import type { StoredEvent } from "../storage/feedPages";
 import { useTracker } from "../store";
 import { readFeedSlice } from "./readFeed";
@@ -17,19 +17,22 @@ export type StoredFeed = {
 };
 
 /** This phone's events, as far back as they have been asked for. It reads only while `isShown`. */
-export function useStoredFeed(scope: FeedScope, isShown: boolean): StoredFeed {
+export function useStoredFeed(filter: FeedFilter, isShown: boolean): StoredFeed {
   const meId = useTracker((state) => state.settings.meId);
   const revision = useTracker((state) => state.feedRevision);
   const { data, hasNextPage, isFetching, isError, fetchNextPage, refetch } = useInfiniteQuery({
     // A restore or a deletion opens another space, and nothing of the old one may be shown.
-    queryKey: ["feed", findSession()?.space, scope, meId],
+    queryKey: ["feed", findDatabase()?.space, filter, meId],
     enabled: isShown,
     staleTime: Infinity,
     initialPageParam: Infinity,
     async queryFn({ pageParam }) {
       const { feedPages, feedRevision } = useTracker.getState();
       const unread = Math.min(pageParam, feedPages);
-      return { feedRevision, ...(await readFeedSlice(currentSession().disk, unread, scope, meId)) };
+      return {
+        feedRevision,
+        ...(await readFeedSlice(currentDatabase().disk, unread, filter, meId)),
+      };
     },
     getNextPageParam: ({ unreadPages }) => unreadPages || null,
   });

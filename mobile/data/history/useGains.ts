@@ -4,7 +4,7 @@ import type { TrackedPlayer } from "@rivalry/core/player";
 import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { queryClient } from "../queryClient";
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { readArchive, type Archive } from "../storage/archive";
 import { seriesEnds } from "./series";
 
@@ -44,7 +44,7 @@ export async function readGains(
   const gains: Gains = new Map();
   const { key, range } = measure;
   const now = Date.now();
-  const { disk } = currentSession();
+  const { disk } = currentDatabase();
   // Kept for a change of skill or the next reply of a sync. One entry, since a hundred are slow.
   const known = await queryClient.ensureQueryData({
     queryKey: ["archives", range],

@@ -3,7 +3,7 @@ import type { TrackedPlayer } from "@rivalry/core/player";
 import { queryOptions, useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { readArchive, type Archive } from "../storage/archive";
 import type { History } from "./series";
 
@@ -16,7 +16,7 @@ export function archiveQuery(player: TrackedPlayer, range: Range): UseQueryOptio
     queryFn: async () => ({
       playerId: player.id,
       range,
-      archive: await readArchive(currentSession().disk, player, trendHorizon(range, Date.now())),
+      archive: await readArchive(currentDatabase().disk, player, trendHorizon(range, Date.now())),
     }),
     staleTime: Infinity,
   });

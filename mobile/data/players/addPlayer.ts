@@ -1,7 +1,7 @@
 import { nameKeyOf } from "@rivalry/core/game";
 import { MAX_TRACKED_PLAYERS, newPlayer, type TrackedPlayer } from "@rivalry/core/player";
 
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import type { Records } from "../storage/records";
 import { useTracker } from "../store";
 import { lookUpName, type Found, type LookupFailure } from "../sync/lookUpName";
@@ -24,19 +24,19 @@ export async function addPlayer(
   name: string,
   { asMe = false } = {},
 ): Promise<Tracked | AddFailure> {
-  const session = currentSession();
+  const db = currentDatabase();
   const state = useTracker.getState();
   const isNew = findByName(state, name) === undefined;
   if (isNew && state.players.size >= MAX_TRACKED_PLAYERS) return { kind: "full" };
 
-  const lookup = isNew ? await lookUpName(name, session) : null;
+  const lookup = isNew ? await lookUpName(name, db) : null;
   if (lookup && lookup.kind !== "found") return lookup;
 
   return transact((draft) => {
     const result = trackInDraft(draft, name, lookup);
     if (asMe && "player" in result) draft.settings = { ...draft.settings, meId: result.player.id };
     return result;
-  }, session);
+  }, db);
 }
 
 /** Tracks a name in its own right, with its first reading if one is at hand. */
@@ -49,10 +49,10 @@ export function trackInDraft(
   if (known) return { kind: "alreadyTracked", player: trackInOwnRight(draft, known) };
   if (draft.players.size >= MAX_TRACKED_PLAYERS) return { kind: "full" };
 
-  const session = currentSession();
-  const player = newPlayer(session.edges.newId(), name, Date.now());
+  const db = currentDatabase();
+  const player = newPlayer(db.deps.newId(), name, Date.now());
   draft.players.set(player.id, player);
-  return { kind: "added", player: found ? saveReading(session, draft, player, found) : player };
+  return { kind: "added", player: found ? saveReading(db, draft, player, found) : player };
 }
 
 export function trackInOwnRight(draft: Draft, player: TrackedPlayer): TrackedPlayer {

@@ -1,7 +1,7 @@
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { isBetween } from "@rivalry/core/rivalry";
 
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { packArchive, readSnapshots } from "../storage/archive";
 import { useTracker } from "../store";
 import { transactAndSweep } from "../sweep";
@@ -13,21 +13,21 @@ import { renameRacer } from "./renamePlayer";
  * The id is new, so that the joined history is written beside the old two and not over either.
  */
 export async function mergePlayers(oldId: string, newId: string): Promise<string | null> {
-  const session = currentSession();
+  const db = currentDatabase();
   const { players } = useTracker.getState();
   const [former, current] = [players.get(oldId), players.get(newId)];
   if (!former || !current?.latest) return null;
 
-  const id = session.edges.newId();
-  const older = await reportingFailure(session, async () => {
+  const id = db.deps.newId();
+  const older = await reportingFailure(db, async () => {
     const histories = await Promise.all(
-      [former, current].map((player) => readSnapshots(session.disk, player)),
+      [former, current].map((player) => readSnapshots(db.disk, player)),
     );
     const snapshots = histories
       .flat()
       .filter((snapshot) => snapshot !== current.latest)
       .sort((one, other) => one.takenAt - other.takenAt);
-    await session.writes.add(() => session.disk.apply(packArchive(id, snapshots)));
+    await db.writes.add(() => db.disk.apply(packArchive(id, snapshots)));
     return snapshots;
   });
 
@@ -48,7 +48,7 @@ export async function mergePlayers(oldId: string, newId: string): Promise<string
       snapshotCount: older.length + 1,
     });
     return true;
-  }, session);
+  }, db);
   // A sync stored a snapshot while the histories were being joined, so join them again.
   return isMerged ? id : mergePlayers(oldId, newId);
 }

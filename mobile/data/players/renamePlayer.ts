@@ -2,7 +2,7 @@ import { nameKeyOf, tidyName } from "@rivalry/core/game";
 import { hasLessXp, type TrackedPlayer } from "@rivalry/core/player";
 import type { Racer } from "@rivalry/core/race";
 
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { useTracker } from "../store";
 import { lookUpName, type Found, type LookupFailure } from "../sync/lookUpName";
 import { saveReading } from "../sync/saveReading";
@@ -44,14 +44,14 @@ export async function renamePlayer(
   name: string,
   found: Found | null,
 ): Promise<boolean> {
-  const session = currentSession();
+  const db = currentDatabase();
   return transactWithRacers(id, (draft) => {
     const player = draft.players.get(id);
     if (!player || (findByName(draft, name) ?? player).id !== id) return false;
 
     const renamed = { ...player, name: tidyName(name), nameKey: nameKeyOf(name) };
     draft.players.set(id, renamed);
-    if (found) saveReading(session, draft, renamed, found, { acceptLower: true });
+    if (found) saveReading(db, draft, renamed, found, { acceptLower: true });
     renameRacer(draft, renamed);
     return true;
   });

@@ -1,6 +1,6 @@
 import { snapshotFromFreshReading } from "@rivalry/core/player";
 
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { setRun, type SyncRun } from "../sync/runStore";
 import { saveReading } from "../sync/saveReading";
 import { pendingPlayerIds } from "../sync/syncPlayer";
@@ -13,14 +13,14 @@ export type SnapshotResult = "takenFromFresh" | SyncRun;
 
 /** Stores one manual snapshot. Where that takes a look-up, it gives the run, which says how it went. */
 export async function takeSnapshot(id: string, scope: string): Promise<SnapshotResult> {
-  const session = currentSession();
-  if (!(await session.edges.isOffline())) {
+  const db = currentDatabase();
+  if (!(await db.deps.isOffline())) {
     const isAnswered = await transact((draft) => {
-      const player = pendingPlayerIds(session).has(id) ? undefined : draft.players.get(id);
-      const updated = player && snapshotFromFreshReading(player, session.edges.newId(), Date.now());
+      const player = pendingPlayerIds(db).has(id) ? undefined : draft.players.get(id);
+      const updated = player && snapshotFromFreshReading(player, db.deps.newId(), Date.now());
       if (updated) draft.players.set(id, updated);
       return Boolean(updated);
-    }, session);
+    }, db);
     if (isAnswered) {
       setRun(scope, null);
       return "takenFromFresh";
@@ -32,12 +32,12 @@ export async function takeSnapshot(id: string, scope: string): Promise<SnapshotR
 
 /** Accepts the reading that was held back for having less XP than before. */
 export async function acceptHeldBack(id: string): Promise<void> {
-  const session = currentSession();
+  const db = currentDatabase();
   await transactWithRacers(id, (draft) => {
     const player = draft.players.get(id);
     if (!player?.heldBack) return;
     const { heldBack: stats, board, lastAttemptAt } = player;
-    const found = { kind: "found", stats, board, at: lastAttemptAt ?? Date.now() } as const;
-    saveReading(session, draft, player, found, { acceptLower: true, triedMainBoard: false });
+    const found = { kind: "found", stats, table: board, at: lastAttemptAt ?? Date.now() } as const;
+    saveReading(db, draft, player, found, { acceptLower: true, triedMainTable: false });
   });
 }

@@ -73,12 +73,12 @@ export async function signIn(call: Call<{ token: string }>): Promise<void> {
 export async function signOut(): Promise<void> {
   // Together, so that no poll marks the phone as signed in between the two.
   await Promise.all([
-    endSession(),
+    revokeToken(),
     transact((draft) => changeSharing(draft, { account: "signedOut", waiting: [] })),
   ]);
 }
 
-export async function endSession(): Promise<void> {
+export async function revokeToken(): Promise<void> {
   const { token } = useAccount.getState();
   await dropToken();
   if (token) send(calls.signOut(), token).catch(() => undefined);

@@ -2,7 +2,7 @@ import { forgetOfferedFiles } from "@/lib/files";
 
 import { replaceAllData } from "../open";
 import { useTracker } from "../store";
-import { dropToken, endSession, isSignedIn, sendSignedIn } from "./account";
+import { dropToken, revokeToken, isSignedIn, sendSignedIn } from "./account";
 import { calls } from "./calls";
 
 /** Signing out leaves the server's records in place. */
@@ -17,7 +17,7 @@ export async function eraseOnServer(): Promise<void> {
 
 /** Signs out first, or the next poll would bring the shared rivalries back. */
 export async function eraseOnPhone(): Promise<void> {
-  await endSession();
+  await revokeToken();
   await replaceAllData(async () => undefined);
   forgetOfferedFiles();
 }

@@ -4,11 +4,11 @@ import PQueue from "p-queue";
 import { reportCrash } from "@/lib/crashReports";
 import { ServerError, failedWith, type Call } from "@/lib/server";
 
-import { findSession, perSession, type Session } from "../session";
+import { findDatabase, perDatabase, type Database } from "../database";
 import { useTracker } from "../store";
-import { closePlayerIds } from "../sync/priorities";
+import { priorityPlayerIds } from "../sync/priorities";
 import { syncPlayers } from "../sync/syncRun";
-import { settleVerdicts } from "../sync/verdicts";
+import { judgeContests } from "../sync/verdicts";
 import { SaveError, transact } from "../transact";
 import { accountSender, currentToken, isSignedIn, type Sender } from "./account";
 import { calls } from "./calls";
@@ -21,7 +21,7 @@ import { sendEvents } from "./sendEvents";
 import { sendRaces } from "./sendRaces";
 import type { Visit } from "./visit";
 
-const lineOf = perSession(() => ({
+const lineOf = perDatabase(() => ({
   queue: new PQueue({ concurrency: 1 }),
   /** The exchange that has yet to begin. All who ask meanwhile share it. */
   next: null as Promise<boolean> | null,
@@ -33,16 +33,16 @@ const lineOf = perSession(() => ({
  * again. All that is left to do follows from stored data, so nothing is lost with a failure or a kill.
  */
 export async function exchange(): Promise<boolean> {
-  const session = findSession();
-  if (!session || (await currentToken()) === null) return true;
+  const db = findDatabase();
+  if (!db || (await currentToken()) === null) return true;
 
-  const line = lineOf(session);
+  const line = lineOf(db);
   line.next ??= line.queue.add(async () => {
     // Later than the assignment above, even where the queue starts this at once.
     const send = await accountSender();
     line.next = null;
     try {
-      return await visitServer(session, send);
+      return await visitServer(db, send);
     } catch (error) {
       if (!(error instanceof ServerError || error instanceof SaveError)) reportCrash(error);
       return false;
@@ -52,46 +52,46 @@ export async function exchange(): Promise<boolean> {
 }
 
 /** The user has changed a challenge, so a list that is on its way may be out of date. */
-export function outdateLists(session: Session): void {
-  lineOf(session).changeCount++;
+export function outdateLists(db: Database): void {
+  lineOf(db).changeCount++;
 }
 
 /** A player who came with a challenge has no stats until their first look-up. */
 export function syncNewcomers(): void {
   const state = useTracker.getState();
-  const ids = [...closePlayerIds(state)].filter(
+  const ids = [...priorityPlayerIds(state)].filter(
     (id) => state.players.get(id)?.lastAttemptAt === null,
   );
   if (ids.length > 0) void syncPlayers("newcomers", ids, { urgent: true });
 }
 
-async function visitServer(session: Session, send: Sender): Promise<boolean> {
-  const { changeCount } = lineOf(session);
+async function visitServer(db: Database, send: Sender): Promise<boolean> {
+  const { changeCount } = lineOf(db);
   const { userId, ...firstPages } = await send(calls.sharedState());
   const challenges = await wholeList(send, firstPages.challenges, calls.challenges);
   const races = await wholeList(send, firstPages.races, calls.races);
 
   const notices = await transact((draft) => {
-    if (lineOf(session).changeCount !== changeCount || !isSignedIn()) return null;
+    if (lineOf(db).changeCount !== changeCount || !isSignedIn()) return null;
     // Restored data may date from before this sign-in.
     changeSharing(draft, { account: "signedIn" });
     const heard = applyChallenges(draft, userId, challenges);
     applyRaces(draft, userId, races);
     return heard;
-  }, session);
-  if (notices === null) return visitServer(session, send);
-  if (!session.isOpen) return false;
+  }, db);
+  if (notices === null) return visitServer(db, send);
+  if (!db.isOpen) return false;
   notices.forEach(giveNotice);
   syncNewcomers();
 
-  const visit = { session, send, userId };
+  const visit = { db, send, userId };
   try {
     await endDeletedPartnerships(visit);
     await sendRaces(visit, races);
     await sendEvents(visit);
   } finally {
     // It also announces the results that were stored above.
-    await settleVerdicts(session);
+    await judgeContests(db);
   }
   refreshPartnerEvents();
   return true;
@@ -106,7 +106,7 @@ async function wholeList<Item>(
   return [...items, ...(await wholeList(send, await send(pageAt(nextCursor)), pageAt))];
 }
 
-async function endDeletedPartnerships({ session, send, userId }: Visit): Promise<void> {
+async function endDeletedPartnerships({ db, send, userId }: Visit): Promise<void> {
   for (const ended of partnershipsToEnd(useTracker.getState())) {
     if (ended.userId !== userId) continue;
     await send(calls.endChallenge(ended.id)).catch((error: unknown) => {
@@ -115,6 +115,6 @@ async function endDeletedPartnerships({ session, send, userId }: Visit): Promise
     await transact((draft) => {
       const partnerships = draft.sharing.partnerships.filter(({ id }) => id !== ended.id);
       changeSharing(draft, { partnerships });
-    }, session);
+    }, db);
   }
 }

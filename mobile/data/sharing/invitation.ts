@@ -4,7 +4,7 @@ import { nameKeyOf } from "@rivalry/core/game";
 import { failedWith, send } from "@/lib/server";
 
 import { findByName, trackInDraft, type AddFailure } from "../players/addPlayer";
-import { currentSession, findSession } from "../session";
+import { currentDatabase, findDatabase } from "../database";
 import { useTracker } from "../store";
 import { lookUpName, type Found } from "../sync/lookUpName";
 import { ignoreSaveError, transact } from "../transact";
@@ -27,7 +27,7 @@ export async function readInvitation(id: string): Promise<ChallengeView | null> 
 
 /** What is remembered is opened again at the next launch. */
 export async function rememberInvitation(invitation: Sharing["invitation"]): Promise<void> {
-  if (!findSession()) return;
+  if (!findDatabase()) return;
   await transact((draft) => changeSharing(draft, { invitation })).catch(ignoreSaveError);
 }
 
@@ -54,16 +54,16 @@ export async function acceptInvitation(
   id: string,
   { name, found }: Acceptor,
 ): Promise<{ rivalryId: string | null }> {
-  const session = currentSession();
+  const db = currentDatabase();
   const challenge = await claim(id, name);
-  outdateLists(session);
+  outdateLists(db);
   const adopted = await transact((draft) => {
     if (nameKeyOf(challenge.acceptedPlayerName ?? "") === nameKeyOf(name))
       trackInDraft(draft, name, found);
     changeSharing(draft, { invitation: null });
     return adoptChallenge(draft, challenge);
-  }, session);
-  if (session.isOpen) syncNewcomers();
+  }, db);
+  if (db.isOpen) syncNewcomers();
   return { rivalryId: adopted?.rivalryId ?? null };
 }
 

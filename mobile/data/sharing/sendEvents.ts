@@ -22,12 +22,12 @@ type Cursor = Sharing["feedCursor"];
  * Uploads what the stored feed has gained that a partner would see. The cursor moves last, and the
  * server drops repeats, so being stopped at any point neither loses nor doubles an event.
  */
-export async function sendEvents({ session, send, userId }: Visit): Promise<void> {
+export async function sendEvents({ db, send, userId }: Visit): Promise<void> {
   const { sharing, feedPages } = useTracker.getState();
   const partnerships = sharing.partnerships.filter((one) => one.userId === userId);
   if (partnerships.length === 0) return;
 
-  const { unseen, end } = await readBack(session.disk, feedPages, sharing.feedCursor, partnerships);
+  const { unseen, end } = await readBack(db.disk, feedPages, sharing.feedCursor, partnerships);
   const events = unseen.flatMap((event) => uploadedEventSchema.safeParse(event).data ?? []);
   for (let start = 0; start < events.length; start += MAX_EVENTS_PER_UPLOAD) {
     const batch = events.slice(start, start + MAX_EVENTS_PER_UPLOAD);
@@ -40,7 +40,7 @@ export async function sendEvents({ session, send, userId }: Visit): Promise<void
     // A partnership adopted meanwhile needs its own look at these events.
     const isSame = draft.sharing.partnerships === sharing.partnerships;
     if (end && isSame) changeSharing(draft, { feedCursor: end });
-  }, session);
+  }, db);
 }
 
 /** Reads from the newest page back to the cursor, or to before the oldest partnership began. */

@@ -71,9 +71,9 @@ async function upload(visit: Visit, race: Race): Promise<void> {
   }
 }
 
-async function giveUp({ session }: Visit, race: Race, kind: SharingNotice["kind"]): Promise<void> {
+async function giveUp({ db }: Visit, race: Race, kind: SharingNotice["kind"]): Promise<void> {
   const settle = kind === "racePastCap" ? callOff : keepLocal;
-  await transact((draft) => settle(draft, race.id), session);
+  await transact((draft) => settle(draft, race.id), db);
   giveNotice({ kind, name: race.participants[1].playerName });
 }
 
@@ -85,7 +85,7 @@ async function settleUnlisted(visit: Visit, race: Race): Promise<void> {
     if (!failedWith(error, "notFound")) throw error;
     const isAnotherAccounts = partnershipsBehind(race).some((one) => one.userId !== visit.userId);
     const settle = isAnotherAccounts ? keepLocal : callOff;
-    await transact((draft) => settle(draft, race.id), visit.session);
+    await transact((draft) => settle(draft, race.id), visit.db);
   }
 }
 
@@ -97,6 +97,6 @@ function partnershipsBehind(race: Race): KnownPartnership[] {
   });
 }
 
-function store({ session, userId }: Visit, shared: SharedRace): Promise<void> {
-  return transact((draft) => applyRace(draft, userId, shared), session);
+function store({ db, userId }: Visit, shared: SharedRace): Promise<void> {
+  return transact((draft) => applyRace(draft, userId, shared), db);
 }

@@ -4,7 +4,7 @@ import { SECOND_MS } from "@rivalry/core/time";
 
 import { subscribeToForeground } from "@/lib/foreground";
 
-import { findSession } from "../session";
+import { findDatabase } from "../database";
 import { useTracker } from "../store";
 import { subscribeToNews } from "../sync/news";
 import { isSignedIn, releaseToken, useAccount } from "./account";
@@ -18,14 +18,14 @@ const RETRY_MS = 20 * SECOND_MS;
 export function watchForExchanges(isInFront: () => boolean): () => void {
   let hasFailed = false;
   let chores = listChores();
-  let session = findSession();
+  let db = findDatabase();
   const start = (): void => void exchange().then((isDone) => (hasFailed = !isDone));
 
   const onChange = (): void => {
-    const [choresBefore, sessionBefore] = [chores, session];
-    [chores, session] = [listChores(), findSession()];
-    // A new session means restored data.
-    if (session !== sessionBefore || chores.some((chore) => !choresBefore.includes(chore))) start();
+    const [choresBefore, dbBefore] = [chores, db];
+    [chores, db] = [listChores(), findDatabase()];
+    // A new database means restored data.
+    if (db !== dbBefore || chores.some((chore) => !choresBefore.includes(chore))) start();
   };
   const timer = setInterval(() => {
     if (isInFront() && (hasFailed || dueRaces().length > 0)) start();

@@ -41,7 +41,7 @@ export class Disk {
       return value === null ? [] : [[key, value]];
     });
     this.unapplied = new Map(changes);
-    await this.settle().catch(() => undefined);
+    await this.flush().catch(() => undefined);
   }
 
   /** From now on every write is refused, so that work in flight cannot bring old data back. */
@@ -86,7 +86,7 @@ export class Disk {
 
   /** For changes that are harmless when only some of them happen. */
   async apply(changes: readonly Change[]): Promise<void> {
-    await this.settle();
+    await this.flush();
     await this.put(changes);
   }
 
@@ -103,10 +103,10 @@ export class Disk {
     await this.put([[storageKeys.journal, JSON.stringify(journal)]]);
     this.unapplied = new Map(changes);
     // The change now stands. If the disk is full, it is put in place before the next write.
-    await this.settle().catch(() => undefined);
+    await this.flush().catch(() => undefined);
   }
 
-  private async settle(): Promise<void> {
+  private async flush(): Promise<void> {
     const copies = [...this.unsavedCopies];
     await this.put(copies);
     for (const [key] of copies) this.unsavedCopies.delete(key);

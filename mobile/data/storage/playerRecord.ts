@@ -1,5 +1,5 @@
 import { nameKeyOf } from "@rivalry/core/game";
-import { BOARDS } from "@rivalry/core/hiscores";
+import { HISCORE_TABLES } from "@rivalry/core/hiscores";
 import { SYNC_STATES, type TrackedPlayer } from "@rivalry/core/player";
 import { z } from "zod";
 
@@ -26,7 +26,7 @@ const recordSchema = z.object({
   name: z.string(),
   addedAt: z.int(),
   clanOnly: z.boolean(),
-  board: z.enum(BOARDS),
+  board: z.enum(HISCORE_TABLES),
   mainBoardTriedAt: moment,
   lastSyncedAt: moment,
   lastAttemptAt: moment,

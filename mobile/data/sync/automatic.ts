@@ -4,14 +4,14 @@ import { isWithin } from "@rivalry/core/time";
 import { isRaceOpen } from "@rivalry/core/race";
 
 import { membersOf } from "../clans";
-import { findSession } from "../session";
+import { findDatabase } from "../database";
 import { useTracker } from "../store";
-import { closePlayerIds } from "./priorities";
+import { priorityPlayerIds } from "./priorities";
 import { pausedUntil } from "./queue";
 import { clanScope, isUnderWay, useSyncRuns, type SyncRun } from "./runStore";
 import { lastAttemptOf } from "./syncPlayer";
 import { syncPlayers } from "./syncRun";
-import { settleVerdicts } from "./verdicts";
+import { judgeContests } from "./verdicts";
 
 /** The run that keeps everyone current. Home shows it. */
 export const HOME_SCOPE = "home";
@@ -19,19 +19,19 @@ const FOLLOW_UP_SCOPE = "followUp";
 
 /** For launch and each return to the foreground: me, rivals and racers, and whoever is a day old. */
 export async function syncOnOpen(): Promise<void> {
-  const session = findSession();
-  if (!session) return;
+  const db = findDatabase();
+  if (!db) return;
   // First, so that a reading from before a race's end counts before a newer one replaces it.
-  await settleVerdicts(session);
-  if (!session.isOpen) return;
+  await judgeContests(db);
+  if (!db.isOpen) return;
 
-  const ids = [...new Set([...closePlayerIds(useTracker.getState()), ...dayOldPlayerIds()])];
+  const ids = [...new Set([...priorityPlayerIds(useTracker.getState()), ...dayOldPlayerIds()])];
   await Promise.all([syncUnlessBusy(HOME_SCOPE, ids), ...resumeClans()]);
 }
 
 /** For an app that is left open, so that no one's history gets a gap. */
 export async function syncDayOldPlayers(): Promise<void> {
-  if (findSession()) await syncUnlessBusy(HOME_SCOPE, dayOldPlayerIds());
+  if (findDatabase()) await syncUnlessBusy(HOME_SCOPE, dayOldPlayerIds());
 }
 
 function dayOldPlayerIds(): string[] {
@@ -40,23 +40,23 @@ function dayOldPlayerIds(): string[] {
 }
 
 /** Me, rivals and racers alone, for a background task with little time. */
-export async function syncClosePlayers(): Promise<SyncRun | null> {
-  const session = findSession();
-  if (!session) return null;
-  await settleVerdicts(session);
-  return syncPlayers("background", [...closePlayerIds(useTracker.getState())]);
+export async function syncPriorityPlayers(): Promise<SyncRun | null> {
+  const db = findDatabase();
+  if (!db) return null;
+  await judgeContests(db);
+  return syncPlayers("background", [...priorityPlayerIds(useTracker.getState())]);
 }
 
 /** Call it about once a second while the app is open. It does nothing until something falls due. */
 export async function doDueWork(): Promise<void> {
-  const session = findSession();
-  if (!session) return;
+  const db = findDatabase();
+  if (!db) return;
 
   const { players, races, problem } = useTracker.getState();
   const now = Date.now();
   const local = [...races.values()].filter((race) => race.remoteId === null && isRaceOpen(race));
   if (problem !== "writeFailed" && local.some(({ endAt }) => endAt !== null && endAt <= now)) {
-    await settleVerdicts(session);
+    await judgeContests(db);
   }
 
   const rechecks = [...players.values()].filter(({ recheckAt }) =>
@@ -70,7 +70,7 @@ export async function doDueWork(): Promise<void> {
   const due = [...rechecks, ...starters.flat()].filter(
     (player) => coolsDownAt(player, now) === null,
   );
-  if (session.isOpen && pausedUntil(session) === null) {
+  if (db.isOpen && pausedUntil(db) === null) {
     await syncUnlessBusy(FOLLOW_UP_SCOPE, [...new Set(due.map((player) => player.id))]);
   }
 }

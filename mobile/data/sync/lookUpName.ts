@@ -1,7 +1,7 @@
 import { tidyName } from "@rivalry/core/game";
-import { BOARDS, type Lookup } from "@rivalry/core/hiscores";
+import { HISCORE_TABLES, type Lookup } from "@rivalry/core/hiscores";
 
-import { currentSession, type Session } from "../session";
+import { currentDatabase, type Database } from "../database";
 import { enqueueLookup, pausedUntil } from "./queue";
 
 export type Found = Extract<Lookup, { kind: "found" }> & { at: number };
@@ -13,17 +13,17 @@ export type LookupFailure =
 /** Looks up a name that is not tracked, for a user who is waiting. It stores nothing. */
 export async function lookUpName(
   name: string,
-  session: Session = currentSession(),
+  db: Database = currentDatabase(),
 ): Promise<Found | LookupFailure> {
-  if (await session.edges.isOffline()) return { kind: "offline" };
+  if (await db.deps.isOffline()) return { kind: "offline" };
 
-  const lookup = await enqueueLookup(session, {
+  const lookup = await enqueueLookup(db, {
     urgent: true,
-    prepare: () => ({ name: tidyName(name), boards: BOARDS }),
+    prepare: () => ({ name: tidyName(name), tables: HISCORE_TABLES }),
   });
   if (lookup?.kind === "found") return { ...lookup, at: Date.now() };
   if (lookup?.kind === "notFound") return lookup;
 
-  const until = pausedUntil(session);
+  const until = pausedUntil(db);
   return until === null ? { kind: "notAnswering" } : { kind: "paused", until };
 }

@@ -1,4 +1,4 @@
-import type { Session } from "../session";
+import type { Database } from "../database";
 import type { StoredEvent } from "../storage/feedPages";
 
 type NewsListener = (events: readonly StoredEvent[]) => void;
@@ -11,7 +11,7 @@ export function subscribeToNews(listener: NewsListener): () => void {
   return () => listeners.delete(listener);
 }
 
-export function announceNews(session: Session): void {
-  const events = session.news.splice(0);
-  if (events.length > 0 && session.isOpen) listeners.forEach((listener) => listener(events));
+export function announceNews(db: Database): void {
+  const events = db.news.splice(0);
+  if (events.length > 0 && db.isOpen) listeners.forEach((listener) => listener(events));
 }

@@ -3,7 +3,7 @@ import { isRaceOpen } from "@rivalry/core/race";
 import type { Records } from "../storage/records";
 
 /** Me, rivals and racers: the players whose news matters most. */
-export function closePlayerIds({ settings, rivalries, races, players }: Records): Set<string> {
+export function priorityPlayerIds({ settings, rivalries, races, players }: Records): Set<string> {
   const ids = [
     settings.meId ?? "",
     ...[...rivalries.values()].flatMap(({ meId, rivalId }) => [meId, rivalId]),

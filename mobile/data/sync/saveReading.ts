@@ -1,24 +1,24 @@
 import { applyReading, type ReadingOptions, type TrackedPlayer } from "@rivalry/core/player";
 
-import type { Session } from "../session";
+import type { Database } from "../database";
 import type { Draft } from "../transact";
 import type { Found } from "./lookUpName";
 
-type Options = Pick<ReadingOptions, "manual" | "acceptLower"> & { triedMainBoard?: boolean };
+type Options = Pick<ReadingOptions, "manual" | "acceptLower"> & { triedMainTable?: boolean };
 
 /** Puts a successful look-up into the draft: the player's record, and the events that it makes. */
 export function saveReading(
-  session: Session,
+  db: Database,
   draft: Draft,
   player: TrackedPlayer,
-  { stats, board, at }: Found,
-  { triedMainBoard = true, ...options }: Options = {},
+  { stats, table: board, at }: Found,
+  { triedMainTable = true, ...options }: Options = {},
 ): TrackedPlayer {
-  const update = applyReading(player, stats, { ...options, at, snapshotId: session.edges.newId() });
+  const update = applyReading(player, stats, { ...options, at, snapshotId: db.deps.newId() });
   const saved = {
     ...update.player,
     board: update.player.heldBack ? player.board : board,
-    mainBoardTriedAt: triedMainBoard ? at : player.mainBoardTriedAt,
+    mainBoardTriedAt: triedMainTable ? at : player.mainBoardTriedAt,
   };
   draft.players.set(saved.id, saved);
   draft.events.push(...update.events);

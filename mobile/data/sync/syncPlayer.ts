@@ -1,8 +1,8 @@
 import { LOOKUP_INTERVAL_MS, type Lookup } from "@rivalry/core/hiscores";
-import { boardsToTry, coolsDownAt, type TrackedPlayer } from "@rivalry/core/player";
+import { tablesToTry, coolsDownAt, type TrackedPlayer } from "@rivalry/core/player";
 import { isWithin } from "@rivalry/core/time";
 
-import { perSession, type Session } from "../session";
+import { perDatabase, type Database } from "../database";
 import { useTracker } from "../store";
 import { ignoreSaveError, transact, type Draft } from "../transact";
 import { enqueueLookup, hurryLookup } from "./queue";
@@ -24,11 +24,11 @@ type Job = {
   isQueued: boolean;
 };
 
-const jobsOf = perSession(() => new Map<string, { job: Job; ended: Promise<Attempt> }>());
+const jobsOf = perDatabase(() => new Map<string, { job: Job; ended: Promise<Attempt> }>());
 
 /** Players who are queued, or whose reply is not saved yet. */
-export function pendingPlayerIds(session: Session): Set<string> {
-  return new Set(jobsOf(session).keys());
+export function pendingPlayerIds(db: Database): Set<string> {
+  return new Set(jobsOf(db).keys());
 }
 
 /** What is known of a player without asking again. */
@@ -40,16 +40,12 @@ export function lastAttemptOf(player: TrackedPlayer): Attempt {
 }
 
 /** Looks one player up and saves the reply. A player who is queued, or inside their minute, is not asked. */
-export function syncPlayer(
-  session: Session,
-  id: string,
-  options: SyncOptions = {},
-): Promise<Attempt> {
-  const jobs = jobsOf(session);
+export function syncPlayer(db: Database, id: string, options: SyncOptions = {}): Promise<Attempt> {
+  const jobs = jobsOf(db);
   const pending = jobs.get(id);
   if (pending) {
     pending.job.manual ||= options.manual ?? false;
-    if (options.urgent && pending.job.isQueued) hurryLookup(session, id);
+    if (options.urgent && pending.job.isQueued) hurryLookup(db, id);
     return pending.ended;
   }
 
@@ -58,13 +54,13 @@ export function syncPlayer(
   if (coolsDownAt(player, Date.now()) !== null) return Promise.resolve(lastAttemptOf(player));
 
   const job: Job = { manual: options.manual ?? false, sentFor: null, sentAt: 0, isQueued: true };
-  const ended = run(session, id, job, options.urgent ?? false).finally(() => jobs.delete(id));
+  const ended = run(db, id, job, options.urgent ?? false).finally(() => jobs.delete(id));
   jobs.set(id, { job, ended });
   return ended;
 }
 
-async function run(session: Session, id: string, job: Job, urgent: boolean): Promise<Attempt> {
-  const lookup = await enqueueLookup(session, {
+async function run(db: Database, id: string, job: Job, urgent: boolean): Promise<Attempt> {
+  const lookup = await enqueueLookup(db, {
     id,
     urgent,
     onTurn: () => (job.isQueued = false),
@@ -72,23 +68,23 @@ async function run(session: Session, id: string, job: Job, urgent: boolean): Pro
       const player = useTracker.getState().players.get(id);
       if (!player || coolsDownAt(player, Date.now()) !== null) return null;
       Object.assign(job, { sentFor: player, sentAt: Date.now() });
-      stampSent(session, id, job.sentAt);
-      return { name: player.name, boards: boardsToTry(player, job.sentAt) };
+      stampSent(db, id, job.sentAt);
+      return { name: player.name, tables: tablesToTry(player, job.sentAt) };
     },
   });
   if (!lookup) return "skipped";
 
   const at = Date.now();
-  const attempt = await transact((draft) => save(session, draft, job, lookup, at), session).catch(
+  const attempt = await transact((draft) => save(db, draft, job, lookup, at), db).catch(
     ignoreSaveError,
   );
   if (attempt) return attempt;
 
-  if (session.isOpen) await session.writes.add(async () => stampInMemory(id, at));
+  if (db.isOpen) await db.writes.add(async () => stampInMemory(id, at));
   return "unsaved";
 }
 
-function save(session: Session, draft: Draft, job: Job, lookup: Lookup, at: number): Attempt {
+function save(db: Database, draft: Draft, job: Job, lookup: Lookup, at: number): Attempt {
   const player = draft.players.get(job.sentFor?.id ?? "");
   // Removed or renamed meanwhile: the reply is about someone else.
   if (!player || player.nameKey !== job.sentFor?.nameKey) return "fresh";
@@ -101,20 +97,20 @@ function save(session: Session, draft: Draft, job: Job, lookup: Lookup, at: numb
     return syncState === "notFound" ? "notFound" : "failed";
   }
 
-  const triedMainBoard = boardsToTry(job.sentFor, job.sentAt).includes("main");
+  const triedMainTable = tablesToTry(job.sentFor, job.sentAt).includes("main");
   const saved = saveReading(
-    session,
+    db,
     draft,
     player,
     { ...lookup, at },
-    { manual: job.manual, triedMainBoard },
+    { manual: job.manual, triedMainTable },
   );
   if (saved.heldBack) return "heldBack";
   return saved.latest?.takenAt === player.latest?.takenAt ? "unchanged" : "changed";
 }
 
 /** So that the minute between look-ups holds even if the app is closed before the reply. */
-function stampSent(session: Session, id: string, at: number): void {
+function stampSent(db: Database, id: string, at: number): void {
   transact((draft) => {
     // One write covers every request that has gone out by now.
     if (draft.pace.sentAt[id] === at) return;
@@ -123,14 +119,14 @@ function stampSent(session: Session, id: string, at: number): void {
         draft.players.get(otherId)?.lastAttemptAt === sentAt &&
         isWithin(sentAt, LOOKUP_INTERVAL_MS, at),
     );
-    const inFlight = [...jobsOf(session)].flatMap(([otherId, { job }]) =>
+    const inFlight = [...jobsOf(db)].flatMap(([otherId, { job }]) =>
       job.sentFor ? [[otherId, job.sentAt] as const] : [],
     );
     draft.pace = {
       ...draft.pace,
       sentAt: Object.fromEntries([...cutShort, ...inFlight, [id, at]]),
     };
-  }, session).catch(ignoreSaveError);
+  }, db).catch(ignoreSaveError);
 }
 
 /** A full disk must not turn into a flood of requests. */

@@ -1,13 +1,13 @@
 import { coolsDownAt, wasLastAttemptAnswered } from "@rivalry/core/player";
 
-import { currentSession, perSession, type Session } from "../session";
+import { currentDatabase, perDatabase, type Database } from "../database";
 import { useTracker } from "../store";
-import { closePlayerIds, withFellowRacers } from "./priorities";
+import { priorityPlayerIds, withFellowRacers } from "./priorities";
 import { isProblem, openProblems } from "./problems";
 import { countBackOffs, pausedUntil } from "./queue";
 import { setRun, useSyncRuns, type Attempt, type SyncRun } from "./runStore";
 import { lastAttemptOf, pendingPlayerIds, syncPlayer, type SyncOptions } from "./syncPlayer";
-import { settleVerdicts } from "./verdicts";
+import { judgeContests } from "./verdicts";
 
 export type RunOptions = SyncOptions & {
   /** The user asked, so players whose last call failed are waited for and tried again. */
@@ -17,7 +17,7 @@ export type RunOptions = SyncOptions & {
 };
 
 /** Only the newest run of a scope reports to it. */
-const ownersOf = perSession(() => new Map<string, symbol>());
+const ownersOf = perDatabase(() => new Map<string, symbol>());
 
 /** Syncs players as one run, whose progress is in `useSyncRuns` under `scope`. Gives its last state. */
 export async function syncPlayers(
@@ -25,14 +25,14 @@ export async function syncPlayers(
   playerIds: readonly string[],
   options: RunOptions = {},
 ): Promise<SyncRun> {
-  const session = currentSession();
+  const db = currentDatabase();
   const owner = Symbol(scope);
-  ownersOf(session).set(scope, owner);
-  const isCurrent = (): boolean => session.isOpen && ownersOf(session).get(scope) === owner;
+  ownersOf(db).set(scope, owner);
+  const isCurrent = (): boolean => db.isOpen && ownersOf(db).get(scope) === owner;
 
   const { only = playerIds, manual = false } = options;
   // Those whom an earlier run has queued are waited for, or the count would end short.
-  const pending = pendingPlayerIds(session);
+  const pending = pendingPlayerIds(db);
   const wanted = playerIds.filter((id) => only.includes(id) || pending.has(id));
   let run: SyncRun = {
     phase: "running",
@@ -52,19 +52,19 @@ export async function syncPlayers(
   };
 
   report({});
-  if (await session.edges.isOffline()) return report({ phase: "offline" });
+  if (await db.deps.isOffline()) return report({ phase: "offline" });
 
-  const wait = findWait(session, wanted, options.asked ?? false);
-  let phase = await runPass(session, wanted, options, onAttempt);
+  const wait = findWait(db, wanted, options.asked ?? false);
+  let phase = await runPass(db, wanted, options, onAttempt);
   if (wait && phase !== "offline" && (phase === "done" || wait.isPause)) {
     report({ phase: "waiting", resumesAt: wait.until });
-    await session.sleepUntil(wait.until);
+    await db.sleepUntil(wait.until);
     if (!isCurrent()) return run;
-    if (await session.edges.isOffline()) return report({ phase: "offline", resumesAt: null });
+    if (await db.deps.isOffline()) return report({ phase: "offline", resumesAt: null });
 
     const attempts = new Map([...run.attempts].filter(([id]) => !wait.ids.includes(id)));
     report({ phase: "running", resumesAt: null, attempts });
-    phase = await runPass(session, wait.ids, options, onAttempt);
+    phase = await runPass(db, wait.ids, options, onAttempt);
   }
   return report({ phase });
 }
@@ -83,29 +83,29 @@ export function retryRun(scope: string, playerIds: readonly string[]): Promise<S
 }
 
 async function runPass(
-  session: Session,
+  db: Database,
   ids: readonly string[],
   { urgent, manual }: SyncOptions,
   onAttempt: (id: string, attempt: Attempt) => void,
 ): Promise<"done" | "stopped" | "offline"> {
   const state = useTracker.getState();
-  const close = closePlayerIds(state);
+  const close = priorityPlayerIds(state);
   const all = withFellowRacers(state, ids);
-  const backOffsBefore = countBackOffs(session);
+  const backOffsBefore = countBackOffs(db);
   const ordered = [...all.filter((id) => close.has(id)), ...all.filter((id) => !close.has(id))];
   const attempts = await Promise.all(
     ordered.map(async (id) => {
-      const attempt = await syncPlayer(session, id, { urgent, manual: manual && ids.includes(id) });
+      const attempt = await syncPlayer(db, id, { urgent, manual: manual && ids.includes(id) });
       onAttempt(id, attempt);
-      if (close.has(id)) await settleVerdicts(session);
+      if (close.has(id)) await judgeContests(db);
       return attempt;
     }),
   );
-  await settleVerdicts(session);
+  await judgeContests(db);
 
-  if (attempts.includes("failed") && (await session.edges.isOffline())) return "offline";
-  const wasHeld = attempts.includes("skipped") && pausedUntil(session) !== null;
-  return wasHeld || countBackOffs(session) !== backOffsBefore ? "stopped" : "done";
+  if (attempts.includes("failed") && (await db.deps.isOffline())) return "offline";
+  const wasHeld = attempts.includes("skipped") && pausedUntil(db) !== null;
+  return wasHeld || countBackOffs(db) !== backOffsBefore ? "stopped" : "done";
 }
 
 function knownAttempts(
@@ -124,7 +124,7 @@ function knownAttempts(
 type Wait = { ids: readonly string[]; until: number; isPause: boolean };
 
 /** Who cannot be asked now but is worth waiting for, and for how long. */
-function findWait(session: Session, ids: readonly string[], asked: boolean): Wait | null {
+function findWait(db: Database, ids: readonly string[], asked: boolean): Wait | null {
   const { players } = useTracker.getState();
   const cooling = ids.flatMap((id) => {
     const player = players.get(id);
@@ -133,7 +133,7 @@ function findWait(session: Session, ids: readonly string[], asked: boolean): Wai
     // A first look-up that a kill cut short is finished without being asked for.
     return asked || lastAttemptOf(player) === "skipped" ? [{ id, until }] : [];
   });
-  const pauseEnd = asked ? pausedUntil(session) : null;
+  const pauseEnd = asked ? pausedUntil(db) : null;
   const until = Math.max(pauseEnd ?? 0, ...cooling.map((player) => player.until));
   if (pauseEnd !== null) return { ids, until, isPause: true };
   return cooling.length > 0 ? { ids: cooling.map(({ id }) => id), until, isPause: false } : null;

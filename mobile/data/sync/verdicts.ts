@@ -11,7 +11,7 @@ import {
 } from "@rivalry/core/race";
 import { judgeLeads, type Rivalry } from "@rivalry/core/rivalry";
 
-import type { Session } from "../session";
+import type { Database } from "../database";
 import { ignoreSaveError, transact, type Draft } from "../transact";
 import { announceNews } from "./news";
 import { pendingPlayerIds } from "./syncPlayer";
@@ -23,10 +23,10 @@ const MAX_READING_GAP_MS = 2 * LOOKUP_INTERVAL_MS;
  * Judges every race and rivalry whose players have no look-up under way. It goes only by what is
  * stored, so a judgement that a kill prevented is made the next time, and none is made twice.
  */
-export async function settleVerdicts(session: Session): Promise<void> {
+export async function judgeContests(db: Database): Promise<void> {
   let pending = new Set<string>();
   await transact((draft) => {
-    pending = pendingPlayerIds(session);
+    pending = pendingPlayerIds(db);
     const settled = (id: string): TrackedPlayer | undefined =>
       pending.has(id) ? undefined : draft.players.get(id);
     for (const race of draft.races.values()) {
@@ -37,9 +37,9 @@ export async function settleVerdicts(session: Session): Promise<void> {
       const [me, rival] = [settled(rivalry.meId), settled(rivalry.rivalId)];
       if (me && rival) settleLeads(draft, rivalry, { me, rival });
     }
-  }, session).catch(ignoreSaveError);
+  }, db).catch(ignoreSaveError);
   // A look-up that ended during the write has yet to be judged, and its sync is announced as one.
-  if (pending.size + pendingPlayerIds(session).size === 0) announceNews(session);
+  if (pending.size + pendingPlayerIds(db).size === 0) announceNews(db);
 }
 
 function settleRace(draft: Draft, race: Race, first: TrackedPlayer, second: TrackedPlayer): void {

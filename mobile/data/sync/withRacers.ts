@@ -1,9 +1,9 @@
-import { currentSession } from "../session";
+import { currentDatabase } from "../database";
 import { useTracker } from "../store";
 import { transact, type Draft } from "../transact";
 import { withFellowRacers } from "./priorities";
 import { syncPlayer } from "./syncPlayer";
-import { settleVerdicts } from "./verdicts";
+import { judgeContests } from "./verdicts";
 
 /**
  * For a change that gives a player new stats outside a sync. Whoever is racing them is read too, so
@@ -13,15 +13,15 @@ export async function transactWithRacers<T>(
   playerId: string,
   work: (draft: Draft) => T,
 ): Promise<T> {
-  const session = currentSession();
+  const db = currentDatabase();
   const others = withFellowRacers(useTracker.getState(), [playerId]).filter(
     (id) => id !== playerId,
   );
-  const canAsk = others.length > 0 && !(await session.edges.isOffline());
-  const lookups = canAsk ? others.map((id) => syncPlayer(session, id, { urgent: true })) : [];
+  const canAsk = others.length > 0 && !(await db.deps.isOffline());
+  const lookups = canAsk ? others.map((id) => syncPlayer(db, id, { urgent: true })) : [];
   try {
-    return await transact(work, session);
+    return await transact(work, db);
   } finally {
-    void Promise.all(lookups).then(() => settleVerdicts(session));
+    void Promise.all(lookups).then(() => judgeContests(db));
   }
 }

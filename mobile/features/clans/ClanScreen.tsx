@@ -12,7 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { membersOf } from "@/data/clans";
 import { usePlayer, useTracker } from "@/data/store";
 import { clanScope, forgetEndedRun } from "@/data/sync/runStore";
-import { Leaderboard, ShareBoardButton, useBoard } from "@/features/leaderboard";
+import { Leaderboard, ShareLeaderboardButton, useLeaderboard } from "@/features/leaderboard";
 import { RenameSheet } from "@/features/players";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
@@ -29,7 +29,7 @@ export function ClanScreen({ id }: { id: string }): ReactNode {
 function ClanDetail({ clan }: { clan: Clan }): ReactNode {
   const players = useTracker((state) => state.players);
   const members = useMemo(() => membersOf(clan, players), [clan, players]);
-  const board = useBoard(members);
+  const board = useLeaderboard(members);
   const scope = clanScope(clan.id);
   const sync = useSync(scope, () => clan.memberIds);
   const [isManaging, setManaging] = useState(false);
@@ -45,7 +45,7 @@ function ClanDetail({ clan }: { clan: Clan }): ReactNode {
       actions={
         <>
           <RoundButton icon={Pencil} label={t("clans.manage")} onPress={() => setManaging(true)} />
-          <ShareBoardButton title={clan.name} board={board} />
+          <ShareLeaderboardButton title={clan.name} board={board} />
           <SyncButton sync={sync} />
         </>
       }

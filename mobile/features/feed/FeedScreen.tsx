@@ -1,4 +1,4 @@
-import type { FeedScope } from "@rivalry/core/feed";
+import type { FeedFilter } from "@rivalry/core/feed";
 import { DAY_MS } from "@rivalry/core/time";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { useState, type ReactNode } from "react";
@@ -12,7 +12,7 @@ import { Segments } from "@/components/ui/Segments";
 import { useNow } from "@/components/ui/useNow";
 import { gap } from "@/constants/theme";
 import { useTracker } from "@/data/store";
-import { closePlayerIds } from "@/data/sync/priorities";
+import { priorityPlayerIds } from "@/data/sync/priorities";
 import { AGE_REFRESH_MS, SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 import { ago, day } from "@/locales/format";
@@ -20,33 +20,33 @@ import { ago, day } from "@/locales/format";
 import { EventCard } from "./components/EventCard";
 import { useFeed, type Feed } from "./hooks/useFeed";
 
-const SCOPES = ["mine", "everyone"] as const;
+const FILTERS = ["mine", "everyone"] as const;
 const SHOWS_AGE_FOR_MS = 7 * DAY_MS;
 
 export function FeedScreen(): ReactNode {
-  const [scope, setScope] = useState<FeedScope>("everyone");
-  const feed = useFeed(scope);
+  const [filter, setFilter] = useState<FeedFilter>("everyone");
+  const feed = useFeed(filter);
   const now = useNow(AGE_REFRESH_MS);
-  const sync = useSync("feed", () => playerIdsIn(scope), feed.refreshPartners);
+  const sync = useSync("feed", () => playerIdsIn(filter), feed.refreshPartners);
   const when = (at: number): string => (now - at < SHOWS_AGE_FOR_MS ? ago(at, now) : day(at));
 
   return (
     <Screen isTab title={t("tabs.feed")} actions={<SyncButton sync={sync} />}>
       <Column space="ms" style={styles.controls}>
         <Segments
-          label={t("feed.scope")}
-          segments={SCOPES.map((value) => ({
+          label={t("feed.filter")}
+          segments={FILTERS.map((value) => ({
             value,
             label: t(`feed.${value}`),
             testID: `feed-${value}`,
           }))}
-          value={scope}
-          onChange={setScope}
+          value={filter}
+          onChange={setFilter}
         />
         <SyncStatus sync={sync} />
       </Column>
       <FlatList
-        key={scope}
+        key={filter}
         {...usePageProps(sync)}
         data={feed.rows}
         renderItem={({ item }) => <EventCard row={item} when={when(item.occurredAt)} />}
@@ -67,9 +67,9 @@ function FeedEnd({ feed }: { feed: Feed }): ReactNode {
   return <EmptyCard icon={Newspaper} title={t("feed.empty")} message={t("feed.emptyHelp")} />;
 }
 
-function playerIdsIn(scope: FeedScope): string[] {
+function playerIdsIn(filter: FeedFilter): string[] {
   const state = useTracker.getState();
-  return [...(scope === "mine" ? closePlayerIds(state) : state.players.keys())];
+  return [...(filter === "mine" ? priorityPlayerIds(state) : state.players.keys())];
 }
 
 const styles = StyleSheet.create({

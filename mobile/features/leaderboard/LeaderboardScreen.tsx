@@ -15,8 +15,8 @@ import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { Leaderboard } from "./components/Leaderboard";
-import { ShareBoardButton } from "./components/ShareBoardButton";
-import { useBoard } from "./hooks/useBoard";
+import { ShareLeaderboardButton } from "./components/ShareLeaderboardButton";
+import { useLeaderboard } from "./hooks/useLeaderboard";
 
 export function LeaderboardScreen(): ReactNode {
   const [clanId, setClanId] = useState<string | null>(null);
@@ -26,7 +26,7 @@ export function LeaderboardScreen(): ReactNode {
     () => (clan ? membersOf(clan, tracked) : [...tracked.values()]),
     [clan, tracked],
   );
-  const board = useBoard(players);
+  const board = useLeaderboard(players);
   const sync = useSync(clan ? clanScope(clan.id) : "leaderboard", () =>
     players.map(({ id }) => id),
   );
@@ -43,7 +43,7 @@ export function LeaderboardScreen(): ReactNode {
       title={t("tabs.leaderboard")}
       actions={
         <>
-          <ShareBoardButton title={clan?.name ?? t("home.tracked")} board={board} />
+          <ShareLeaderboardButton title={clan?.name ?? t("home.tracked")} board={board} />
           <SyncButton sync={sync} />
         </>
       }

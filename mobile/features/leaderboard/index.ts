@@ -1,4 +1,4 @@
 export { Leaderboard } from "./components/Leaderboard";
-export { ShareBoardButton } from "./components/ShareBoardButton";
-export { useBoard } from "./hooks/useBoard";
+export { ShareLeaderboardButton } from "./components/ShareLeaderboardButton";
+export { useLeaderboard } from "./hooks/useLeaderboard";
 export { LeaderboardScreen } from "./LeaderboardScreen";

@@ -1,3 +1,3 @@
 export { NotificationSettings } from "./components/NotificationSettings";
 export { useNotifications } from "./hooks/useNotifications";
-export { noticesRaised, startNotifying } from "./utils/notifier";
+export { notificationsRaised, startNotifying } from "./utils/notifier";

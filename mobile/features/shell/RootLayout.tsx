@@ -10,7 +10,7 @@ import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { LaunchCurtain } from "@/components/brand/LaunchCurtain";
+import { SplashOverlay } from "@/components/brand/SplashOverlay";
 import { QuestionHost } from "@/components/ui/ask";
 import { ToastHost } from "@/components/ui/toast";
 import { MAX_COLUMN_PT, palette } from "@/constants/theme";
@@ -50,7 +50,7 @@ export function RootLayout(): ReactNode {
           <QuestionHost />
         </View>
       </QueryClientProvider>
-      <LaunchCurtain isLoaded={canDraw && status !== "loading"} />
+      <SplashOverlay isLoaded={canDraw && status !== "loading"} />
     </GestureHandlerRootView>
   );
 }

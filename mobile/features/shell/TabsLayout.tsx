@@ -6,17 +6,17 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { Glyph } from "@/components/ui/Glyph";
+import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { corner, gap, palette } from "@/constants/theme";
 import { t } from "@/locales";
 
 const TABS = [
-  { name: "index", Icon: House },
-  { name: "rivalries", Icon: Swords },
-  { name: "feed", Icon: Newspaper },
-  { name: "leaderboard", Icon: Trophy },
+  { name: "index", icon: House },
+  { name: "rivalries", icon: Swords },
+  { name: "feed", icon: Newspaper },
+  { name: "leaderboard", icon: Trophy },
 ] as const;
 
 // VoiceOver has no word for a tab.
@@ -35,7 +35,7 @@ export function TabsLayout(): ReactNode {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom + gap.xs }]}>
-      {TABS.map(({ name, Icon }) => {
+      {TABS.map(({ name, icon }) => {
         const isActive = state.routes[state.index]?.name === name;
         const tone = isActive ? "gold" : "quiet";
         const label = t(`tabs.${name}`);
@@ -49,7 +49,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             style={styles.tab}
           >
             <View style={[styles.dot, isActive && styles.activeDot]} />
-            <Glyph icon={Icon} color={palette[tone]} size={21} />
+            <Icon icon={icon} color={palette[tone]} size={21} />
             <Txt kind="tiny" tone={tone} tight>
               {label}
             </Txt>

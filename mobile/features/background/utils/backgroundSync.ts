@@ -1,8 +1,8 @@
 import { exchange } from "@/data/sharing/exchange";
 import { startTracker } from "@/data/start";
 import { useTracker, type TrackerState } from "@/data/store";
-import { syncClosePlayers } from "@/data/sync/automatic";
-import { noticesRaised, startNotifying } from "@/features/notifications";
+import { syncPriorityPlayers } from "@/data/sync/automatic";
+import { notificationsRaised, startNotifying } from "@/features/notifications";
 import { defineBackgroundTask, scheduleBackgroundTask } from "@/lib/backgroundTask";
 
 /** Defines the task, and keeps it scheduled for as long as it is switched on and has work. */
@@ -29,9 +29,9 @@ async function syncInBackground(): Promise<boolean> {
   if (!isWanted(state)) return state.status === "ready";
 
   startNotifying();
-  const run = await syncClosePlayers();
+  const run = await syncPriorityPlayers();
   // Only the server can decide a shared race.
   await exchange();
-  await noticesRaised();
+  await notificationsRaised();
   return run?.phase === "done";
 }

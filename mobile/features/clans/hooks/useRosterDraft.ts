@@ -11,7 +11,7 @@ import { nameKeyOf } from "@rivalry/core/game";
 import { useEffect, useMemo, useState } from "react";
 
 import { membersOf } from "@/data/clans";
-import { currentSession, perSession } from "@/data/session";
+import { currentDatabase, perDatabase } from "@/data/database";
 import { useTracker } from "@/data/store";
 
 type Draft = {
@@ -24,7 +24,7 @@ type Draft = {
 const EMPTY: Draft = { name: "", text: "", choice: null, typedNames: [] };
 
 /** What was typed is still there when the user comes back to the form. By clan; "" is a new one. */
-const draftsOf = perSession(() => new Map<string, Draft>());
+const draftsOf = perDatabase(() => new Map<string, Draft>());
 
 export type RosterDraft = {
   draft: Draft;
@@ -42,7 +42,7 @@ export type RosterDraft = {
 
 export function useRosterDraft(clan: Clan | undefined): RosterDraft {
   const key = clan?.id ?? "";
-  const [drafts] = useState(() => draftsOf(currentSession()));
+  const [drafts] = useState(() => draftsOf(currentDatabase()));
   const [draft, setDraft] = useState(drafts.get(key) ?? EMPTY);
   const [wasTooLarge, setTooLarge] = useState(false);
   useEffect(() => void drafts.set(key, draft), [drafts, key, draft]);

@@ -1,4 +1,4 @@
-import { feedRows, withoutKnown, type FeedRow, type FeedScope } from "@rivalry/core/feed";
+import { feedRows, withoutKnown, type FeedRow, type FeedFilter } from "@rivalry/core/feed";
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
@@ -13,15 +13,15 @@ const SCREENFUL = 15;
 
 export type Feed = Omit<StoredFeed, "events"> & { rows: FeedRow[]; refreshPartners: () => void };
 
-export function useFeed(scope: FeedScope): Feed {
+export function useFeed(filter: FeedFilter): Feed {
   const isShown = useIsFocused();
-  const { events, ...stored } = useStoredFeed(scope, isShown);
+  const { events, ...stored } = useStoredFeed(filter, isShown);
   const partners = usePartnerEvents();
   // Names alone, or each reply of a sync would draw the feed again.
   const names = useTracker(
     useShallow(({ players }) => new Map([...players].map(([id, { name }]) => [id, name]))),
   );
-  const isEveryone = scope === "everyone";
+  const isEveryone = filter === "everyone";
 
   const rows = useMemo(() => {
     const own = withPresentNames(events, names);

@@ -14,10 +14,10 @@ import { gap } from "@/constants/theme";
 import { useTracker } from "@/data/store";
 import { t } from "@/locales";
 
-import type { Board } from "../hooks/useBoard";
+import type { Board } from "../hooks/useLeaderboard";
 import { useSteadyOrder } from "../hooks/useSteadyOrder";
 import { describeMyPlace, measureName } from "../utils/measureText";
-import { BoardHead } from "./BoardHead";
+import { LeaderboardHeader } from "./LeaderboardHeader";
 import { MeasurePicker } from "./MeasurePicker";
 import { MyPlace } from "./MyPlace";
 import { RowPickerSheet } from "./RowPickerSheet";
@@ -109,7 +109,7 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
               onChange={setMeasure}
               onPickRow={pickRow}
             />
-            <BoardHead board={board} isSyncing={isSyncing} />
+            <LeaderboardHeader board={board} isSyncing={isSyncing} />
             {(standings.length >= MIN_SEARCHED_PLAYERS || search !== "") && (
               <Field
                 hideLabel

@@ -4,7 +4,7 @@ import { useTracker } from "@/data/store";
 import { subscribeToNews } from "@/data/sync/news";
 import { FEED_PATH, describeRow, pathOfRow } from "@/features/feed";
 import { push } from "@/lib/push";
-import type { PushNotice } from "@/lib/pushChannel";
+import type { PushMessage } from "@/lib/pushChannel";
 import { t } from "@/locales";
 
 let raising: Promise<unknown> = Promise.resolve();
@@ -15,18 +15,18 @@ export function startNotifying(): void {
 }
 
 /** A background task waits for this, or the system could stop the app before it has notified. */
-export function noticesRaised(): Promise<unknown> {
+export function notificationsRaised(): Promise<unknown> {
   return raising;
 }
 
 function notify(events: readonly FeedEvent[]): void {
   const { settings } = useTracker.getState();
-  const notice = noticeOf(events.filter((event) => settings.notify[event.type]));
+  const message = messageOf(events.filter((event) => settings.notify[event.type]));
   // A notification that fails loses nothing: its events are in the feed.
-  if (notice) raising = raising.then(() => push.onEvent(notice)).catch(() => undefined);
+  if (message) raising = raising.then(() => push.onEvent(message)).catch(() => undefined);
 }
 
-function noticeOf(events: readonly FeedEvent[]): PushNotice | null {
+function messageOf(events: readonly FeedEvent[]): PushMessage | null {
   const state = useTracker.getState();
   const rows = feedRows(events);
   const row = mostNotable(rows, state.settings.meId);

@@ -13,7 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { rowName } from "@/components/game/labels";
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { Bar } from "@/components/ui/Bar";
-import { Glyph } from "@/components/ui/Glyph";
+import { Icon } from "@/components/ui/Icon";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
@@ -99,7 +99,7 @@ export const DuelRow = memo(function DuelRow({
       <View style={styles.line}>
         {amount(me, "left")}
         {difference !== 0 && (
-          <Glyph icon={Arrow} color={palette[OUTCOME_TONES[outcome]]} size={14} strokeWidth={3} />
+          <Icon icon={Arrow} color={palette[OUTCOME_TONES[outcome]]} size={14} strokeWidth={3} />
         )}
         <Txt kind="small" tone={OUTCOME_TONES[outcome]} tight>
           {gapText(row)}

@@ -17,7 +17,7 @@ const HOLD_MS = MAX_SHOWN_MS - FADE_MS.standard;
 const CREST_PT = 128;
 
 /** The crest swells while data loads, and lifts as soon as it has. Reanimated honours reduced motion. */
-export function LaunchCurtain({ isLoaded }: { isLoaded: boolean }): ReactNode {
+export function SplashOverlay({ isLoaded }: { isLoaded: boolean }): ReactNode {
   const [hasTimedOut, setTimedOut] = useState(false);
   const [isGone, setGone] = useState(false);
   const isLifting = isLoaded || hasTimedOut;
@@ -41,7 +41,7 @@ export function LaunchCurtain({ isLoaded }: { isLoaded: boolean }): ReactNode {
   const swell = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   if (isGone) return null;
   return (
-    <Animated.View testID="launch-crest" style={[styles.curtain, fade]}>
+    <Animated.View testID="launch-crest" style={[styles.overlay, fade]}>
       <Animated.View style={swell}>
         <Crest size={CREST_PT} />
       </Animated.View>
@@ -50,7 +50,7 @@ export function LaunchCurtain({ isLoaded }: { isLoaded: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  curtain: {
+  overlay: {
     position: "absolute",
     inset: 0,
     alignItems: "center",

@@ -20,7 +20,7 @@ export type Board = Omit<GainsResult, "read"> & {
 
 const FIRST: Measure = { kind: "level" };
 
-export function useBoard(players: readonly TrackedPlayer[]): Board {
+export function useLeaderboard(players: readonly TrackedPlayer[]): Board {
   const [{ chosen, lastPlain }, setChoice] = useState<Record<"chosen" | "lastPlain", Measure>>({
     chosen: FIRST,
     lastPlain: FIRST,

@@ -5,10 +5,10 @@ import { RoundButton } from "@/components/ui/RoundButton";
 import { shareWithToast } from "@/components/ui/toast";
 import { t } from "@/locales";
 
-import type { Board } from "../hooks/useBoard";
+import type { Board } from "../hooks/useLeaderboard";
 import { standingsMessage } from "../utils/standingsMessage";
 
-export function ShareBoardButton({
+export function ShareLeaderboardButton({
   title,
   board: { standings, measure },
 }: {

@@ -8,11 +8,17 @@ import { FigureStrip } from "@/components/ui/FigureStrip";
 import { t } from "@/locales";
 import { signed } from "@/locales/format";
 
-import type { Board } from "../hooks/useBoard";
+import type { Board } from "../hooks/useLeaderboard";
 import { Podium } from "./Podium";
 
 /** The podium or, where there is none, the reason. A gains board also gives its total. */
-export function BoardHead({ board, isSyncing }: { board: Board; isSyncing: boolean }): ReactNode {
+export function LeaderboardHeader({
+  board,
+  isSyncing,
+}: {
+  board: Board;
+  isSyncing: boolean;
+}): ReactNode {
   const { standings, measure, hasFailed, retry } = board;
   if (hasFailed) return <ErrorCard title={t("chart.unreadable")} onRetry={retry} />;
 

@@ -2,9 +2,9 @@ import type { LucideIcon, LucideProps } from "lucide-react-native";
 import { memo, type ReactNode } from "react";
 
 /** An icon is several SVG nodes, too many to draw again each time that its button is. */
-export const Glyph = memo(function Glyph({
-  icon: Icon,
+export const Icon = memo(function Icon({
+  icon: Drawing,
   ...props
 }: LucideProps & { icon: LucideIcon }): ReactNode {
-  return <Icon {...props} />;
+  return <Drawing {...props} />;
 });

@@ -7,15 +7,15 @@ import type { Disk } from "./storage/disk";
 import type { StoredEvent } from "./storage/feedPages";
 
 /** All that the data layer needs from the outside world. */
-export type Edges = {
+export type Dependencies = {
   storage: KeyValueStore;
   hiscores: HiscoreSource;
   isOffline: () => Promise<boolean>;
   newId: () => string;
 };
 
-/** One opening of the data. Work that outlives its session, such as a late reply, stores nothing. */
-export class Session {
+/** One opening of the data. Work that outlives its database, such as a late reply, stores nothing. */
+export class Database {
   /** Every write waits its turn here. */
   readonly writes = new PQueue({ concurrency: 1 });
   /** Events that are stored but not yet announced. */
@@ -23,7 +23,7 @@ export class Session {
   private readonly sleepers = new Set<() => void>();
 
   constructor(
-    readonly edges: Edges,
+    readonly deps: Dependencies,
     readonly space: number,
     readonly disk: Disk,
   ) {}
@@ -32,7 +32,7 @@ export class Session {
     return current === this;
   }
 
-  /** Ends early when the session does. */
+  /** Ends early when the database does. */
   sleepUntil(moment: number): Promise<void> {
     return new Promise((resolve) => {
       const wake = (): void => {
@@ -52,29 +52,29 @@ export class Session {
   }
 }
 
-let current: Session | null = null;
+let current: Database | null = null;
 
-export function setSession(session: Session | null): void {
+export function setDatabase(db: Database | null): void {
   const previous = current;
-  current = session;
+  current = db;
   previous?.close();
 }
 
-export function findSession(): Session | null {
+export function findDatabase(): Database | null {
   return current;
 }
 
-export function currentSession(): Session {
+export function currentDatabase(): Database {
   if (!current) throw new Error("The tracker's data is not open");
   return current;
 }
 
-/** Gives each session its own copy of some working state, made on first use. */
-export function perSession<T>(make: () => T): (session: Session) => T {
-  const values = new WeakMap<Session, T>();
-  return (session) => {
-    const value = values.get(session) ?? make();
-    values.set(session, value);
+/** Gives each database its own copy of some working state, made on first use. */
+export function perDatabase<T>(make: () => T): (db: Database) => T {
+  const values = new WeakMap<Database, T>();
+  return (db) => {
+    const value = values.get(db) ?? make();
+    values.set(db, value);
     return value;
   };
 }
