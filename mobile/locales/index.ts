@@ -1,6 +1,22 @@
 import { createInstance } from "i18next";
 
-import translation from "./en.json";
+import charts from "./en.charts.json";
+import clans from "./en.clans.json";
+import home from "./en.home.json";
+import common from "./en.json";
+import leaderboards from "./en.leaderboards.json";
+import rivalries from "./en.rivalries.json";
+import sharing from "./en.sharing.json";
+
+const translation = {
+  ...common,
+  ...charts,
+  ...clans,
+  ...home,
+  ...leaderboards,
+  ...rivalries,
+  ...sharing,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -18,16 +34,4 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const templates = new Map<string, string>();
-
-/** Finding a key's text takes far longer than filling it in, and long lists do it on every row. */
-export const t = ((key: string, values?: { count?: number }): string => {
-  // English has a form for none, one for one, and one for the rest.
-  const count = values?.count === 0 || values?.count === 1 ? values.count : values?.count && 2;
-  const form = `${key} ${count}`;
-  const template =
-    templates.get(form) ??
-    String(i18n.t(key as never, { count, skipInterpolation: true } as never));
-  templates.set(form, template);
-  return values ? i18n.services.interpolator.interpolate(template, values, "en", {}) : template;
-}) as typeof i18n.t;
+export const { t } = i18n;
