@@ -1,13 +1,12 @@
 import { readFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 
-import { clanTotals, readRoster } from "@rivalry/core/clan";
+import { clanTotals } from "@rivalry/core/clan";
 import {
   KNOWN_BOSSES,
   KNOWN_SKILLS,
   combatOf,
   countMaxedSkills,
-  nameKeyOf,
   totalLevel,
   totalXp,
   virtualLevelForXp,
@@ -105,16 +104,4 @@ export function checkOracles(folder: string): void {
     combat.map((levels) => combatOf(buildStats({ levels })).level),
     combat.map((row) => row.combat),
   );
-}
-
-export function checkRosters(folder: string): void {
-  const expected = readText(folder, "one-per-line.txt").trim().split("\n").map(nameKeyOf);
-  for (const file of readdirSync(folder)) {
-    const roster = readRoster(readText(folder, file));
-    check(
-      `roster ${file}`,
-      roster.kind === "read" ? roster.names.map(nameKeyOf) : roster,
-      expected,
-    );
-  }
 }
