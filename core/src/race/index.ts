@@ -1,4 +1,5 @@
 export * from "./judge.ts";
 export * from "./race.ts";
+export * from "./reading.ts";
 export * from "./standing.ts";
 export * from "./typedTerms.ts";

@@ -21,9 +21,15 @@ const racerSchema = z.object({
   /** Null until the race starts, and for as long as the racer's skill stays hidden. */
   startXp: z.int().nullable(),
   currentXp: z.int().nullable(),
+  /** When a reading first showed the racer past the target. */
   finishedAt: z.int().nullable(),
+  /** The time of the racer's last reading that counted. */
+  readAt: z.int().nullable().default(null),
 });
 export type Racer = z.infer<typeof racerSchema>;
+
+const callOffCauseSchema = z.enum(["notStarted", "pastCap", "rivalryEnded"]);
+export type CallOffCause = z.infer<typeof callOffCauseSchema>;
 
 /** All that the judge reads and writes. The phone and the server each add their own ids. */
 export const raceStateSchema = raceTermsSchema.extend({
@@ -34,6 +40,8 @@ export const raceStateSchema = raceTermsSchema.extend({
   participants: z.tuple([racerSchema, racerSchema]),
   /** Null in a finished race means a dead heat. */
   winnerName: z.string().nullable(),
+  /** Why an expired race did not run its course. A cause from a later release reads as none. */
+  calledOff: callOffCauseSchema.nullable().default(null).catch(null),
 });
 export type RaceState = z.infer<typeof raceStateSchema>;
 
@@ -50,13 +58,11 @@ export const raceSchema = raceStateSchema.extend({
 });
 export type Race = z.infer<typeof raceSchema>;
 
+export function unreadRacer(playerName: string): Racer {
+  return { playerName, startXp: null, currentXp: null, finishedAt: null, readAt: null };
+}
+
 export function scheduleRace(terms: RaceTerms, names: readonly [string, string]): RaceState {
-  const racer = (playerName: string): Racer => ({
-    playerName,
-    startXp: null,
-    currentXp: null,
-    finishedAt: null,
-  });
   return {
     skillKey: terms.skillKey,
     targetXp: terms.targetXp,
@@ -64,8 +70,9 @@ export function scheduleRace(terms: RaceTerms, names: readonly [string, string])
     status: "scheduled",
     startAt: null,
     endAt: null,
-    participants: [racer(names[0]), racer(names[1])],
+    participants: [unreadRacer(names[0]), unreadRacer(names[1])],
     winnerName: null,
+    calledOff: null,
   };
 }
 
