@@ -18,6 +18,8 @@ export type Backend = Listening & {
   context: Server["context"];
   /** Moves the server's clock on. It keeps ticking from there. */
   advanceClock: (ms: number) => void;
+  /** Stops the server's clock at this moment, so that it can follow a test's fake clock. */
+  setClock: (now: number) => void;
 };
 
 /** The real server in this process, on loopback and an in-memory database. */
@@ -31,9 +33,10 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     HISCORES_URL: hiscoresUrl,
   });
   let aheadMs = 0;
+  let stoppedAt: number | null = null;
   const server = await createServer(config, {
     database: { sqliteFile: ":memory:" },
-    now: () => Date.now() + aheadMs,
+    now: () => (stoppedAt ?? Date.now()) + aheadMs,
     ...deps,
   });
   const faults = new FaultSwitch(server.app);
@@ -42,6 +45,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     faults,
     context: server.context,
     advanceClock: (ms) => void (aheadMs += ms),
+    setClock: (now) => void (stoppedAt = now - aheadMs),
     close() {
       server.app.server.closeAllConnections();
       return server.close();

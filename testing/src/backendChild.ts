@@ -44,6 +44,9 @@ const controls = {
   /** The calls that reached the API since this was last asked. */
   takeCalls: () => backend.faults.calls.splice(0),
   advanceClock: (ms: number) => backend.advanceClock(ms),
+  setClock: (now: number) => backend.setClock(now),
+  /** Resolves when a fault next makes a request wait. */
+  nextDelay: () => new Promise<void>((resolve) => (backend.faults.onDelay = resolve)),
 };
 
 process.on("message", async ({ id, name, args }: Order) => {

@@ -20,6 +20,8 @@ export type ApiFault = {
 export class FaultSwitch {
   /** Each call that reached the API, as "GET /me/shared". */
   readonly calls: string[] = [];
+  /** Called when a fault makes a request wait. */
+  onDelay?: () => void;
   private faults: ApiFault[] = [];
 
   constructor(app: Server["app"]) {
@@ -29,7 +31,10 @@ export class FaultSwitch {
       if (path.endsWith("*") || path.startsWith(RELAY_PATH)) return;
 
       const fault = this.meet(`${request.method} ${path}`);
-      if (fault?.delayMs) await sleep(fault.delayMs, null, { ref: false });
+      if (fault?.delayMs) {
+        this.onDelay?.();
+        await sleep(fault.delayMs, null, { ref: false });
+      }
       if (fault?.lose === "reply") repliesToLose.add(request);
       if (fault?.lose === "request") reply.hijack().raw.destroy();
       if (fault?.refuse)
