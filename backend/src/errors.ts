@@ -30,6 +30,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   tooLarge: `A body holds at most ${MAX_BODY_BYTES} bytes`,
   samePlayer: "That is the challenger's own player",
   pastXpCap: "The target would take a racer past the XP cap",
+  mailRefused: "The mail server refused this address",
+  mailDown: "The code could not be sent; try again",
   rateLimited: "Too many requests; try again later",
   internal: "Something went wrong on the server",
   hiscoresDown: "The hiscores are not answering",

@@ -6,11 +6,12 @@ import {
   MAX_EVENTS_PER_UPLOAD,
   challengeViewSchema,
   eventUploadSchema,
+  sharedEventPageSchema,
   wouldPartnerSee,
 } from "../src/api/index.ts";
 
 describe("what a partner would see", () => {
-  const partnerships = [{ myName: "Moss Otter", partnerName: "Tin Heron", since: 1_000 }];
+  const challenges = [{ myName: "Moss Otter", partnerName: "Tin Heron", since: 1_000 }];
 
   it("is the named player's achievements from the accept on, and nothing else", () => {
     const event = fc.record({
@@ -18,7 +19,7 @@ describe("what a partner would see", () => {
       playerName: fc.constantFrom("Moss Otter", "moss_otter", "Tin Heron", "Moss  Otter"),
       occurredAt: fc.constantFrom(999, 1_000, 1_001),
     });
-    const seen = fc.sample(event, 1_000).filter((one) => wouldPartnerSee(one, partnerships));
+    const seen = fc.sample(event, 1_000).filter((one) => wouldPartnerSee(one, challenges));
     const valuesOf = (field) => [...new Set(seen.map((one) => one[field]))].sort();
     expect(valuesOf("type")).toEqual(["levelUp", "milestone"]);
     expect(valuesOf("playerName")).toEqual(["Moss Otter", "moss_otter"]);
@@ -38,6 +39,21 @@ describe("the API's shapes", () => {
     };
     const upload = eventUploadSchema.parse({ events: Array(MAX_EVENTS_PER_UPLOAD).fill(event) });
     expect(JSON.stringify(upload).length).toBeLessThan(MAX_BODY_BYTES);
+  });
+
+  it("skip an event of a later release's type, and keep the rest of its page", () => {
+    const known = {
+      id: "a",
+      playerName: "Moss Otter",
+      type: "levelUp",
+      skillKey: "fishing",
+      value: 70,
+      occurredAt: 2,
+      isMine: false,
+    };
+    const later = { id: "b", playerName: "Moss Otter", type: "petDrop", pet: "Heron" };
+    const page = sharedEventPageSchema.parse({ items: [later, known], nextCursor: "2_a" });
+    expect(page).toEqual({ items: [known], nextCursor: "2_a" });
   });
 
   it("read a preview as a preview, whatever a newer server adds to it", () => {

@@ -1,5 +1,5 @@
 import {
-  acceptanceSchema,
+  ownPlayerSchema,
   challengeIdSchema,
   challengePageSchema,
   challengeSchema,
@@ -62,7 +62,7 @@ export const challengesRouter: Router = async (app, { context }) => {
         ...SIGNED_IN,
         summary: "Accept a challenge",
         params,
-        body: acceptanceSchema,
+        body: ownPlayerSchema,
         response: { 200: challengeSchema, ...FAILURES },
       },
     },

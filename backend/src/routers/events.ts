@@ -2,7 +2,8 @@ import {
   eventQuerySchema,
   eventReceiptSchema,
   eventUploadSchema,
-  sharedEventPageSchema,
+  pageSchema,
+  sharedEventSchema,
 } from "@rivalry/core/api";
 
 import { listEvents, storeEvents } from "../services/events.ts";
@@ -29,7 +30,7 @@ export const eventsRouter: Router = async (app, { context }) => {
         ...SIGNED_IN,
         summary: "List my shared events, alone or with my partners'",
         querystring: eventQuerySchema,
-        response: { 200: sharedEventPageSchema, ...FAILURES },
+        response: { 200: pageSchema(sharedEventSchema), ...FAILURES },
       },
     },
     ({ userId, query }) => listEvents(context, userId, query),

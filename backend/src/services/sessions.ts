@@ -23,7 +23,7 @@ export async function startSession(
     .insertInto("sessions")
     .values({ tokenHash: hash("token", token), userId, expiresAt: now() + SESSION_LIFETIME_MS })
     .execute();
-  return { token };
+  return { token, userId };
 }
 
 export async function userOfToken(

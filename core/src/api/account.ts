@@ -32,7 +32,7 @@ export const providerOfferSchema = z.object({
 export type ProviderOffer = z.infer<typeof providerOfferSchema>;
 export const providerAnswerSchema = z.object({ idToken: z.string().min(1).max(16_384) });
 
-export const sessionSchema = z.object({ token: z.string() });
+export const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
 export const pushTokenSchema = z.object({

@@ -5,7 +5,7 @@ import { DAY_MS } from "../time/index.ts";
 import { clientIdSchema, pageSchema } from "./common.ts";
 
 export const CHALLENGE_LIFETIME_MS = 7 * DAY_MS;
-/** A user's open links and partnerships together. */
+/** A user's open and accepted challenges together. */
 export const MAX_LIVE_CHALLENGES = 200;
 
 export const challengeIdSchema = z.string().regex(/^[\w-]{22}$/);
@@ -16,7 +16,11 @@ export const newChallengeSchema = z.object({
 });
 export type NewChallenge = z.infer<typeof newChallengeSchema>;
 
-export const acceptanceSchema = z.object({ playerName: playerNameSchema });
+/** The caller's own player, for an accept or a rename. */
+export const ownPlayerSchema = z.object({ playerName: playerNameSchema });
+
+/** With `onlyIfOpen`, a challenge that has been accepted is not ended. */
+export const endChallengeQuerySchema = z.object({ onlyIfOpen: z.stringbool().default(false) });
 
 /** All that someone who merely holds the link may know. */
 export const challengePreviewSchema = z.object({
@@ -49,13 +53,16 @@ export type ChallengeView = z.infer<typeof challengeViewSchema>;
 
 export const challengePageSchema = pageSchema(challengeSchema);
 
-export type Partnership = { myName: string; partnerName: string; since: number };
+/** An accepted challenge's two players from the reader's side, and the time of the accept. */
+export type ChallengeSides = { myName: string; partnerName: string; since: number };
 
 /** Null unless the challenge was accepted and neither party has ended it. */
-export function partnershipOf(challenge: Challenge): Partnership | null {
+export function sidesOf(challenge: Challenge): ChallengeSides | null {
   const { challengerPlayerName, acceptedPlayerName, acceptedAt: since } = challenge;
   if (acceptedPlayerName === null || since === null || challenge.endedAt !== null) return null;
   return challenge.role === "challenger"
     ? { myName: challengerPlayerName, partnerName: acceptedPlayerName, since }
     : { myName: acceptedPlayerName, partnerName: challengerPlayerName, since };
 }
+
+export { sidesOf as partnershipOf, type ChallengeSides as Partnership };

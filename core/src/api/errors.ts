@@ -18,10 +18,12 @@ export const ERROR_STATUS = {
   tooLarge: 413,
   samePlayer: 422,
   pastXpCap: 422,
+  mailRefused: 422,
   rateLimited: 429,
   internal: 500,
   hiscoresDown: 502,
   unavailable: 503,
+  mailDown: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -1,9 +1,8 @@
 import { z } from "zod";
 
-import { EVENT_TYPES } from "../feed/index.ts";
 import { MAX_SKILL_XP, nameKeyOf, playerNameSchema } from "../game/index.ts";
 import { raceTermsSchema } from "../race/index.ts";
-import type { Partnership } from "./challenges.ts";
+import type { ChallengeSides } from "./challenges.ts";
 import { clientIdSchema, pageQuerySchema, pageSchema } from "./common.ts";
 
 export const MAX_EVENTS_PER_UPLOAD = 100;
@@ -11,7 +10,7 @@ export const MAX_EVENTS_PER_UPLOAD = 100;
 export const MAX_STORED_EVENTS = 20_000;
 
 /** Each phone works out race results and lead changes for itself. */
-export const sharedEventTypeSchema = z.enum(EVENT_TYPES).extract(["levelUp", "milestone"]);
+export const sharedEventTypeSchema = z.enum(["levelUp", "milestone"]);
 
 export const uploadedEventSchema = z.object({
   id: clientIdSchema,
@@ -26,7 +25,7 @@ export type UploadedEvent = z.infer<typeof uploadedEventSchema>;
 export const eventUploadSchema = z.object({
   events: z.array(uploadedEventSchema).min(1).max(MAX_EVENTS_PER_UPLOAD),
 });
-/** Repeats, and events that no partner would see, are not stored and not counted. */
+/** Repeats, unknown skills and events that no partner would see are not stored or counted. */
 export const eventReceiptSchema = z.object({ stored: z.int() });
 
 export const eventQuerySchema = pageQuerySchema.extend({
@@ -41,17 +40,21 @@ export const sharedEventSchema = uploadedEventSchema.extend({
 });
 export type SharedEvent = z.infer<typeof sharedEventSchema>;
 
-export const sharedEventPageSchema = pageSchema(sharedEventSchema);
+/** An event that this release cannot read, such as one of a later type, is left out of its page. */
+export const sharedEventPageSchema = pageSchema(z.unknown()).transform(({ items, nextCursor }) => ({
+  items: items.flatMap((item) => sharedEventSchema.safeParse(item).data ?? []),
+  nextCursor,
+}));
 
 /** A partner sees the achievements of the player named in the challenge, from the accept on. */
 export function wouldPartnerSee(
   event: { type: string; playerName: string; occurredAt: number },
-  partnerships: readonly Partnership[],
+  challenges: readonly ChallengeSides[],
 ): boolean {
   const nameKey = nameKeyOf(event.playerName);
   return (
     sharedEventTypeSchema.safeParse(event.type).success &&
-    partnerships.some(
+    challenges.some(
       ({ myName, since }) => event.occurredAt >= since && nameKeyOf(myName) === nameKey,
     )
   );
