@@ -65,6 +65,8 @@ describe("signing in", () => {
       expect(screen.getByText(message)).toBeOnTheScreen();
     }
     await tap("Send a new code");
+    expect(screen.queryByText(/That code is wrong/)).toBeNull();
+    expect(screen.getByTestId("code-input")).toHaveDisplayValue("");
     await type("code-input", await server.codeFor(email));
     await tap("code-submit");
     expect(await statusWith(token())).toBe(200);

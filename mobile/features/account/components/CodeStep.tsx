@@ -1,7 +1,7 @@
 import { CODE_DIGITS, CODE_LIFETIME_MS, codeSchema } from "@rivalry/core/api";
 import { MINUTE_MS } from "@rivalry/core/time";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { ErrorText } from "@/components/ui/Field";
@@ -19,14 +19,20 @@ import { StepForm } from "./StepForm";
 const FACTS = { digits: CODE_DIGITS, minutes: CODE_LIFETIME_MS / MINUTE_MS };
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+  const [codeCount, setCodeCount] = useState(1);
   const resend = useMutation({
     mutationFn: () => send(calls.requestCode(email)),
-    onSuccess: () => toast(t("signIn.resent")),
+    onSuccess() {
+      setCodeCount(codeCount + 1);
+      toast(t("signIn.resent"));
+    },
   });
   return (
     <>
       <Txt tone="quiet">{t("signIn.codeSent", { email, ...FACTS })}</Txt>
       <StepForm
+        // A new code gets a new form, without the old code and its error.
+        key={codeCount}
         testID="code"
         label={t("signIn.code")}
         autoFocus
