@@ -2,24 +2,22 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { slugOf } from "@rivalry/core/game";
 import { HiscoresStandIn } from "@rivalry/testing/hiscores";
 import { savedEntries } from "@rivalry/testing/savedData";
-import {
-  act,
-  configure,
-  fireEvent,
-  renderRouter,
-  screen,
-  waitFor,
-} from "expo-router/testing-library";
+import { act, configure, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { RefreshControl } from "react-native";
 
 import { closeTracker } from "@/data/open";
 import { useTracker } from "@/data/store";
 
+import { settle, skip } from "./clock";
+import { setAppState } from "./phone";
 import { world } from "./world";
 
-export { screen, world };
+export { screen, settle, skip, world };
 
-configure({ asyncUtilTimeout: 5_000 });
+const PATIENCE_MS = 5_000;
+const GLANCE_MS = 100;
+
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date("2027-01-06T12:00:00Z") });
@@ -31,10 +29,8 @@ beforeEach(async () => {
 /** Opens the app at a route, on a fresh install or on the given saved data. Timers are fake. */
 export async function launch(path = "/", saved = undefined) {
   if (saved) await AsyncStorage.multiSet(savedEntries(saved, world.hiscores));
-  const now = Date.now();
   renderRouter("./app", { initialUrl: path });
-  jest.setSystemTime(now);
-  await waitFor(() => expect(useTracker.getState().status).not.toBe("loading"));
+  await settleUntil(() => expect(useTracker.getState().status).not.toBe("loading"));
   await settle();
 }
 
@@ -44,21 +40,33 @@ export async function restart(path = "/") {
   await launch(path);
 }
 
-/** Lets this much time pass, with its timers. */
-export function settle(ms = 300) {
-  return act(async () => {
-    await jest.advanceTimersByTimeAsync(ms);
-  });
+/** Unlike `waitFor`, it lets no time pass while the server is working on a call. */
+async function settleUntil(find) {
+  for (let waitedMs = 0; ; waitedMs += GLANCE_MS) {
+    try {
+      return find();
+    } catch (error) {
+      if (waitedMs >= PATIENCE_MS) throw error;
+    }
+    await settle(GLANCE_MS);
+  }
 }
 
-/** Moves the clock without running the timers in between, as when the phone sleeps. */
-export function skip(ms) {
-  jest.setSystemTime(Date.now() + ms);
+/** The user leaves the app, which stays in memory. */
+export async function background() {
+  await act(async () => setAppState("background"));
+}
+
+/** The user comes back to the app. */
+export async function foreground() {
+  await background();
+  await act(async () => setAppState("active"));
+  await settle();
 }
 
 /** Presses the element with this test id or, failing that, the last one with this label. */
 export async function tap(idOrLabel) {
-  const target = await waitFor(
+  const target = await settleUntil(
     () =>
       (typeof idOrLabel === "string" && screen.queryByTestId(idOrLabel)) ||
       screen.getAllByLabelText(idOrLabel).at(-1),

@@ -3,10 +3,7 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("@react-native-community/netinfo", () => ({
-  configure: () => undefined,
-  refresh: async () => ({ type: require("./world").world.isOffline ? "none" : "wifi" }),
-}));
+jest.mock("@react-native-community/netinfo", () => require("./world").netInfoModule);
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
   getRandomValues: (array) => require("node:crypto").randomFillSync(array),
@@ -17,6 +14,9 @@ jest.mock("@/lib/hiscores", () => ({
     get: (url) => require("./world").world.hiscores.get(url),
     now: () => Date.now(),
   }),
+}));
+jest.mock("react-native/Libraries/AppState/AppState", () => ({
+  default: require("./phone").appState,
 }));
 jest.mock("expo-notifications", () => require("./phone").notificationsModule);
 jest.mock("expo-background-task", () => require("./phone").backgroundTaskModule);

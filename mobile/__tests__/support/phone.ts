@@ -18,6 +18,22 @@ export const phone = fresh();
 
 export function resetPhone() {
   Object.assign(phone, fresh());
+  appState.currentState = "active";
+}
+
+const appStateListeners = new Set();
+
+export const appState = {
+  currentState: "active",
+  addEventListener(name, listener) {
+    if (name === "change") appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  },
+};
+
+export function setAppState(state) {
+  appState.currentState = state;
+  [...appStateListeners].forEach((listener) => listener(state));
 }
 
 export function tapNotification(request) {

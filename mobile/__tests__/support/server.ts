@@ -1,12 +1,15 @@
 // The app against the real server, which runs in a child process. Import it in place of "./app".
+import { Agent } from "node:http";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { API_TIMEOUT_MS } from "@rivalry/core/api";
+import { DAY_MS } from "@rivalry/core/time";
 import { spawnBackend } from "@rivalry/testing/spawnBackend";
 import { buildStats } from "@rivalry/testing/stats";
-import axios from "axios";
+import axios, { AxiosError, getAdapter } from "axios";
 import Constants from "expo-constants";
 import { act } from "expo-router/testing-library";
-import { AppState, Share } from "react-native";
+import { Share } from "react-native";
 
 import { storageKeys } from "@/constants/storageKeys";
 import { currentDatabase } from "@/data/database";
@@ -14,9 +17,10 @@ import { decodeFeedPage } from "@/data/storage/feedPages";
 import { useTracker } from "@/data/store";
 
 import * as app from "./app";
+import { finishRealWork, holdClock } from "./clock";
 
 export { axios };
-export { savedPlayer, screen, settle, type, world } from "./app";
+export * from "./app";
 
 jest.mock("axios", () => {
   // The presets have no XMLHttpRequest, so calls go through Node's own HTTP.
@@ -24,7 +28,7 @@ jest.mock("axios", () => {
     require.resolve("axios/package.json"),
     "../dist/node/axios.cjs",
   );
-  return jest.requireActual(build).create({ adapter: "http", proxy: false });
+  return jest.requireActual(build);
 });
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
@@ -43,21 +47,24 @@ export const stored = () => useTracker.getState();
 
 /** Set before the first test. */
 export const server = {};
-const { setTimeout: realSetTimeout } = globalThis;
-const realPause = () => act(() => new Promise((resolve) => realSetTimeout(resolve, 5)));
-let callsInFlight = 0;
-let aheadMs = 0;
+let backend;
+let lastCall = Promise.resolve();
+let serverAheadMs = 0;
+let lastTestEndedAt = 0;
 let userCount = 0;
 
 beforeAll(async () => {
   Constants.executionEnvironment = "bare";
   const hiscores = { get: (url) => app.world.hiscores.get(url) };
-  Object.assign(server, await spawnBackend({ hiscores, withProvider: true }));
-  axios.interceptors.request.use((config) => (callsInFlight++, config));
-  axios.interceptors.response.use(
-    (reply) => (callsInFlight--, reply),
-    (error) => (callsInFlight--, Promise.reject(error)),
-  );
+  backend = await spawnBackend({ hiscores, withProvider: true });
+  Object.assign(server, backend, {
+    request: (...args) => shareClock().then(() => backend.request(...args)),
+    signIn: (email) => shareClock().then(() => backend.signIn(email)),
+    advanceClock: async (ms) => void (serverAheadMs += ms),
+  });
+  // A connection that was kept alive would be closed by a real timer.
+  const httpAgent = new Agent({ keepAlive: false });
+  Object.assign(axios.defaults, { adapter: sendInTurn, proxy: false, httpAgent });
 });
 
 afterAll(() => server.close());
@@ -66,60 +73,59 @@ beforeEach(async () => {
   process.env.EXPO_PUBLIC_API_URL = server.url;
   keychain.clear();
   jest.spyOn(Share, "share").mockClear().mockResolvedValue({ action: "sharedAction" });
-  AppState.addEventListener.mockClear();
   for (const name of ["Moss Otter", "Reed Pike", "Tin Heron"])
     app.world.hiscores.set(name, fisher());
-  catchUpWithServer();
+  // A file's tests share the server, whose clock must not run backwards.
+  while (Date.now() <= lastTestEndedAt) app.skip(DAY_MS);
   await server.mend();
   await server.takeCalls();
 });
 
 afterEach(async () => {
-  await calm();
+  await finishRealWork();
+  lastTestEndedAt = Date.now() + Math.max(serverAheadMs, 0);
+  serverAheadMs = 0;
   delete process.env.EXPO_PUBLIC_API_URL;
 });
 
-function catchUpWithServer() {
-  jest.setSystemTime(Math.max(Date.now(), jest.getRealSystemTime() + aheadMs));
+/** The server reads the test's clock. A call takes a millisecond, so that no two share a moment. */
+function shareClock() {
+  app.skip(1);
+  return backend.setClock(Date.now() + serverAheadMs);
 }
 
-/** Waits in real time for every call, and whatever it sets off. No time-out can fire meanwhile. */
-export async function calm() {
-  for (let quietTurns = 0; quietTurns < 3; quietTurns++) {
-    while (callsInFlight > 0) {
-      quietTurns = 0;
-      await realPause();
-    }
-    catchUpWithServer();
-    await app.settle(20);
-  }
+/**
+ * Sends the app's calls one at a time. The clock stands still until each is answered, or until a
+ * fault with `delayMs` makes it wait. Its time-out runs on that clock too.
+ */
+function sendInTurn({ timeout, ...config }) {
+  return new Promise((resolve, reject) => {
+    if (timeout) setTimeout(reject, timeout, new AxiosError("Timed out", AxiosError.ECONNABORTED));
+    lastCall = lastCall.then(async () => {
+      const delayed = backend.nextDelay();
+      await shareClock();
+      await Promise.race([getAdapter("http")(config).then(resolve, reject), delayed]);
+    });
+    holdClock(lastCall);
+  });
 }
 
-const calmly =
-  (step) =>
-  async (...args) => {
-    await step(...args);
-    await calm();
-  };
-export const [launch, restart, tap, pull] = [app.launch, app.restart, app.tap, app.pull].map(
-  calmly,
-);
+/** Waits for every call, and for whatever it sets off. */
+export const calm = () => app.settle();
 
 /** Changes stored data as another screen would. */
-export const change = calmly((work) => act(work));
+export async function change(work) {
+  await act(work);
+  await calm();
+}
 
 /** Lets calls that the server is sitting on run into their time-out. */
-export async function timeOutCalls() {
-  while (callsInFlight > 0) {
-    await realPause();
-    await app.settle(API_TIMEOUT_MS);
-  }
-}
+export const timeOutCalls = () => app.settle(API_TIMEOUT_MS);
 
 /** The keychain stays, as it does on iOS. */
 export async function reinstall(path) {
   await AsyncStorage.clear();
-  await restart(path);
+  await app.restart(path);
 }
 
 export async function storedEvents() {
@@ -129,32 +135,24 @@ export async function storedEvents() {
 
 /** Moves the phone's clock and the server's on together. */
 export async function passTime(ms) {
-  aheadMs += ms;
   app.skip(ms);
-  await server.advanceClock(ms);
 }
-
-/** The user comes back to the app. */
-export const foreground = calmly(async () => {
-  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === "change");
-  await act(async () => listeners.forEach(([, listener]) => listener("active")));
-});
 
 export const newAddress = () => `player${++userCount}@rivalry.test`;
 
 /** Fills in the Sign In screen that is showing. */
 export async function enterCode(email = newAddress()) {
   await app.type("email-input", email);
-  await tap("email-submit");
+  await app.tap("email-submit");
   await app.type("code-input", await server.codeFor(email));
-  await tap("code-submit");
+  await app.tap("code-submit");
   return email;
 }
 
 export async function switchAccount(email = undefined) {
-  await restart("/settings");
-  await tap("Sign out");
-  await tap("Sign in");
+  await app.restart("/settings");
+  await app.tap("Sign out");
+  await app.tap("Sign in");
   await enterCode(email);
 }
 
@@ -179,10 +177,10 @@ export const otterOnly = () => ({
 export async function becomeRivals(saved = otterOnly()) {
   const pike = await friend("Reed Pike");
   const { id } = await pike.challenge();
-  await launch(`/challenge/${id}`, saved);
-  await tap("accept-submit");
+  await app.launch(`/challenge/${id}`, saved);
+  await app.tap("accept-submit");
   const email = await enterCode();
-  await restart();
+  await app.restart();
   return { pike, id, email };
 }
 
