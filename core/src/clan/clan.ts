@@ -12,3 +12,11 @@ export const clanSchema = z.object({
   createdAt: z.int(),
 });
 export type Clan = z.infer<typeof clanSchema>;
+
+const clanNameKey = (name: string): string =>
+  name.normalize("NFKC").trim().replace(/\s+/g, " ").toLowerCase();
+
+/** A rule for new names only: stored data may hold two clans of one name, and must still open. */
+export function isClanNameTaken(name: string, clans: readonly Clan[], ownId?: string): boolean {
+  return clans.some((clan) => clan.id !== ownId && clanNameKey(clan.name) === clanNameKey(name));
+}

@@ -1,156 +1,113 @@
-import { findNameProblem, nameKeyOf } from "../game/index.ts";
-import type { RosterRow } from "./rosterTable.ts";
+import { median, range } from "d3-array";
 
-const words = (list: string): ReadonlySet<string> => new Set(list.split(" "));
-
-/** The surest first: beside "RSN", a column called "Name" holds people's real names. */
-const NAME_TITLES = [
-  words("rsn rsns ign osrsname runescapename ingamename displayname"),
-  words("username usernames player players playername character"),
-  words("name names membername clanmember clanmembers"),
-  words("member members"),
-];
-const OTHER_TITLES = words(
-  "rank role joined joindate joineddate date level total xp experience notes discord",
-);
-const TOTALS = words("total totals grandtotal sum average");
-const RANKS = words(
-  "owner deputyowner leader admin administrator moderator officer general captain lieutenant sergeant corporal recruit member guest friend",
-);
+import { nameKeyOf } from "../game/index.ts";
+import {
+  isDate,
+  isFigure,
+  isName,
+  isRank,
+  isTitle,
+  isTotal,
+  nameTitleOrder,
+} from "./rosterCells.ts";
+import { MAX_COLUMNS } from "./rosterJson.ts";
+import { FIELD_NAMES_LINE, type RosterRow } from "./rosterTable.ts";
 
 const MAX_TITLE_ROWS = 5;
-/** No member list is wider, and it bounds the work that a very wide paste can cause. */
-const MAX_COLUMNS = 60;
-/** Numbers, and dates such as 19-Jun-2021, which would both pass for names. */
-const FIGURE = /^[\d\s.,:/+%TZ-]*\d[\d\s.,:/+%TZ-]*$|^\d{1,2}[ -][a-z]{3,9}[ -]\d{2,4}$/i;
-const MAX_FIGURE_LENGTH = 40;
 
 export type Layout = {
   /** Title, header and total rows. */
   headings: RosterRow[];
   body: RosterRow[];
-  /** The columns that may hold the names; "all" where the text is a list and not a table. */
-  columns: number[] | "all";
-  /** The user must say which column it is. */
-  isInDoubt: boolean;
+  /** Every column with something in it that could be a name. */
+  columns: number[];
+  /** The one that surely holds the names; "all" for a line of names; null where the user must say. */
+  sure: number | "all" | null;
 };
 
 export function findLayout(rows: RosterRow[]): Layout {
-  const top = rows.slice(0, MAX_TITLE_ROWS + 1);
-  const headerAt = top.findIndex((row) => titledColumns(row, row === rows.at(-1)).length > 0);
-  const header = top[headerAt];
-  if (header) {
-    const columns = titledColumns(header, false);
-    const { headings, body } = splitTable(rows, headerAt + 1);
-    // Above a lone "Player", which could be someone's name, other names are not taken for a title.
-    const couldBeName =
-      header.cells.length === 1 && !NAME_TITLES[0]?.has(squeeze(header.cells[0] ?? ""));
-    const above = couldBeName
-      ? top.slice(0, headerAt).filter((row) => row.cells.every(isName))
-      : [];
-    return {
-      headings: headings.filter((row) => !above.includes(row)),
-      body: [...above, ...body],
-      columns,
-      isInDoubt: columns.length > 1,
-    };
-  }
+  const width = median(rows, (row) => filled(row).length) ?? 0;
+  const headerAt = findHeader(rows, width);
+  const header = rows[headerAt];
+  const last = rows.slice(headerAt + 2).at(-1);
+  const endsInTotal = last && last.cells.length > 1 && isTotal(filled(last)[0] ?? "");
+  const end = rows.length - (endsInTotal ? 1 : 0);
+  const body = rows.slice(headerAt + 1, end);
+  const headings = [...rows.slice(0, headerAt + 1), ...rows.slice(end)];
+  const columns = range(MAX_COLUMNS).filter((column) => cellsIn(body, column).some(couldBeName));
+  const layout = (sure: Layout["sure"]): Layout => ({ headings, body, columns, sure });
 
-  const wide = rows.filter((row) => filled(row).length > 1);
-  const hasDate = (row: RosterRow): boolean =>
-    row.cells.some((cell) => isFigure(cell) && /\D/.test(cell));
-  const isList = wide.length === 0 || (rows.length === 1 && !wide.some(hasDate));
-  return isList
-    ? { headings: [], body: rows, columns: "all", isInDoubt: false }
-    : guessLayout(rows, top);
+  const isOneLine =
+    rows.length === 1 && !rows[0]?.cells.some((cell) => isDate(cell) || isRank(cell));
+  if (columns.length === 0) return layout(0);
+  if (isOneLine) return layout("all");
+  // Under something that could be a name, a lone "RSN" is a header or a player.
+  const above = rows[headerAt - 1];
+  if (width < 2 && above && isName(filled(above).join())) return layout(null);
+
+  const likely = width < 2 && columns.length === 1 ? columns : likelyColumns(columns, body, header);
+  return layout(likely.length === 1 ? (likely[0] ?? null) : null);
 }
 
-/** For a table whose header is missing, or is in words that we do not know. */
-function guessLayout(rows: RosterRow[], top: readonly RosterRow[]): Layout {
-  const width = Math.min(
-    MAX_COLUMNS,
-    rows.reduce((most, row) => Math.max(most, row.cells.length), 0),
+/** Those with the surest title, if the header can be trusted, and of those the ones full of names. */
+function likelyColumns(columns: number[], body: RosterRow[], header?: RosterRow): number[] {
+  const titleOf = (column: number): string => header?.cells[column] ?? "";
+  const orderOf = (column: number): number => nameTitleOrder(titleOf(column));
+  const best = header && isSurelyHeader(header) ? Math.min(...columns.map(orderOf)) : Infinity;
+  const titled = columns.filter((column) =>
+    best < Infinity
+      ? orderOf(column) === best
+      : orderOf(column) < best || !isTitle(titleOf(column)),
   );
-  const all = Array.from({ length: width }, (_, index) => index);
-  const figures = all.filter((column) => isMostly(cellsIn(rows, column), isFigure));
-  // Above the first figure, a row with words where the figures belong is a header.
-  const lead = top.slice(
-    0,
-    Math.max(
-      0,
-      top.findIndex((row) => row.cells.some(isFigure)),
-    ),
-  );
-  const isHeader = (row: RosterRow): boolean =>
-    figures.length > 0 && figures.every((column) => /^\D+$/.test(row.cells[column] ?? ""));
-  const { headings, body } = splitTable(rows, lead.map(isHeader).lastIndexOf(true) + 1);
-
-  const wordy = all.filter(
-    (column) => !figures.includes(column) && cellsIn(body, column).some(isName),
-  );
-  const likely = wordy.filter((column) => !holdsRanks(cellsIn(body, column), figures.length > 0));
-  const columns = likely.length > 0 ? likely : wordy;
-  return {
-    headings,
-    body,
-    columns: columns.length > 0 ? columns : "all",
-    isInDoubt: columns.length > 0 && likely.length !== 1,
-  };
-}
-
-function splitTable(rows: RosterRow[], bodyStart: number): Pick<Layout, "headings" | "body"> {
-  const last = rows.at(-1);
-  const endsInTotal =
-    last &&
-    rows.length > bodyStart &&
-    last.cells.length > 1 &&
-    TOTALS.has(squeeze(filled(last)[0] ?? ""));
-  const bodyEnd = endsInTotal ? -1 : rows.length;
-  return {
-    headings: [...rows.slice(0, bodyStart), ...rows.slice(bodyEnd)],
-    body: rows.slice(bodyStart, bodyEnd),
-  };
+  if (best < Infinity && titled.length === 1) return titled;
+  return titled.filter((column) => holdsNames(cellsIn(body, column), column === columns[0]));
 }
 
 export function cellsIn(rows: readonly RosterRow[], column: number): string[] {
-  return rows.map((row) => row.cells[column] ?? "").filter((cell) => cell !== "");
+  return rows.map((row) => row.cells[column] ?? "").filter(Boolean);
 }
 
-function titledColumns(row: RosterRow, isLastRow: boolean): number[] {
-  const titles = row.cells.slice(0, MAX_COLUMNS).map(squeeze);
-  const tier = NAME_TITLES.find((names) => titles.some((title) => names.has(title)));
-  if (!tier || row.cells.some(isFigure)) return [];
+function findHeader(rows: readonly RosterRow[], width: number): number {
+  const top = rows.slice(0, MAX_TITLE_ROWS + 1);
+  const surelyAt = top.findIndex(isSurelyHeader);
+  if (surelyAt >= 0) return surelyAt;
 
-  // "Member" is also a rank, and a last row may be a list of names. Another title settles it.
-  const needsProof = isLastRow || (tier.has("member") && filled(row).length > 1);
-  const isDoubtful = needsProof && !titles.some((title) => OTHER_TITLES.has(title));
-  return isDoubtful ? [] : titles.flatMap((title, column) => (tier.has(title) ? [column] : []));
+  // Otherwise it is the first row that could be a member's or, in a plain list, the one after it.
+  const firstAt = top.findIndex(
+    (row) => filled(row).length >= width && row.cells.some((cell) => isName(cell) || isTitle(cell)),
+  );
+  if (firstAt < 0) return -1;
+  const places = width < 2 ? [firstAt, firstAt + 1] : [firstAt];
+  return places.find((at) => couldBeHeader(rows.slice(at, at + 4))) ?? -1;
 }
 
-function holdsRanks(cells: readonly string[], isSurelyTable: boolean): boolean {
-  const repeats = cells.length - new Set(cells.map(nameKeyOf)).size;
-  return (
-    isMostly(cells, (cell) => RANKS.has(squeeze(cell))) ||
-    (isSurelyTable && 4 * repeats >= cells.length)
+function isSurelyHeader({ line, cells }: RosterRow): boolean {
+  return line === FIELD_NAMES_LINE || (cells.filter(isTitle).length > 1 && !cells.some(isDate));
+}
+
+/** It has a title that we know, or a word in any language above a column of figures. */
+function couldBeHeader([row, ...below]: readonly RosterRow[]): boolean {
+  if (!row || below.length === 0 || row.cells.some(isFigure)) return false;
+  return row.cells.some(
+    (cell, column) =>
+      isTitle(cell) || (cell && column > 0 && cellsIn(below, column).filter(isFigure).length > 1),
   );
 }
 
-function isMostly(cells: readonly string[], test: (cell: string) => boolean): boolean {
-  return cells.length > 0 && 2 * cells.filter(test).length >= cells.length;
+/** Numbers can be names, but only in the first column, and not where they count the rows. */
+function holdsNames(cells: readonly string[], isFirst: boolean): boolean {
+  const isPlace = (cell: string): boolean => Number(cell) <= cells.length;
+  const names = cells.filter(
+    (cell) => couldBeName(cell) && !isRank(cell) && !(isFirst ? isPlace(cell) : isFigure(cell)),
+  );
+  // Ranks that we do not know give themselves away by repeating.
+  return 2 * new Set(names.map(nameKeyOf)).size >= cells.length;
+}
+
+function couldBeName(cell: string): boolean {
+  return isName(cell) && !isDate(cell);
 }
 
 function filled(row: RosterRow): string[] {
-  return row.cells.filter((cell) => cell !== "");
-}
-
-function squeeze(cell: string): string {
-  return cell.toLowerCase().replace(/[^a-z0-9]/g, "");
-}
-
-function isFigure(cell: string): boolean {
-  return cell.length <= MAX_FIGURE_LENGTH && FIGURE.test(cell);
-}
-
-function isName(cell: string): boolean {
-  return findNameProblem(cell) === null;
+  return row.cells.filter(Boolean);
 }

@@ -1,7 +1,13 @@
 import Papa from "papaparse";
 
+import { isName, tidyCell } from "./rosterCells.ts";
+import { tabulateJson } from "./rosterJson.ts";
+
 /** `line` is the row's line in the text or, for JSON, its place in the list. */
 export type RosterRow = { line: number; cells: string[] };
+
+/** The line of the row that holds JSON's field names, which is in no list. */
+export const FIELD_NAMES_LINE = 0;
 
 export type TableFault =
   { kind: "brokenJson" | "tooManyCells" } | { kind: "openQuote"; line: number };
@@ -9,40 +15,37 @@ export type TableFault =
 /** Far more than any export of a full clan holds, and few enough to read at once. */
 const MAX_ROSTER_CELLS = 50_000;
 
-const SEPARATORS = ["\t", ";", ",", "|"];
+const SEPARATORS = ["\t", ";", ",", "|", " - ", ": "];
 const INVISIBLES = /[\u200b-\u200f\u2060\ufeff]/g;
-/** Around a list that was copied out of a chat. */
-const CODE_FENCES = /^```\w*$/gm;
-const MAX_JSON_FIELDS = 40;
+/** A chat's code fence, a comment, and a spreadsheet's note of its separator. */
+const MARKUP_LINES = /^(```\w*|\/\/.*|sep=.)$/gm;
+const RULED_LINE = /^[-=:]{3,}$/;
 
 /** Pasted text as rows of cells, whether it is JSON, a spreadsheet's text or a plain list. */
 export function readTable(pasted: string): RosterRow[] | TableFault {
   const text = pasted
     .replace(INVISIBLES, "")
     .replace(/\r\n?|[\u2028\u2029]/g, "\n")
-    .replace(CODE_FENCES, "")
+    .replace(/\u00a0/g, " ")
+    .replace(/ [–—] /g, " - ")
+    .replace(MARKUP_LINES, "")
     .trimEnd();
-  if (text.split(/[\n\t;,|]/, MAX_ROSTER_CELLS + 1).length > MAX_ROSTER_CELLS)
+  if (text.split(/[\n\t;,|]| - |: (?![\d"[{])/, MAX_ROSTER_CELLS + 1).length > MAX_ROSTER_CELLS)
     return { kind: "tooManyCells" };
 
-  const rows = /^\s*(\[\s*["[\]{]|\{\s*")/.test(text) ? readJson(text) : readSeparated(text);
+  const rows = /^\s*[[{]/.test(text) ? readJson(text) : readSeparated(text);
   if (!Array.isArray(rows)) return rows;
   return rows
     .map(({ line, cells }) => ({ line, cells: cells.map(tidyCell) }))
-    .filter(({ cells }) => cells.some((cell) => !isFiller(cell)));
+    .filter(({ line, cells }) => line === FIELD_NAMES_LINE || cells.some(hasContent));
 }
 
 function readSeparated(text: string): RosterRow[] | TableFault {
-  const lines = text.split("\n");
-  const counts = SEPARATORS.map(
-    (separator) => lines.filter((line) => line.includes(separator)).length,
-  );
-  // The library's own guess is thrown by a title above the header.
+  // A name may have " - " in it, and the library's own guess is thrown by a title above the header.
+  const lines = text.split("\n").filter((line) => !isName(tidyCell(line)));
+  const counts = SEPARATORS.map((mark) => lines.filter((line) => line.includes(mark)).length);
   const delimiter = SEPARATORS[counts.indexOf(Math.max(...counts))];
-  const { data, errors } = Papa.parse<string[]>(text.replace(/^sep=.$/m, ""), {
-    delimiter,
-    newline: "\n",
-  });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
 
   let line = 1;
   const rows = data.map((cells) => {
@@ -55,41 +58,14 @@ function readSeparated(text: string): RosterRow[] | TableFault {
 }
 
 function readJson(text: string): RosterRow[] | TableFault {
-  let json: unknown;
   try {
-    json = JSON.parse(text);
+    return tabulateJson(JSON.parse(text)).map((cells, line) => ({ line, cells }));
   } catch {
-    return { kind: "brokenJson" };
+    // A plain list may start with a bracket too, as in "[Officers]".
+    return /^\s*[[{]\s*["[{]/.test(text) ? { kind: "brokenJson" } : readSeparated(text);
   }
-  const lists = Array.isArray(json) ? [json] : Object.values(json as object).filter(Array.isArray);
-  const [items] = lists as unknown[][];
-  if (!items || lists.length > 1) return { kind: "brokenJson" };
-
-  const [first] = items;
-  const keys = isRecord(first) ? Object.keys(first).slice(0, MAX_JSON_FIELDS) : [];
-  const rows = items.map((item, index) => {
-    const values = isRecord(item) ? keys.map((key) => item[key]) : [item].flat();
-    return {
-      line: index + 1,
-      cells: values.map((value) =>
-        typeof value === "string" || typeof value === "number" ? String(value) : "",
-      ),
-    };
-  });
-  return keys.length > 0 ? [{ line: 0, cells: keys }, ...rows] : rows;
 }
 
-function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === "object" && value !== null && !Array.isArray(value);
-}
-
-/** Without a list's number or bullet, and without quotes that the CSV reader did not take. */
-function tidyCell(cell: string): string {
-  const bare = cell.trim().replace(/^(#?\d{1,4}[.)](?!\d)|[-*•–]\s)\s*/, "");
-  return bare.replace(/^["'“‘](.*)["'”’]$/, "$1").trim();
-}
-
-/** Blank, or part of a ruled line. */
-function isFiller(cell: string): boolean {
-  return /^([-=:]{3,})?$/.test(cell);
+function hasContent(cell: string): boolean {
+  return cell !== "" && !RULED_LINE.test(cell);
 }

@@ -5,6 +5,8 @@ import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
 import { Share } from "react-native";
 
+import { useTracker } from "@/data/store";
+
 import {
   launch,
   pull,
@@ -32,6 +34,7 @@ const members = (count) =>
   NAMES.slice(0, count).map((name, i) => savedPlayer(name, statsOf(i), { clanOnly: true }));
 const standings = () =>
   screen.getAllByTestId(/^standing-/).map((row) => row.props.accessibilityLabel);
+const trackedNames = () => [...useTracker.getState().players.values()].map(({ name }) => name);
 const label = (testId) => screen.getByTestId(testId).props["aria-label"];
 
 async function createClan(roster) {
@@ -111,6 +114,44 @@ describe("adding a clan", () => {
     await tap("Add clan");
     expect(screen.getByText("Iron Shrew, Iron Newt, Oak Vole")).toBeOnTheScreen();
     expect(screen.getByTestId("clan-name-input")).toHaveDisplayValue("Bog Lanterns");
+  });
+
+  test("a list of 500 says by how many it is over, and the organiser ticks who goes in", async () => {
+    await launch("/clan/new");
+    await createClan(Array.from({ length: 500 }, (_, i) => `Newt ${i + 1}`).join("\n"));
+    expect(screen.getByText(/at most 100 members, so this is 400 too many/)).toBeOnTheScreen();
+    await tap("Tick the first 100");
+    await type("roster-search", "newt_499");
+    await tap("Newt 499");
+    expect(screen.getByText("1 too many ticked")).toBeOnTheScreen();
+    await tap("Done");
+    await tap("clan-submit");
+    expect(world.hiscores.requests).toEqual([]);
+
+    await tap("Newt 2");
+    await tap("Done");
+    await tap("Create clan with 100 members");
+    expect(trackedNames()).toHaveLength(100);
+    expect(trackedNames()).toContain("Newt 499");
+    expect(trackedNames()).not.toContain("Newt 2");
+  });
+
+  test("a name left in the field for one goes in too, and a bad one stops the form", async () => {
+    await launch("/clan/new");
+    await type("clan-member-input", "Oak$Vole");
+    await createClan("Fen Shrew");
+    expect(screen.getByText(/cannot contain/)).toBeOnTheScreen();
+    expect(trackedNames()).toEqual([]);
+    await type("clan-member-input", "Oak Vole");
+    await tap("Create clan with 2 members");
+    expect(trackedNames()).toEqual(["Fen Shrew", "Oak Vole"]);
+  });
+
+  test("a second clan cannot take the first one's name", async () => {
+    await launch("/clan/new", clanOf(members(1)));
+    await createClan("Fen Shrew");
+    expect(screen.getByText("You already have a clan with this name")).toBeOnTheScreen();
+    expect(useTracker.getState().clans.size).toBe(1);
   });
 
   test("adding more looks up only the newcomers, who bring no gain, up to the limit", async () => {

@@ -1,101 +1,53 @@
-import {
-  MAX_CLAN_MEMBERS,
-  type ColumnChoice,
-  type ColumnOption,
-  type SkippedLine,
-} from "@rivalry/core/clan";
 import type { ReactNode } from "react";
 
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
 import { Column } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { t } from "@/locales";
 
-import { describeSkip, quoteLine } from "../utils/rosterText";
+import type { RosterDraft } from "../hooks/useRosterDraft";
+import { describeSkip, listNames, quoteLine } from "../utils/rosterText";
 
 const MAX_LINES_SHOWN = 100;
 
-export function RosterPreview({
-  names,
-  skipped,
-}: {
-  names: readonly string[];
-  skipped: readonly SkippedLine[];
-}): ReactNode {
-  if (names.length === 0 && skipped.length === 0) return null;
-  const more = (count: number): string[] => (count > 0 ? [t("common.andMore", { count })] : []);
+export function RosterPreview({ draft }: { draft: RosterDraft }): ReactNode {
+  const { roster, joiners, members } = draft;
+  const skipped = roster.kind === "read" ? roster.skipped : [];
+  if (joiners.length + members.length + skipped.length === 0) return null;
   return (
     <Card testID="roster-preview">
       <Column space="xs">
-        <Txt kind="label" tone={names.length > 0 ? "lead" : "quiet"}>
-          {t("roster.toAdd", { count: names.length })}
+        <Txt kind="label" tone={joiners.length > 0 ? "lead" : "quiet"}>
+          {t("roster.toAdd", { count: joiners.length })}
         </Txt>
-        {names.length > 0 && (
+        {joiners.length > 0 && (
           <Txt kind="note" tone="quiet">
-            {[...names.slice(0, MAX_CLAN_MEMBERS), ...more(names.length - MAX_CLAN_MEMBERS)].join(
-              ", ",
-            )}
+            {listNames(joiners)}
           </Txt>
         )}
       </Column>
+      {members.length > 0 && (
+        <Txt kind="label">{t("roster.alreadyMembers", { count: members.length })}</Txt>
+      )}
       {skipped.length > 0 && (
         <Txt kind="label">{t("roster.leftOut", { count: skipped.length })}</Txt>
       )}
-      {skipped.slice(0, MAX_LINES_SHOWN).map((skip, index) => (
+      {skipped.slice(0, MAX_LINES_SHOWN).map(({ line, text, cause }, index) => (
         <Column key={index} space="none">
-          <Txt kind="small">
-            {t("roster.line", { line: skip.line, text: quoteLine(skip.text) })}
-          </Txt>
+          <Txt kind="small">{t("roster.line", { line, text: quoteLine(text) })}</Txt>
           <Txt
             kind="small"
-            tone={
-              skip.cause.kind === "tooLong" || skip.cause.kind === "badCharacter"
-                ? "trail"
-                : "quiet"
-            }
+            tone={cause.kind === "tooLong" || cause.kind === "badCharacter" ? "trail" : "quiet"}
           >
-            {describeSkip(skip)}
+            {describeSkip(cause)}
           </Txt>
         </Column>
       ))}
       {skipped.length > MAX_LINES_SHOWN && (
         <Txt kind="small" tone="quiet">
-          {more(skipped.length - MAX_LINES_SHOWN)}
+          {t("common.andMore", { count: skipped.length - MAX_LINES_SHOWN })}
         </Txt>
       )}
     </Card>
-  );
-}
-
-type QuestionProps = {
-  options: readonly ColumnOption[];
-  choice: ColumnChoice | null;
-  onChoose: (choice: ColumnChoice) => void;
-};
-
-export function ColumnQuestion({ options, choice, onChoose }: QuestionProps): ReactNode {
-  return (
-    <Column role="radiogroup" aria-label={t("roster.whichColumn")}>
-      <Txt kind="label" tone="gold">
-        {t("roster.whichColumn")}
-      </Txt>
-      {options.map(({ column, samples }) => (
-        <Chip
-          key={column}
-          label={t("roster.column", {
-            number: column + 1,
-            samples: samples.map(quoteLine).join(", "),
-          })}
-          chosen={choice === column}
-          onPress={() => onChoose(column)}
-        />
-      ))}
-      <Chip
-        label={t("roster.allColumns")}
-        chosen={choice === "all"}
-        onPress={() => onChoose("all")}
-      />
-    </Column>
   );
 }

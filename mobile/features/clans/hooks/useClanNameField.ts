@@ -1,13 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_CLAN_NAME_LENGTH, clanNameSchema } from "@rivalry/core/clan";
+import { MAX_CLAN_NAME_LENGTH, clanNameSchema, isClanNameTaken } from "@rivalry/core/clan";
 import type { ComponentProps } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 
 import type { Field } from "@/components/ui/Field";
+import { useTracker } from "@/data/store";
 import { t } from "@/locales";
-
-const formSchema = z.object({ name: clanNameSchema });
 
 type ClanNameField = {
   fieldProps: ComponentProps<typeof Field> & { value: string };
@@ -15,14 +14,13 @@ type ClanNameField = {
   validate: () => Promise<string | null>;
 };
 
-export function useClanNameField(initialName: string): ClanNameField {
-  const form = useForm({ defaultValues: { name: initialName }, resolver: zodResolver(formSchema) });
+export function useClanNameField(initialName: string, clanId?: string): ClanNameField {
+  const clans = useTracker((state) => state.clans);
+  const schema = z.object({
+    name: clanNameSchema.refine((name) => !isClanNameTaken(name, [...clans.values()], clanId)),
+  });
+  const form = useForm({ defaultValues: { name: initialName }, resolver: zodResolver(schema) });
   const { field, fieldState } = useController({ control: form.control, name: "name" });
-  const { length } = field.value.trim();
-  const message =
-    length === 0
-      ? t("clans.nameEmpty")
-      : t("name.tooLong", { limit: MAX_CLAN_NAME_LENGTH, length });
   return {
     fieldProps: {
       testID: "clan-name-input",
@@ -30,7 +28,7 @@ export function useClanNameField(initialName: string): ClanNameField {
       autoCapitalize: "words",
       value: field.value,
       onChangeText: field.onChange,
-      error: fieldState.error && message,
+      error: fieldState.error && describeRefusal(field.value.trim()),
     },
     validate: () =>
       new Promise((resolve) =>
@@ -40,4 +38,11 @@ export function useClanNameField(initialName: string): ClanNameField {
         )(),
       ),
   };
+}
+
+function describeRefusal({ length }: string): string {
+  if (length === 0) return t("clans.nameEmpty");
+  return length > MAX_CLAN_NAME_LENGTH
+    ? t("name.tooLong", { limit: MAX_CLAN_NAME_LENGTH, length })
+    : t("clans.nameTaken");
 }

@@ -5,80 +5,113 @@ import {
   type Clan,
   type ColumnChoice,
   type Excess,
+  type Occupancy,
   type Roster,
 } from "@rivalry/core/clan";
-import { nameKeyOf } from "@rivalry/core/game";
+import { findNameProblem, nameKeyOf, tidyName } from "@rivalry/core/game";
 import { useEffect, useMemo, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { membersOf } from "@/data/clans";
 import { currentDatabase, perDatabase } from "@/data/database";
 import { useTracker } from "@/data/store";
 
-type Draft = {
+type Fields = {
   name: string;
   text: string;
   choice: ColumnChoice | null;
+  /** Added one at a time. */
   typedNames: readonly string[];
+  /** Still in the field for one name. It counts without a tap on Add. */
+  typing: string;
+  /** Who goes in, where not everyone fits. */
+  tickedNames: readonly string[];
 };
 
-const EMPTY: Draft = { name: "", text: "", choice: null, typedNames: [] };
+const EMPTY: Fields = {
+  name: "",
+  text: "",
+  choice: null,
+  typedNames: [],
+  typing: "",
+  tickedNames: [],
+};
 
-/** What was typed is still there when the user comes back to the form. By clan; "" is a new one. */
-const draftsOf = perDatabase(() => new Map<string, Draft>());
+/** What was typed is still there when the user comes back to the form. */
+const draftsOf = perDatabase(() => new Map<string, Fields>());
 
 export type RosterDraft = {
-  draft: Draft;
-  change: (fields: Partial<Draft>) => void;
+  fields: Fields;
+  change: (fields: Partial<Fields>) => void;
   /** Takes a paste, or refuses one that is too large and keeps what was there. */
   setText: (text: string) => void;
   wasTooLarge: boolean;
   roster: Roster;
-  /** From the list and those added one at a time, without anyone who is in the clan already. */
-  names: string[];
-  isListed: (name: string) => boolean;
+  /** Listed, and in the clan already. */
+  members: string[];
+  /** Listed, and not in the clan. */
+  newcomers: string[];
+  /** The newcomers who go in: all of them, or those ticked where there is an excess. */
+  joiners: string[];
+  occupancy: Occupancy;
+  /** Of all the newcomers. */
   excess: Excess | null;
   discard: () => void;
 };
 
-export function useRosterDraft(clan: Clan | undefined): RosterDraft {
-  const key = clan?.id ?? "";
+/** A list that adds to the clan's members, or one that replaces them. */
+export function useRosterDraft(clan: Clan | undefined, mode: "add" | "replace"): RosterDraft {
+  const key = `${mode}/${clan?.id}`;
   const [drafts] = useState(() => draftsOf(currentDatabase()));
-  const [draft, setDraft] = useState(drafts.get(key) ?? EMPTY);
+  const [fields, setFields] = useState(drafts.get(key) ?? EMPTY);
   const [wasTooLarge, setTooLarge] = useState(false);
-  useEffect(() => void drafts.set(key, draft), [drafts, key, draft]);
+  useEffect(() => void drafts.set(key, fields), [drafts, key, fields]);
 
-  const players = useTracker((state) => state.players);
-  // As text, so that a sync in the background does not have a long paste read again.
-  const memberList = (clan ? membersOf(clan, players) : [])
-    .map(({ nameKey }) => nameKey)
-    .join("\n");
-  const memberKeys = useMemo(() => new Set(memberList.split("\n")), [memberList]);
-  const { text, choice, typedNames } = draft;
-  const roster = useMemo(
-    () => readRoster(text, { choice, memberKeys }),
-    [text, choice, memberKeys],
+  const trackedKeys = useTracker(
+    useShallow(({ players }) => new Set([...players.values()].map(({ nameKey }) => nameKey))),
   );
+  const memberKeys = useTracker(
+    useShallow(
+      ({ players }) => new Set(clan && membersOf(clan, players).map((one) => one.nameKey)),
+    ),
+  );
+  const { text, choice, typedNames, typing, tickedNames } = fields;
+  const roster = useMemo(() => readRoster(text, { choice }), [text, choice]);
 
-  const pasted = roster.kind === "read" ? roster.names : [];
-  const pastedKeys = new Set(pasted.map(nameKeyOf));
-  const names = [...pasted, ...typedNames.filter((name) => !pastedKeys.has(nameKeyOf(name)))];
-  const trackedKeys = new Set([...players.values()].map(({ nameKey }) => nameKey));
-  const change = (fields: Partial<Draft>): void =>
-    setDraft((current) => ({ ...current, ...fields }));
+  const listed = distinctNames([
+    ...(roster.kind === "read" ? roster.names : []),
+    ...typedNames,
+    ...(findNameProblem(typing) ? [] : [tidyName(typing)]),
+  ]);
+  const members = listed.filter((name) => memberKeys.has(nameKeyOf(name)));
+  const newcomers = listed.filter((name) => !memberKeys.has(nameKeyOf(name)));
+  const occupancy = { memberCount: mode === "add" ? memberKeys.size : members.length, trackedKeys };
+  const excess = findExcess(newcomers, occupancy.memberCount, occupancy.trackedKeys);
+  const ticked = new Set(tickedNames);
+  const change = (changed: Partial<Fields>): void =>
+    setFields((current) => ({ ...current, ...changed }));
   return {
-    draft,
+    fields,
     change,
     setText(next) {
       setTooLarge(next.length > MAX_ROSTER_LENGTH);
+      // An answer about one list's columns says nothing of the next list's.
+      const isSameList = next.split("\n", 1)[0] === text.split("\n", 1)[0];
       if (next.length <= MAX_ROSTER_LENGTH)
-        change({ text: next, ...(next === "" && { choice: null }) });
+        change({ text: next, choice: isSameList ? choice : null });
     },
     wasTooLarge,
     roster,
-    names,
-    isListed: (name) =>
-      memberKeys.has(nameKeyOf(name)) || names.map(nameKeyOf).includes(nameKeyOf(name)),
-    excess: findExcess(names, clan?.memberIds.length ?? 0, trackedKeys),
+    members,
+    newcomers,
+    joiners: excess ? newcomers.filter((name) => ticked.has(name)) : newcomers,
+    occupancy,
+    excess,
     discard: () => drafts.delete(key),
   };
+}
+
+function distinctNames(names: readonly string[]): string[] {
+  const seen = new Set<string>();
+  return names.filter((name) => !seen.has(nameKeyOf(name)) && seen.add(nameKeyOf(name)));
 }

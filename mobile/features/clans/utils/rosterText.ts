@@ -1,4 +1,4 @@
-import type { Excess, Roster, SkippedLine } from "@rivalry/core/clan";
+import { MAX_CLAN_MEMBERS, type Excess, type Roster, type SkipCause } from "@rivalry/core/clan";
 
 import { describeNameProblem } from "@/features/players";
 import { t } from "@/locales";
@@ -9,11 +9,16 @@ export function quoteLine(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
 }
 
-export function describeSkip({ cause }: SkippedLine): string {
+export function listNames(names: readonly string[]): string {
+  const count = names.length - MAX_CLAN_MEMBERS;
+  const rest = count > 0 ? [t("common.andMore", { count })] : [];
+  return [...names.slice(0, MAX_CLAN_MEMBERS), ...rest].join(", ");
+}
+
+export function describeSkip(cause: SkipCause): string {
   switch (cause.kind) {
     case "duplicate":
       return t("roster.duplicate", { line: cause.firstLine });
-    case "alreadyMember":
     case "heading":
     case "empty":
       return t(`roster.${cause.kind}`);
