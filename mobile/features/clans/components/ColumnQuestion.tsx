@@ -35,6 +35,7 @@ export function ColumnQuestion({ draft }: { draft: RosterDraft }): ReactNode {
             number: column + 1,
             samples: samples.map(quoteLine).join(", "),
           })}
+          text={samples.map(quoteLine).join(", ")}
           chosen={chosen === column}
           onPress={() => change({ choice: column })}
         />

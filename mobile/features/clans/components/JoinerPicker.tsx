@@ -18,13 +18,21 @@ type Props = { draft: RosterDraft; onClose: () => void };
 
 /** Lets the organiser tick who goes in, from a list that is longer than there is room for. */
 export function JoinerPicker({ draft, onClose }: Props): ReactNode {
-  const { newcomers, joiners, occupancy, change } = draft;
+  const { newcomers, occupancy } = draft;
   const [search, setSearch] = useState("");
+  // The form hears of the ticks on closing, so that each one redraws this sheet alone.
+  const [ticked, tick] = useState(draft.joiners);
   const fitting = namesThatFit(newcomers, occupancy);
-  const excess = findExcess(joiners, occupancy.memberCount, occupancy.trackedKeys);
-  const tick = (tickedNames: readonly string[]): void => change({ tickedNames });
+  const excess = findExcess(ticked, occupancy.memberCount, occupancy.trackedKeys);
+  const searchKey = nameKeyOf(search);
+
+  function close(): void {
+    draft.change({ tickedNames: ticked });
+    onClose();
+  }
+
   return (
-    <Sheet holdsList title={t("roster.choose")} onClose={onClose}>
+    <Sheet holdsList title={t("roster.choose")} onClose={close}>
       <Column space="xs" style={styles.head}>
         <Field
           hideLabel
@@ -38,19 +46,19 @@ export function JoinerPicker({ draft, onClose }: Props): ReactNode {
           <Txt kind="label" tone={excess ? "trail" : "ink"} aria-live="polite" grow>
             {excess
               ? t("roster.tickedTooMany", { count: excess.by })
-              : t("roster.ticked", { count: joiners.length, room: fitting.length })}
+              : t("roster.ticked", { count: ticked.length, room: fitting.length })}
           </Txt>
           <Button
             kind="quiet"
-            label={t(joiners.length > 0 ? "roster.clear" : "roster.tickFirst", {
+            label={t(ticked.length > 0 ? "roster.clear" : "roster.tickFirst", {
               count: fitting.length,
             })}
-            onPress={() => tick(joiners.length > 0 ? [] : fitting)}
+            onPress={() => tick(ticked.length > 0 ? [] : fitting)}
           />
         </Row>
       </Column>
       <FlatList
-        data={newcomers.filter((name) => nameKeyOf(name).includes(nameKeyOf(search)))}
+        data={newcomers.filter((name) => nameKeyOf(name).includes(searchKey))}
         {...SHEET_LIST_PROPS}
         initialNumToRender={12}
         windowSize={3}
@@ -58,14 +66,14 @@ export function JoinerPicker({ draft, onClose }: Props): ReactNode {
         renderItem={({ item: name }) => (
           <CheckRow
             title={name}
-            isChecked={joiners.includes(name)}
+            isChecked={ticked.includes(name)}
             onChange={(isIn) =>
-              tick(isIn ? [...joiners, name] : joiners.filter((one) => one !== name))
+              tick(isIn ? [...ticked, name] : ticked.filter((one) => one !== name))
             }
           />
         )}
       />
-      <Button kind="main" label={t("roster.done")} onPress={onClose} style={styles.done} />
+      <Button kind="main" label={t("roster.done")} onPress={close} style={styles.done} />
     </Sheet>
   );
 }
