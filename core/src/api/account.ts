@@ -26,6 +26,8 @@ export const codeAnswerSchema = z.object({ email: emailSchema, code: codeSchema 
 export const providerOfferSchema = z.object({
   issuer: z.string(),
   clientId: z.string(),
+  /** For a provider that registers each phone platform as a client of its own. */
+  nativeClientIds: z.object({ ios: z.string(), android: z.string() }).partial().optional(),
   /** Good for one sign-in, within the lifetime of a code. */
   nonce: z.string(),
 });
