@@ -1,6 +1,9 @@
+import { SECOND_MS } from "@rivalry/core/time";
 import {
   AndroidImportance,
+  SchedulableTriggerInputTypes,
   addNotificationResponseReceivedListener,
+  cancelAllScheduledNotificationsAsync,
   clearLastNotificationResponse,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -10,14 +13,19 @@ import {
   setNotificationHandler,
   type NotificationPermissionsStatus,
   type NotificationResponse,
+  type NotificationTriggerInput,
 } from "expo-notifications";
+import PQueue from "p-queue";
 import { Platform } from "react-native";
 
 import { t } from "@/locales";
 
-import type { PushChannel, PushPermission } from "./pushChannel";
+import type { PushChannel, PushMessage, PushPermission } from "./pushChannel";
 
 const CHANNEL_ID = "feed";
+
+/** One replacement at a time, or two that overlap would leave the reminders of both. */
+const reminderChanges = new PQueue({ concurrency: 1 });
 
 /** The local channel: the phone raises its own notifications, and asks for no push token. */
 export const push: PushChannel = {
@@ -30,14 +38,19 @@ export const push: PushChannel = {
     );
   },
 
-  async onEvent({ title, body, path }) {
-    if ((await push.permission()) !== "granted") return;
-    await prepare();
-    await scheduleNotificationAsync({
-      content: { title, body, data: { path } },
-      trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
-    });
-  },
+  onEvent: (message) =>
+    schedule(message, Platform.OS === "android" ? { channelId: CHANNEL_ID } : null),
+
+  setReminders: (reminders) =>
+    reminderChanges.add(async () => {
+      await cancelAllScheduledNotificationsAsync();
+      const type = SchedulableTriggerInputTypes.DATE;
+      for (const { at, ...message } of reminders) {
+        // iOS counts in whole seconds, and refuses a moment that has passed.
+        if (at > Date.now() + SECOND_MS)
+          await schedule(message, { type, date: at, channelId: CHANNEL_ID });
+      }
+    }),
 
   onTap(listener) {
     const hear = (response: NotificationResponse | null): void => {
@@ -51,6 +64,15 @@ export const push: PushChannel = {
     return () => subscription.remove();
   },
 };
+
+async function schedule(
+  { title, body, path }: PushMessage,
+  trigger: NotificationTriggerInput,
+): Promise<void> {
+  if ((await push.permission()) !== "granted") return;
+  await prepare();
+  await scheduleNotificationAsync({ content: { title, body, data: { path } }, trigger });
+}
 
 /** Android calls a question that was never asked "denied", so its status alone says too little. */
 function permissionOf({ granted, canAskAgain }: NotificationPermissionsStatus): PushPermission {

@@ -27,6 +27,9 @@ export const push: PushChannel = {
     };
   },
 
+  // A page that is closed can raise nothing.
+  setReminders: async () => undefined,
+
   onTap(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);

@@ -5,6 +5,8 @@ const fresh = () => ({
   answer: "granted",
   timesAsked: 0,
   notifications: [],
+  /** Notifications that wait for a date. */
+  reminders: [],
   lastTap: null,
   tapListeners: new Set(),
   allowsBackgroundTasks: true,
@@ -49,6 +51,7 @@ const permissionStatus = async () => ({
 
 export const notificationsModule = {
   AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
   getPermissionsAsync: permissionStatus,
   requestPermissionsAsync() {
     phone.timesAsked++;
@@ -57,7 +60,12 @@ export const notificationsModule = {
   },
   setNotificationHandler: () => undefined,
   setNotificationChannelAsync: async () => null,
-  scheduleNotificationAsync: async (request) => String(phone.notifications.push(request)),
+  async scheduleNotificationAsync(request) {
+    if (request.trigger?.type !== "date") return String(phone.notifications.push(request));
+    if (request.trigger.date <= Date.now()) throw new Error("The date has passed");
+    return String(phone.reminders.push(request));
+  },
+  cancelAllScheduledNotificationsAsync: async () => void (phone.reminders = []),
   getLastNotificationResponse: () => phone.lastTap,
   clearLastNotificationResponse: () => void (phone.lastTap = null),
   addNotificationResponseReceivedListener(listener) {
