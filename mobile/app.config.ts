@@ -96,6 +96,7 @@ const config: ExpoConfig = {
       : undefined,
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
+  experiments: { reactCompiler: true },
   extra: { hasFirebase: HAS_FIREBASE },
   plugins: [
     "expo-router",

@@ -22,7 +22,14 @@ module.exports = {
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/edges.ts"],
     // Or a queue of writes would move on only when a timer happens to fire.
     fakeTimers: { doNotFake: ["queueMicrotask", "nextTick"] },
-    transform: { "\\.mjs$": "babel-jest" },
+    transform: {
+      // The app's own source goes through React Compiler, as it does in Metro.
+      "^(?!.*(node_modules|__tests__)).*\\.tsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+      "\\.mjs$": "babel-jest",
+    },
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
