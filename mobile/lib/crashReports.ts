@@ -2,6 +2,8 @@ import Constants, { ExecutionEnvironment } from "expo-constants";
 
 type Firebase = typeof import("@react-native-firebase/crashlytics");
 
+const ERRORS_WITH_DETAIL = ["StorageError", "DamagedValueError"];
+const MAX_CAUSES = 10;
 const FRAME = /^\s+at (?:([\w$.<>?]+) \()?.*:(\d+):(\d+)\)?$/;
 
 /** Crashlytics would send an uncaught error's message, so our handler goes in front of its own. */
@@ -34,18 +36,34 @@ function loadFirebase(): Firebase | null {
 }
 
 /**
- * The kind of error, and the functions and positions in its stack. Any word of a message could be a
- * player's name, so no message is kept, and no file's address either.
+ * The kind of the error and of its root cause, and the functions and positions in their stacks. Any
+ * word of a message could be a player's name, so no message is kept, and no file's address either.
  */
-function anonymous(error: unknown): Error {
-  const { name = "", message = "", stack = "" } = error instanceof Error ? error : {};
+function anonymous(thrown: unknown): Error {
+  const errors = thrown instanceof Error ? [...new Set([thrown, rootCause(thrown)])] : [];
+  const title = errors.map(kindOf).join(" caused by ") || "Error";
+  // The cause's frames go on top, since Crashlytics groups reports by the first.
+  const frames = errors.reverse().flatMap(framesOf);
+  return Object.assign(new Error(title), { stack: [title, ...frames].join("\n") });
+}
+
+function rootCause(error: Error, depth = 0): Error {
+  const { cause } = error;
+  return cause instanceof Error && depth < MAX_CAUSES ? rootCause(cause, depth + 1) : error;
+}
+
+/** Our storage errors have a `detail`, such as "write" or "settings.meId". It holds no user data. */
+function kindOf({ name, detail }: Error & { detail?: unknown }): string {
   const kind = /^[A-Za-z]*Error$/.test(name) ? name : "Error";
-  const frames = stack
+  return ERRORS_WITH_DETAIL.includes(name) ? `${kind} (${String(detail)})` : kind;
+}
+
+function framesOf({ message, stack = "" }: Error): string[] {
+  return stack
     .replace(message, "")
     .split("\n")
     .flatMap((line) => {
       const [frame, caller = "anonymous", row, column] = FRAME.exec(line) ?? [];
       return frame ? [`    at ${caller} (bundle:${row}:${column})`] : [];
     });
-  return Object.assign(new Error(kind), { stack: [kind, ...frames].join("\n") });
 }

@@ -72,3 +72,26 @@ test("a report holds the kind of error and its place in the code, and nothing el
   );
   expect(sentText()).not.toMatch(PRIVATE);
 });
+
+test("a storage error is reported with what failed, and with its root cause", () => {
+  const cause = new Error("Moss Otter", { cause: revealingError() });
+  const error = Object.assign(new Error("Moss Otter", { cause }), {
+    name: "DamagedValueError",
+    detail: "settings.meId",
+    stack: "Error: Moss Otter\n    at read (x:3:4)",
+  });
+  reportCrash(error);
+  expect(mockSent[0].stack.split("\n    at ")).toEqual([
+    "DamagedValueError (settings.meId) caused by TypeError",
+    "saveReading (bundle:1:20345)",
+    "anonymous (bundle:77:9)",
+    "read (bundle:3:4)",
+  ]);
+});
+
+test("a library's own detail is dropped, and a cause that loops does no harm", () => {
+  const error = Object.assign(revealingError(), { detail: "Otter" });
+  reportCrash(Object.assign(error, { cause: error }));
+  expect(mockSent[0].message).toBe("TypeError");
+  expect(sentText()).not.toMatch(PRIVATE);
+});
