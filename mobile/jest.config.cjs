@@ -10,6 +10,7 @@ const PACKAGES_TO_TRANSFORM = [
   "d3-",
   "internmap",
   "uuid",
+  "immer",
 ];
 
 /** The screens' tests, once as each phone platform sees the code. */
