@@ -11,7 +11,7 @@ import { savedEntries } from "@rivalry/testing/savedData";
 export { expect };
 
 /** One browser profile, used as a player would use a phone. */
-export function phoneIn(page, url, hiscores) {
+export function phoneIn(page, url, hiscores, onWait = () => undefined) {
   const inFront = page.locator(IN_FRONT);
   const byId = (id) => page.getByTestId(id).and(inFront);
   return {
@@ -34,8 +34,11 @@ export function phoneIn(page, url, hiscores) {
       await expect(byId(`player-${slugOf(name)}`)).toBeVisible();
     },
 
-    /** Moves the phone's clock on. Call `page.clock.install()` before opening the app. */
-    wait: (ms) => page.clock.fastForward(ms),
+    /** Moves the clocks on. Call `page.clock.install()` before opening the app. */
+    async wait(ms) {
+      await onWait(ms);
+      await page.clock.fastForward(ms);
+    },
 
     async expectAccessible() {
       const { violations } = await new AxeBuilder({ page }).analyze();
@@ -63,7 +66,13 @@ export const test = base.extend({
   async phone({ page, backend, hiscores }, use) {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.stack));
-    await use(phoneIn(page, backend.url, hiscores));
+    let aheadMs = 0;
+    hiscores.now = () => Date.now() + aheadMs;
+    const moveOtherClocks = (ms) => {
+      aheadMs += ms;
+      return backend.advanceClock(ms);
+    };
+    await use(phoneIn(page, backend.url, hiscores, moveOtherClocks));
     await page.context().close();
     expect(errors).toEqual([]);
   },

@@ -25,12 +25,12 @@ NAMES.forEach((name, seed) =>
 const entries = JSON.stringify(savedEntries(showcase(Date.now()), hiscores));
 
 /** Everyone trains a little, so that a sync has something to find. */
-function trained({ skills, bosses }: Stats): Stats {
+function trained({ skills, ...counts }: Stats): Stats {
   const gain = (): number => (Math.random() < 0.08 ? Math.floor(12_000 * Math.random()) : 0);
   const xp = Object.fromEntries(
     KNOWN_SKILLS.map((key) => [key, Math.min(MAX_SKILL_XP, (skills[key]?.xp ?? 0) + gain())]),
   );
-  return { skills: buildStats({ xp }).skills, bosses };
+  return { skills: buildStats({ xp }).skills, ...counts };
 }
 setInterval(() => NAMES.forEach((name) => hiscores.update(name, trained)), PLAY_EVERY_MS);
 

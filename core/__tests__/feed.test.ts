@@ -4,7 +4,9 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 const at = (xp) => ({ xp, level: levelForXp(xp) });
-const brief = (events) => events.map(({ type, value }) => `${type} ${value}`);
+const brief = (events) => events.map(({ type, level, xp }) => `${type} ${level ?? xp}`);
+const between = (...climb) =>
+  achievementsBetween(...climb, { playerId: "otter", playerName: "Moss Otter" });
 
 let nextId = 0;
 const event = (more) => ({
@@ -13,13 +15,13 @@ const event = (more) => ({
   playerName: "Moss Otter",
   type: "levelUp",
   skillKey: "fishing",
-  value: 70,
+  level: 70,
   occurredAt: 1,
   ...more,
 });
 
 test("each level, 99 and each XP mark is an achievement", () => {
-  expect(brief(achievementsBetween("fishing", at(9_999_999), at(13_034_431)))).toEqual([
+  expect(brief(between("fishing", at(9_999_999), at(13_034_431)))).toEqual([
     "levelUp 97",
     "levelUp 98",
     "levelUp 99",
@@ -33,10 +35,7 @@ test("Overall has a milestone at each hundred levels, and none for XP", () => {
     { level: 1_200, xp: 0 },
     { level: 1_400, xp: 60e6 },
   ];
-  expect(brief(achievementsBetween(OVERALL, from, to))).toEqual([
-    "milestone 1300",
-    "milestone 1400",
-  ]);
+  expect(brief(between(OVERALL, from, to))).toEqual(["milestone 1300", "milestone 1400"]);
 });
 
 test("the achievements of a climb do not depend on how often it was synced", () => {
@@ -44,10 +43,8 @@ test("the achievements of a climb do not depend on how often it was synced", () 
   fc.assert(
     fc.property(fc.array(xp, { minLength: 2 }), (xps) => {
       const climb = xps.sort((a, b) => a - b).map(at);
-      const stepwise = climb
-        .slice(1)
-        .flatMap((to, i) => achievementsBetween("mining", climb[i], to));
-      const atOnce = achievementsBetween("mining", climb[0], climb.at(-1));
+      const stepwise = climb.slice(1).flatMap((to, i) => between("mining", climb[i], to));
+      const atOnce = between("mining", climb[0], climb.at(-1));
       expect(brief(stepwise).sort()).toEqual(brief(atOnce).sort());
     }),
   );
@@ -58,7 +55,7 @@ test("rows hold every event once, newest first, and join only one sync's levels 
     playerId: fc.constantFrom("otter", "heron"),
     type: fc.constantFrom("levelUp", "milestone"),
     skillKey: fc.constantFrom("fishing", "mining"),
-    value: fc.nat(99),
+    level: fc.nat(99),
     occurredAt: fc.nat(3),
   });
   fc.assert(
@@ -72,9 +69,9 @@ test("rows hold every event once, newest first, and join only one sync's levels 
             ? ["playerId", "type", "skillKey", "occurredAt"].every((key) => other[key] === row[key])
             : other.id === row.id,
         );
-        expect([row.count, row.value]).toEqual([
+        expect([row.count, row.level]).toEqual([
           alike.length,
-          Math.max(...alike.map(({ value }) => value)),
+          Math.max(...alike.map(({ level }) => level)),
         ]);
       });
     }),
@@ -82,15 +79,18 @@ test("rows hold every event once, newest first, and join only one sync's levels 
 });
 
 test("a partner's event is dropped where it is known already, whatever its date and spelling", () => {
-  const shared = [70, 71, 71].map((value) =>
-    event({ playerName: "moss_otter", value, occurredAt: 9 }),
+  const shared = [70, 71, 71].map((level) =>
+    event({ playerName: "moss_otter", level, occurredAt: 9 }),
   );
   expect(withoutKnown(shared, [event()])).toEqual([shared[1]]);
 });
 
 test("my own news leads a notification, and a race result leads that", () => {
   const theirs = event({ playerId: "heron", type: "milestone" });
-  const [mine, result] = [event(), event({ playerId: "heron", type: "raceResult" })];
+  const [mine, result] = [
+    event(),
+    event({ playerId: "heron", type: "raceResult", opponent: { id: "otter" } }),
+  ];
   expect(mostNotable([theirs, mine], "otter")).toBe(mine);
   expect(mostNotable([theirs, mine, result], "otter")).toBe(result);
 });

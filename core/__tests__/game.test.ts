@@ -1,6 +1,6 @@
 import {
   KNOWN_SKILLS,
-  bossKeysOf,
+  metricsOf,
   combatOf,
   countMaxedSkills,
   findNameProblem,
@@ -116,13 +116,11 @@ describe("names", () => {
 });
 
 test("a boss that the catalogue lacks keeps its place in the list", () => {
-  const row = { kills: 1, rank: -1 };
+  const row = { count: 1, rank: -1 };
   const stats = { skills: {}, bosses: { Skotizo: row, "Tallow Wyrm": row, Vorkath: row } };
-  expect(bossKeysOf([{ skills: {}, bosses: { Zulrah: row, Obor: row } }, stats])).toEqual([
-    "Obor",
-    "Skotizo",
-    "Tallow Wyrm",
-    "Vorkath",
-    "Zulrah",
-  ]);
+  expect(
+    metricsOf("boss", [{ skills: {}, bosses: { Zulrah: row, Obor: row } }, stats]).map(
+      ({ key }) => key,
+    ),
+  ).toEqual(["Obor", "Skotizo", "Tallow Wyrm", "Vorkath", "Zulrah"]);
 });

@@ -1,3 +1,4 @@
+import { KNOWN_SKILLS } from "@rivalry/core/game";
 import {
   MAX_REPLY_LENGTH,
   createHttpSource,
@@ -10,11 +11,16 @@ import { buildStats } from "@rivalry/testing/stats";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-const STATS = buildStats({ baseLevel: 50, kills: { Skotizo: 3, Vorkath: 77 }, hidden: ["mining"] });
+const STATS = buildStats({
+  baseLevel: 50,
+  kills: { Skotizo: 3, Vorkath: 77 },
+  activities: { "Rifts closed": 12 },
+  hidden: ["mining"],
+});
 const BODY = replyBody("Moss Otter", STATS);
 
 describe("reading a reply", () => {
-  test("gives every skill and boss, and no clues or points", () => {
+  test("gives every skill, boss and activity, and no points or ratings", () => {
     expect(readReply(BODY)).toEqual(STATS);
   });
 
@@ -26,7 +32,7 @@ describe("reading a reply", () => {
     reply.skills.splice(3, 0, { name: "Brewing", rank: 5, level: 2, xp: 90 });
 
     const { skills, bosses } = readReply(JSON.stringify(reply));
-    expect([bosses.Vorkath.kills, bosses["Tallow Wyrm"].kills, skills.brewing.xp]).toEqual([
+    expect([bosses.Vorkath.count, bosses["Tallow Wyrm"].count, skills.brewing.xp]).toEqual([
       77, 40, 90,
     ]);
     expect(bosses).not.toHaveProperty("Harvest Points");
@@ -36,6 +42,7 @@ describe("reading a reply", () => {
   test.each([
     ["a page", "<html></html>"],
     ["another shape", '{"skills":{}}'],
+    ["a reply with two skills", replyBody("x", buildStats({ without: KNOWN_SKILLS.slice(2) }))],
     ["a reply cut short", BODY.slice(0, 3_000)],
     ["a reply without Overall", BODY.replace("Overall", "Other")],
     ["XP past the cap", replyBody("x", buildStats({ xp: { attack: 200_000_001 } }))],

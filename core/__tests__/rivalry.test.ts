@@ -1,3 +1,4 @@
+import { rangeWindow } from "@rivalry/core/history";
 import {
   amountToOvertake,
   arrangeRows,
@@ -118,7 +119,7 @@ describe("prospects", () => {
 });
 
 describe("a gap's trend", () => {
-  const trend = (me, rival) => gapTrend(row("cooking"), { me, rival }, NOW);
+  const trend = (me, rival) => gapTrend(row("cooking"), { me, rival }, rangeWindow("7d", NOW));
   const steadyRival = [point(20, 13_500_000, 0)];
 
   test("says how far it closed in a week", () => {

@@ -32,7 +32,7 @@ test("totals are exact past 2^32", () => {
 test("a member whose Overall is hidden adds nothing, and has no place or medal", () => {
   const members = [
     member("a", buildStats({ baseLevel: 99, hidden: ["overall"] })),
-    withTotals("b", 900, 5),
+    withTotals("b", 900, 5e6),
   ];
   expect(clanTotals(members)).toMatchObject({ level: 900, averageLevel: 900, counted: 1 });
   expect(summary(rankPlayers(members, { kind: "level" }))).toEqual([
@@ -43,12 +43,12 @@ test("a member whose Overall is hidden adds nothing, and has no place or medal",
 
 test("ties break by total XP, then total level, then name", () => {
   const members = [
-    withTotals("d", 500, 10),
-    withTotals("c", 500, 10),
-    withTotals("b", 600, 10),
-    withTotals("a", 400, 20),
+    withTotals("d", 500, 10e6),
+    withTotals("c", 500, 10e6),
+    withTotals("b", 600, 10e6),
+    withTotals("a", 400, 20e6),
   ];
-  expect(summary(rankPlayers(members, { kind: "99s" }))).toEqual([
+  expect(summary(rankPlayers(members, { kind: "combat" }))).toEqual([
     ["a", 1, "gold"],
     ["b", 2, "silver"],
     ["c", 3, "bronze"],

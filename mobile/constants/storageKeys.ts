@@ -1,5 +1,5 @@
-/** Raise it, with a migration, whenever a stored value changes shape. */
-export const STORAGE_VERSION = 1;
+/** Raise it, with a step in `data/storage/migrations`, whenever a stored value changes shape. */
+export const STORAGE_VERSION = 2;
 
 export const KEY_PREFIX = "rivalry/";
 /** Names the version and the live space. A restore fills a second space and then switches to it. */
@@ -11,13 +11,13 @@ export function spacePrefix(space: number): string {
 
 /** Keys inside a space. */
 export const storageKeys = {
+  version: "version",
   index: "index",
-  record: (table: string, id: string) => `${table}/${id}`,
-  lookupNote: (playerId: string) => `lookups/${playerId}`,
+  record: (kind: string, id: string) => `${kind}/${id}`,
   history: (playerId: string, chunk: number | "") => `history/${playerId}/${chunk}`,
-  feed: (page: number | "") => `feed/${page}`,
-  journal: "journal",
-  staged: (position: number) => `journal/${position}`,
+  feedPage: (page: number | "") => `events/${page}`,
+  feedIndex: (block: number | "") => `eventIndex/${block}`,
+  journal: (part: number | "") => `changes/${part}`,
   damaged: (key: string, length: number) => `damaged/${key}/${length}`,
 } as const;
 

@@ -2,12 +2,11 @@ import { findExcess, type Clan, type Excess } from "@rivalry/core/clan";
 import { nameKeyOf } from "@rivalry/core/game";
 import { newPlayer, type TrackedPlayer } from "@rivalry/core/player";
 
-import { removeFromDraft } from "./players/removePlayer";
+import { removeFromDraft } from "./storage/linkedRecords";
 import { currentDatabase } from "./database";
 import type { Records } from "./storage/records";
 import { transactAndSweep } from "./sweep";
-import { clanScope, type SyncRun } from "./sync/runStore";
-import { syncPlayers } from "./sync/syncRun";
+import { syncPlayers, type SyncOutcome } from "./sync/syncPlayers";
 import { transact } from "./transact";
 
 export function membersOf(clan: Clan, players: Records["players"]): TrackedPlayer[] {
@@ -16,7 +15,7 @@ export function membersOf(clan: Clan, players: Records["players"]): TrackedPlaye
 
 export type Joined = {
   clan: Clan;
-  /** The sync of the new members, already under way. */ sync: Promise<SyncRun>;
+  /** The sync of the new members, already under way. */ sync: Promise<SyncOutcome>;
 };
 
 /** Adds members to a clan, or to a new one of this name. Past a limit, it adds nobody. */
@@ -57,7 +56,7 @@ export async function addMembers(
   if (!result || "by" in result) return result;
 
   const { clan, joinedIds } = result;
-  return { clan, sync: syncPlayers(clanScope(clan.id), clan.memberIds, { only: joinedIds }) };
+  return { clan, sync: syncPlayers(joinedIds) };
 }
 
 export function renameClan(id: string, name: string): Promise<void> {

@@ -1,10 +1,10 @@
+import type { FeedEvent } from "@rivalry/core/feed";
 import type { HiscoreSource } from "@rivalry/core/hiscores";
 import PQueue from "p-queue";
 
 import type { KeyValueStore } from "@/lib/keyValueStore";
 
 import type { Disk } from "./storage/disk";
-import type { StoredEvent } from "./storage/feedPages";
 
 /** All that the data layer needs from the outside world. */
 export type Dependencies = {
@@ -12,15 +12,17 @@ export type Dependencies = {
   hiscores: HiscoreSource;
   isOffline: () => Promise<boolean>;
   newId: () => string;
+  reportError: (error: unknown) => void;
 };
 
-/** One opening of the data. Work that outlives its database, such as a late reply, stores nothing. */
+/** The open data. A restore or a deletion opens another, and late replies for this one store nothing. */
 export class Database {
   /** Every write waits its turn here. */
   readonly writes = new PQueue({ concurrency: 1 });
   /** Events that are stored but not yet announced. */
-  readonly news: StoredEvent[] = [];
-  private readonly sleepers = new Set<() => void>();
+  readonly news: FeedEvent[] = [];
+  /** When a change last failed, unless one has been stored since. */
+  failedAt: number | null = null;
 
   constructor(
     readonly deps: Dependencies,
@@ -31,33 +33,13 @@ export class Database {
   get isOpen(): boolean {
     return current === this;
   }
-
-  /** Ends early when the database does. */
-  sleepUntil(moment: number): Promise<void> {
-    return new Promise((resolve) => {
-      const wake = (): void => {
-        clearTimeout(timer);
-        this.sleepers.delete(wake);
-        resolve();
-      };
-      // A timer can fire a little early by the wall clock.
-      const timer = setTimeout(wake, moment - Date.now() + 20);
-      this.sleepers.add(wake);
-    });
-  }
-
-  close(): void {
-    this.disk.close();
-    this.sleepers.forEach((wake) => wake());
-  }
 }
 
 let current: Database | null = null;
 
 export function setDatabase(db: Database | null): void {
-  const previous = current;
+  current?.disk.close();
   current = db;
-  previous?.close();
 }
 
 export function findDatabase(): Database | null {
@@ -70,10 +52,10 @@ export function currentDatabase(): Database {
 }
 
 /** Gives each database its own copy of some working state, made on first use. */
-export function perDatabase<T>(make: () => T): (db: Database) => T {
+export function perDatabase<T>(make: (db: Database) => T): (db?: Database) => T {
   const values = new WeakMap<Database, T>();
-  return (db) => {
-    const value = values.get(db) ?? make();
+  return (db = currentDatabase()) => {
+    const value = values.get(db) ?? make(db);
     values.set(db, value);
     return value;
   };

@@ -13,17 +13,13 @@ import {
 import { currentDatabase } from "./database";
 import type { Records } from "./storage/records";
 import { useTracker } from "./store";
-import { syncPlayers } from "./sync/syncRun";
+import { syncPlayers } from "./sync/syncPlayers";
 import { transact, type Draft } from "./transact";
 
 export type RaceRefusal =
   { kind: "rivalryGone" } | { kind: "tooMany" } | { kind: "pastCap"; name: string; roomXp: number };
 
 type Creation = { kind: "created"; race: Race } | RaceRefusal;
-
-export function raceScope(id: string): string {
-  return `race:${id}`;
-}
 
 /** Schedules a race between a rivalry's players, and looks both up so that it can start. */
 export async function createRace(
@@ -34,7 +30,7 @@ export async function createRace(
   const db = currentDatabase();
   const id = db.deps.newId();
   const lookUp = (playerIds: readonly string[], asked: boolean): Promise<unknown> =>
-    syncPlayers(raceScope(id), playerIds, { urgent: true, asked });
+    syncPlayers(playerIds, { urgent: true, asked, again: asked });
 
   // Near the cap, saved XP may be too old to tell whether the target can still be reached.
   const racers = racersOf(useTracker.getState(), rivalryId) ?? [];

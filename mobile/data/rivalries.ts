@@ -14,8 +14,8 @@ export function startRivalry(meId: string, rivalId: string): Promise<Rivalry | n
 }
 
 export function rivalryInDraft(draft: Draft, me: TrackedPlayer, rival: TrackedPlayer): Rivalry {
-  trackInOwnRight(draft, me);
-  trackInOwnRight(draft, rival);
+  trackInOwnRight(me);
+  trackInOwnRight(rival);
   const rivalry = [...draft.rivalries.values()].find((known) =>
     isBetween(known, me.id, rival.id),
   ) ?? {

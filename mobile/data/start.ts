@@ -1,4 +1,8 @@
-import { isOffline } from "@/lib/connection";
+import { focusManager, onlineManager } from "@tanstack/react-query";
+
+import { isOffline, subscribeToConnection } from "@/lib/connection";
+import { reportCrash } from "@/lib/crashReports";
+import { subscribeToFocus } from "@/lib/foreground";
 import { hiscores } from "@/lib/hiscores";
 import { newId } from "@/lib/ids";
 import { claimStorage, storage } from "@/lib/storage";
@@ -16,6 +20,8 @@ export async function startTracker(): Promise<void> {
 }
 
 function open(): Promise<void> {
+  focusManager.setEventListener(subscribeToFocus);
+  onlineManager.setEventListener(subscribeToConnection);
   claimStorage(() => closeTracker("elsewhere"));
-  return openTracker({ storage, hiscores, isOffline, newId });
+  return openTracker({ storage, hiscores, isOffline, newId, reportError: reportCrash });
 }

@@ -6,11 +6,15 @@ import { emptyRecords, type Records } from "./storage/records";
 /**
  * - newer: a later release wrote the data.
  * - unreadable: the storage itself does not answer.
+ * - full: a migration found no room.
+ * - failed: a fault in the app.
  * - elsewhere: another browser tab has taken the data over.
  */
-export type TrackerStatus = "loading" | "ready" | "newer" | "unreadable" | "elsewhere";
+export type TrackerStatus =
+  "loading" | "ready" | "newer" | "unreadable" | "full" | "failed" | "elsewhere";
 
-export type StorageProblem = "damaged" | "writeFailed";
+/** "changeFailed" is a fault in the app, where "writeFailed" is a refusal by the storage. */
+export type StorageProblem = "damaged" | "writeFailed" | "changeFailed";
 
 export type TrackerState = Records & {
   status: TrackerStatus;
@@ -27,7 +31,7 @@ export function initialState(): TrackerState {
 /** What the phone knows. It changes only after the change has been stored, through `transact`. */
 export const useTracker = create<TrackerState>(initialState);
 
-export function reportProblem(problem: StorageProblem | null): void {
+export function showProblem(problem: StorageProblem | null): void {
   useTracker.setState({ problem });
 }
 

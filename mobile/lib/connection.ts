@@ -7,3 +7,7 @@ export async function isOffline(): Promise<boolean> {
   // Not `isConnected`, which Android also denies for a connection of a kind that it does not know.
   return (await NetInfo.refresh()).type === "none";
 }
+
+export function subscribeToConnection(listener: (isOnline: boolean) => void): () => void {
+  return NetInfo.addEventListener(({ type }) => listener(type !== "none"));
+}

@@ -1,15 +1,9 @@
-import { AppState } from "react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
-/** Calls the listener each time that the user comes back to the app. */
-export function subscribeToForeground(listener: () => void): () => void {
-  const subscription = AppState.addEventListener(
-    "change",
-    (state) => state === "active" && listener(),
-  );
+/** Tells whether the app is in front, now and at each change. On iOS a background task mounts it too. */
+export function subscribeToFocus(listener: (isInFront: boolean) => void): () => void {
+  const tell = (state: AppStateStatus): void => listener(state !== "background");
+  const subscription = AppState.addEventListener("change", tell);
+  tell(AppState.currentState);
   return () => subscription.remove();
-}
-
-/** On iOS the screens are mounted for a background task too. */
-export function isInFront(): boolean {
-  return AppState.currentState !== "background";
 }

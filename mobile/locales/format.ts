@@ -21,12 +21,13 @@ export function spoken(value: number | null | undefined): string {
 const UNITS = [
   { size: 1e9, suffix: "B", decimals: 2 },
   { size: 1e8, suffix: "M", decimals: 0, per: 1e6 },
-  { size: 1e6, suffix: "M", decimals: 1 },
+  { size: 1e7, suffix: "M", decimals: 1, per: 1e6 },
+  { size: 1e6, suffix: "M", decimals: 2 },
   { size: 1e5, suffix: "K", decimals: 0, per: 1e3 },
   { size: 1e4, suffix: "K", decimals: 1, per: 1e3 },
 ];
 
-/** 13,034,431 as "13.0M". It rounds down, so no one is shown a milestone that they have not reached. */
+/** 13,034,431 as "13.0M". It is at most 1% off, and never rounds up to a milestone. */
 export function short(value: number | null | undefined): string {
   const unit = UNITS.find(({ size }) => (value ?? 0) >= size);
   if (!value || !unit) return exact(value);

@@ -1,14 +1,14 @@
-import { OVERALL } from "@rivalry/core/game";
-import { chartLine } from "@rivalry/core/history";
+import { OVERALL_METRIC, type Metric } from "@rivalry/core/game";
+import { gainBetween, rangeWindow } from "@rivalry/core/history";
 
-import { seriesOf } from "@/data/history/series";
+import { readHistories } from "@/data/history/historyCache";
 import { currentDatabase } from "@/data/database";
-import { readArchive, readSnapshots } from "@/data/storage/archive";
+import { readSnapshots } from "@/data/storage/archive";
 
 import { replayHistory } from "./replay.ts";
 import { check } from "./tally.ts";
 
-const MAX_BYTES_PER_SNAPSHOT = 350;
+const MAX_BYTES_PER_SNAPSHOT = 400;
 
 /** Level-ups and the all-time Overall gain, worked out separately. */
 export const HISTORY_FIGURES = {
@@ -18,6 +18,13 @@ export const HISTORY_FIGURES = {
   "hardcore_sailing-arrives": [409, 7_019_659],
   "ironman_7-months": [149, 135_251_830],
 };
+
+const IRONMAN_GAINS: [Metric, number][] = [
+  [{ kind: "boss", key: "Kraken" }, 1_336],
+  [{ kind: "boss", key: "Cerberus" }, 1_002],
+  [{ kind: "activity", key: "Rifts closed" }, 291],
+  [{ kind: "activity", key: "Clue Scrolls (all)" }, 125],
+];
 
 export async function checkHistories(folder: string): Promise<void> {
   const total = { bytes: 0, snapshots: 0 };
@@ -30,15 +37,16 @@ export async function checkHistories(folder: string): Promise<void> {
       shown,
     );
 
-    const history = { archive: await readArchive(disk, player, -Infinity), latest: player.latest };
-    const { gain } = chartLine(
-      seriesOf(history, { kind: "skill", key: OVERALL }, Date.now()),
-      "all",
-      Date.now(),
-    );
+    const history = (await readHistories([player], -Infinity)).get(player.id);
+    const gainIn = (metric: Metric): number | undefined =>
+      gainBetween(history?.series(metric) ?? [], rangeWindow("all", Date.now()))?.amount;
+    if (name === "ironman_7-months") {
+      for (const [metric, amount] of IRONMAN_GAINS)
+        check(`${name}: ${metric.key}`, gainIn(metric), amount);
+    }
     check(
       `${name}: level-ups and gain`,
-      [events.filter(({ type }) => type === "levelUp").length, gain?.amount],
+      [events.filter(({ type }) => type === "levelUp").length, gainIn(OVERALL_METRIC)],
       expected,
     );
     total.bytes += bytes;

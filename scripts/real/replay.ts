@@ -1,3 +1,4 @@
+import type { FeedEvent } from "@rivalry/core/feed";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
@@ -8,15 +9,14 @@ import { MemoryStore } from "@rivalry/testing/memoryStore";
 import { openInNode, storedEvents } from "@rivalry/testing/nodePhone";
 
 import { addPlayer } from "@/data/players/addPlayer";
-import type { StoredEvent } from "@/data/storage/feedPages";
 import { selectMe, useTracker } from "@/data/store";
-import { syncPlayers } from "@/data/sync/syncRun";
+import { syncPlayers } from "@/data/sync/syncPlayers";
 
 type Replay = {
   player: TrackedPlayer;
   /** Each snapshot as the app last showed it. */
   shown: Snapshot[];
-  events: StoredEvent[];
+  events: FeedEvent[];
   /** Of the player's history and record, keys included. */
   bytes: number;
   storage: MemoryStore;
@@ -42,7 +42,8 @@ export async function replayHistory(folder: string, name: string): Promise<Repla
     const takenAt = Date.parse((JSON.parse(body) as { takenAt: string }).takenAt);
     Date.now = () => takenAt;
     const id = me()?.id;
-    await (id ? syncPlayers("replay", [id]) : addPlayer("Replayed", { asMe: true }));
+    await (id ? syncPlayers([id]) : addPlayer("Replayed", { asMe: true }));
+    if (me()?.held) throw new Error(`A reading of ${name} was held as doubtful`);
     const latest = me()?.latest;
     if (latest) shown.set(latest.id, latest);
   }

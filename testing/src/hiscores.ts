@@ -1,10 +1,11 @@
-import { OTHER_ACTIVITIES, UNRANKED, nameKeyOf, skillName, type Stats } from "@rivalry/core/game";
+import { POINTS_AND_RATINGS, UNRANKED, nameKeyOf, skillName, type Stats } from "@rivalry/core/game";
 import {
   HISCORE_TABLES,
   TABLE_PATHS,
   type HiscoreTable,
   type HttpReply,
 } from "@rivalry/core/hiscores";
+import { MINUTE_MS, isWithin } from "@rivalry/core/time";
 
 /** How the stand-in answers in place of the truth. "silence" never answers. */
 export type Fault = { status: number; retryAfter?: string } | "html" | "silence";
@@ -20,11 +21,11 @@ export function replyBody(name: string, stats: Stats): string {
     ...stat,
   }));
   const activities = [
-    ...OTHER_ACTIVITIES.map((activity) => ({ name: activity, rank: UNRANKED, score: 7 })),
-    ...Object.entries(stats.bosses).map(([boss, { rank, kills }]) => ({
-      name: boss,
+    ...POINTS_AND_RATINGS.map((activity) => ({ name: activity, rank: UNRANKED, score: 7 })),
+    ...Object.entries({ ...stats.activities, ...stats.bosses }).map(([row, { rank, count }]) => ({
+      name: row,
       rank,
-      score: kills,
+      score: count,
     })),
   ];
   const numbered = <T>(rows: T[]): (T & { id: number })[] =>
@@ -38,10 +39,12 @@ export class HiscoresStandIn {
   mostAtOnce = 0;
   /** How long each reply takes. */
   delayMs: (nameKey: string) => number = () => 0;
+  now: () => number = () => Date.now();
 
   private readonly players = new Map<string, { stats: Stats; tables: readonly HiscoreTable[] }>();
   private readonly faults = new Map<string, Fault>();
   private faultForAll: Fault | null = null;
+  private limit: { perMinute: number; fault: Fault; servedAt: number[] } | null = null;
   private inFlight = 0;
 
   set(name: string, stats: Stats, tables: readonly HiscoreTable[] = ["main"]): this {
@@ -68,6 +71,11 @@ export class HiscoresStandIn {
     this.faultForAll = fault;
   }
 
+  /** Answers this many requests in any minute, and the rest with the fault. Pass null to lift it. */
+  throttle(perMinute: number | null, fault: Fault = { status: 429 }): void {
+    this.limit = perMinute === null ? null : { perMinute, fault, servedAt: [] };
+  }
+
   requestsFor(name: string): SeenRequest[] {
     return this.requests.filter((request) => request.nameKey === nameKeyOf(name));
   }
@@ -79,7 +87,7 @@ export class HiscoresStandIn {
 
     const name = searchParams.get("player") ?? "";
     const nameKey = nameKeyOf(name);
-    this.requests.push({ nameKey, table, at: Date.now() });
+    this.requests.push({ nameKey, table, at: this.now() });
     this.mostAtOnce = Math.max(this.mostAtOnce, ++this.inFlight);
     const delayMs = this.delayMs(nameKey);
     await (delayMs > 0 ? new Promise((resolve) => setTimeout(resolve, delayMs)) : null);
@@ -87,8 +95,16 @@ export class HiscoresStandIn {
     return this.answer(name, table);
   };
 
+  private checkRateLimit(): Fault | null {
+    if (!this.limit) return null;
+    const { perMinute, fault, servedAt } = this.limit;
+    if (isWithin(servedAt.at(-perMinute) ?? null, MINUTE_MS, this.now())) return fault;
+    servedAt.push(this.now());
+    return null;
+  }
+
   private async answer(name: string, table: HiscoreTable): Promise<HttpReply> {
-    const fault = this.faults.get(nameKeyOf(name)) ?? this.faultForAll;
+    const fault = this.faults.get(nameKeyOf(name)) ?? this.faultForAll ?? this.checkRateLimit();
     if (fault === "silence") return new Promise(() => undefined);
     if (fault === "html") return { status: 200, body: PAGE, retryAfter: null };
     if (fault) return { status: fault.status, body: PAGE, retryAfter: fault.retryAfter ?? null };

@@ -3,14 +3,14 @@ import { createHash } from "node:crypto";
 import type { EventDraft } from "@rivalry/core/feed";
 import { nameKeyOf } from "@rivalry/core/game";
 import type { Snapshot } from "@rivalry/core/history";
-import { applyReading, newPlayer, type TrackedPlayer } from "@rivalry/core/player";
+import { addSnapshot, newPlayer, type TrackedPlayer } from "@rivalry/core/player";
 import type { Race } from "@rivalry/core/race";
 import { judgeLeads, type Rivalry } from "@rivalry/core/rivalry";
 
-import { ROOT_KEY, STORAGE_VERSION, spacePrefix } from "@/constants/storageKeys";
+import { ROOT_KEY, STORAGE_VERSION, spacePrefix, storageKeys } from "@/constants/storageKeys";
 import { packArchive } from "@/data/storage/archive";
 import type { Change } from "@/data/storage/disk";
-import { packFeed } from "@/data/storage/feedPages";
+import { PAGE_LENGTH, encodeFeedPages, type FeedPage } from "@/data/storage/feedPages";
 import { changesBetween, emptyRecords } from "@/data/storage/records";
 import type { Entry } from "@/lib/keyValueStore";
 
@@ -50,15 +50,17 @@ export function savedEntries(data: SavedData, hiscores?: HiscoresStandIn): Entry
     const { player, snapshots } = playerWith(saved, readings);
     players.set(player.id, player);
     changes.push(...packArchive(player.id, snapshots.slice(0, -1)));
-    if (data.events === "earned") events.push(...earnedEvents(player, readings));
+    if (data.events === "earned") events.push(...earnedEvents(player, snapshots));
     if (player.stats) hiscores?.set(player.name, player.stats);
   }
 
-  const feed = packFeed(
-    events
-      .sort((one, other) => one.occurredAt - other.occurredAt)
-      .map((event, i) => ({ ...event, id: idOf(`event ${i}`), shared: false })),
-  );
+  const pages = new Map<number, FeedPage>();
+  events
+    .sort((one, other) => one.occurredAt - other.occurredAt)
+    .forEach((event, i) => {
+      if (i % PAGE_LENGTH === 0) pages.set(pages.size, { events: [], unknown: [] });
+      pages.get(pages.size - 1)?.events.push({ ...event, id: idOf(`event ${i}`) });
+    });
   const clans = (data.clans ?? []).map(({ name, members }) => ({
     id: idOf("clan", name),
     name,
@@ -75,14 +77,14 @@ export function savedEntries(data: SavedData, hiscores?: HiscoresStandIn): Entry
     clans: byId(clans),
     races: byId(data.races ?? []),
     settings: { ...empty.settings, meId: data.me ? idOf(data.me) : null },
-    feedPages: feed.length,
+    feedPages: pages.size,
   };
   return [
     [ROOT_KEY, JSON.stringify({ version: STORAGE_VERSION, space: 1, hasStaleSpace: false })],
-    ...[...changes, ...feed, ...changesBetween(empty, records)].map(([key, value]): Entry => [
-      spacePrefix(1) + key,
-      value ?? "",
-    ]),
+    [spacePrefix(1) + storageKeys.version, String(STORAGE_VERSION)],
+    ...[...changes, ...encodeFeedPages(pages), ...changesBetween(empty, records)].map(
+      ([key, value]): Entry => [spacePrefix(1) + key, value ?? ""],
+    ),
   ];
 }
 
@@ -95,10 +97,10 @@ function playerWith(
     ({ stats, takenAt, confirmedAt = takenAt, source = "auto" }, i): Snapshot => ({
       ...stats,
       id: idOf(name, String(i)),
-      playerId,
       takenAt,
       confirmedAt,
       source,
+      isBaseline: false,
     }),
   );
   const latest = snapshots.at(-1) ?? null;
@@ -108,16 +110,17 @@ function playerWith(
     latest,
     stats: readings.at(-1)?.stats ?? null,
     snapshotCount: snapshots.length,
+    askedAt: syncedAt,
     lastSyncedAt: syncedAt,
     lastAttemptAt: syncedAt,
   };
   return { player, snapshots };
 }
 
-function earnedEvents({ id, name }: TrackedPlayer, readings: readonly Reading[]): EventDraft[] {
+function earnedEvents({ id, name }: TrackedPlayer, snapshots: readonly Snapshot[]): EventDraft[] {
   let player = newPlayer(id, name, 0);
-  return readings.flatMap(({ stats, takenAt }) => {
-    const update = applyReading(player, stats, { at: takenAt, snapshotId: "" });
+  return snapshots.flatMap((snapshot) => {
+    const update = addSnapshot(player, snapshot);
     player = update.player;
     return update.events;
   });

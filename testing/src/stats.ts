@@ -1,4 +1,5 @@
 import {
+  KNOWN_ACTIVITIES,
   KNOWN_BOSSES,
   KNOWN_SKILLS,
   OVERALL,
@@ -19,6 +20,7 @@ export type StatsRecipe = {
   /** The level of every skill not named. */
   baseLevel?: number;
   kills?: Record<string, number>;
+  activities?: Record<string, number>;
   /** Skills, or "overall", that the hiscores hide. The totals still count them. */
   hidden?: readonly string[];
   /** Skills that the reply does not list at all. */
@@ -49,16 +51,19 @@ export function buildStats(recipe: StatsRecipe = {}): Stats {
     [OVERALL, { ...overall, rank: rankFor(overall.xp / 24, rankDrift) }] as const,
     ...skills,
   ];
-  const bosses = [...new Set([...KNOWN_BOSSES, ...Object.keys(kills)])].map((key) => {
-    const count = kills[key] ?? UNRANKED;
-    const rank = count >= 5 ? rankFor(count * 20_000, rankDrift) : UNRANKED;
-    return [key, { kills: count, rank }] as const;
-  });
+  const countsOf = (known: readonly string[], given: Record<string, number>): Stats["bosses"] =>
+    Object.fromEntries(
+      [...new Set([...known, ...Object.keys(given)])].map((key) => {
+        const count = given[key] ?? UNRANKED;
+        return [key, { count, rank: count >= 5 ? rankFor(count * 20_000, rankDrift) : UNRANKED }];
+      }),
+    );
   return {
     skills: Object.fromEntries(
       rows.map(([key, stat]) => [key, hidden.includes(key) ? HIDDEN : stat]),
     ),
-    bosses: Object.fromEntries(bosses),
+    bosses: countsOf(KNOWN_BOSSES, kills),
+    activities: countsOf(KNOWN_ACTIVITIES, recipe.activities ?? {}),
   };
 }
 

@@ -1,14 +1,14 @@
 import {
   combatOf,
   countMaxedSkills,
+  figuresOf,
   totalLevel,
   totalXp,
+  type Metric,
   type SkillKey,
   type Stats,
 } from "../game/index.ts";
-import type { RowRef } from "../history/index.ts";
 import { byName, type TrackedPlayer } from "../player/index.ts";
-import { figuresOf } from "../rivalry/index.ts";
 
 export const SORTS = ["level", "xp", "combat", "99s"] as const;
 export type Sort = (typeof SORTS)[number];
@@ -17,7 +17,7 @@ export const GAIN_RANGES = ["7d", "30d"] as const;
 export type GainMeasure = { kind: "gain"; key: SkillKey; range: (typeof GAIN_RANGES)[number] };
 
 /** What a leaderboard ranks by. */
-export type Measure = { kind: Sort } | RowRef | GainMeasure;
+export type Measure = { kind: Sort } | Metric | GainMeasure;
 
 const MEDALS = ["gold", "silver", "bronze"] as const;
 export type Medal = (typeof MEDALS)[number];
@@ -36,7 +36,6 @@ export function rankPlayers(
   measure: Measure,
   gains: ReadonlyMap<string, { amount: number }> = new Map(),
 ): Standing[] {
-  const zeroEarnsNothing = measure.kind === "gain" || measure.kind === "boss";
   return players
     .map((player) => ({
       player,
@@ -55,7 +54,7 @@ export function rankPlayers(
         byName(one.player, other.player),
     )
     .map(({ player, value }, index) => {
-      const earnsMedal = value !== null && (value > 0 || !zeroEarnsNothing);
+      const earnsMedal = value !== null && value > 0;
       return {
         player,
         value,

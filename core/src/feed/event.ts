@@ -1,42 +1,50 @@
-import { MAX_LEVEL, OVERALL, type SkillKey } from "../game/index.ts";
+import { z } from "zod";
+
+import { achievementSchema, type Achievement } from "./achievements.ts";
+import { leadChangeSchema } from "./leadChange.ts";
+import { raceResultSchema } from "./raceResult.ts";
+
+/** What happened. Each type has its own fields. */
+export const eventPayloadSchema = z.discriminatedUnion("type", [
+  achievementSchema,
+  raceResultSchema,
+  leadChangeSchema,
+]);
+export type EventPayload = z.infer<typeof eventPayloadSchema>;
 
 export const EVENT_TYPES = ["levelUp", "milestone", "raceResult", "leadChange"] as const;
-export type EventType = (typeof EVENT_TYPES)[number];
-
-/**
- * What `value` holds, and who the player is:
- * - levelUp: the level reached.
- * - milestone: 99, a total level (with the Overall key) or an amount of XP.
- * - raceResult: the largest gain, and its racer.
- * - leadChange: the new leader's lead in XP.
- */
-export type FeedEvent = {
-  id: string;
-  playerName: string;
-  type: EventType;
-  skillKey: SkillKey;
-  value: number;
-  occurredAt: number;
-  /** True where the event came from a partner by way of the server. */
-  shared: boolean;
-  /** Null on a shared event. */
-  playerId: string | null;
-  /** The other racer, or the player who lost the lead. */
-  opponent: { id: string; name: string } | null;
-  /** The race of a raceResult, or the rivalry of a leadChange. */
-  subjectId: string | null;
-  outcome: RaceOutcome | null;
-};
-
-export const RACE_OUTCOMES = ["won", "deadHeat", "expired"] as const;
-export type RaceOutcome = (typeof RACE_OUTCOMES)[number];
+export type EventType = EventPayload["type"];
 
 /** An event before it is stored and given an id. */
-export type EventDraft = Omit<FeedEvent, "id" | "shared" | "playerId"> & { playerId: string };
+export type EventDraft = EventPayload & { occurredAt: number };
+export type FeedEvent = EventDraft & { id: string };
 
-export function milestoneKind(
-  event: Pick<FeedEvent, "skillKey" | "value">,
-): "totalLevel" | "maxLevel" | "xp" {
-  if (event.skillKey === OVERALL) return "totalLevel";
-  return event.value === MAX_LEVEL ? "maxLevel" : "xp";
+export function isAchievement<Event extends EventPayload>(
+  event: Event,
+): event is Event & Achievement {
+  return event.type === "levelUp" || event.type === "milestone";
+}
+
+/** The tracked players whom an event is about. It goes when any of them is removed. */
+export function playerIdsOf(event: EventPayload): string[] {
+  const ids = "playerId" in event && event.playerId !== null ? [event.playerId] : [];
+  return "opponent" in event ? [...ids, event.opponent.id] : ids;
+}
+
+type Named = { id: string; name: string };
+
+/** The event with each of its players replaced. Null where one is gone, or the two are now one. */
+export function withPlayers(
+  event: FeedEvent,
+  replace: (player: Named) => Named | undefined,
+): FeedEvent | null {
+  if (!("playerId" in event) || event.playerId === null) return event;
+  const player = replace({ id: event.playerId, name: event.playerName });
+  if (!player) return null;
+
+  const own = { playerId: player.id, playerName: player.name };
+  if (!("opponent" in event)) return { ...event, ...own };
+  const other = replace(event.opponent);
+  if (!other || other.id === player.id) return null;
+  return { ...event, ...own, opponent: { id: other.id, name: other.name } };
 }

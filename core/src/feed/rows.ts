@@ -1,29 +1,30 @@
 import { nameKeyOf } from "../game/index.ts";
-import type { EventType, FeedEvent } from "./event.ts";
+import { compactAchievement } from "./achievements.ts";
+import { isAchievement, playerIdsOf, type EventType, type FeedEvent } from "./event.ts";
 
-/** An event as it is shown. One skill's levels from one sync share a row, with the highest as `value`. */
+/** An event as it is shown. One skill's levels from one sync share a row, that of the highest. */
 export type FeedRow = FeedEvent & { count: number };
 
 export type FeedFilter = "mine" | "everyone";
 
-/** Every race and rivalry on a phone is its user's, whoever is "me" now. */
-export const CONTEST_TYPES: readonly EventType[] = ["raceResult", "leadChange"];
-
 const BY_NOTABILITY: readonly EventType[] = ["raceResult", "leadChange", "milestone", "levelUp"];
 
+/** My own achievements, and the races and rivalries that I am in. */
 export function isMyEvent(event: FeedEvent, meId: string | null): boolean {
-  return CONTEST_TYPES.includes(event.type) || (meId !== null && event.playerId === meId);
+  return meId !== null && playerIdsOf(event).includes(meId);
 }
 
 /** Newest first. Rows of one moment keep the order that their events came in. */
 export function feedRows(events: readonly FeedEvent[]): FeedRow[] {
   const rows = new Map<string, FeedRow>();
   for (const event of events) {
-    const { type, playerId, playerName, skillKey, occurredAt } = event;
-    const key =
-      type === "levelUp" ? `${playerId ?? playerName}|${skillKey}|${occurredAt}` : event.id;
+    if (event.type !== "levelUp") {
+      rows.set(event.id, { ...event, count: 1 });
+      continue;
+    }
+    const key = `${event.playerId ?? event.playerName}|${event.skillKey}|${event.occurredAt}`;
     const row = rows.get(key);
-    const highest = row && row.value > event.value ? row : event;
+    const highest = row?.type === "levelUp" && row.level > event.level ? row : event;
     rows.set(key, { ...highest, count: (row?.count ?? 0) + 1 });
   }
   return [...rows.values()].sort((one, other) => other.occurredAt - one.occurredAt);
@@ -35,8 +36,10 @@ export function withoutKnown(
   known: readonly FeedEvent[],
 ): FeedEvent[] {
   if (shared.length === 0) return [];
-  const identify = ({ playerName, type, skillKey, value }: FeedEvent): string =>
-    `${nameKeyOf(playerName)}|${type}|${skillKey}|${value}`;
+  const identify = (event: FeedEvent): string =>
+    isAchievement(event)
+      ? JSON.stringify([nameKeyOf(event.playerName), compactAchievement(event)])
+      : event.id;
   const seen = new Set(known.map(identify));
   return shared.filter((event) => !seen.has(identify(event)) && seen.add(identify(event)));
 }

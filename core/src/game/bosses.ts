@@ -1,6 +1,7 @@
 /** A boss's name as the hiscores spell it, so that one we have never heard of can be shown. */
-export type BossKey = string;
+export type BossKey = string & { readonly keyOf?: "boss" };
 
+/** Gives the order and the spelling. A boss that is missing here still works. */
 export const KNOWN_BOSSES: readonly BossKey[] = [
   "Abyssal Sire",
   "Alchemical Hydra",
@@ -74,28 +75,4 @@ export const KNOWN_BOSSES: readonly BossKey[] = [
   "Yama",
   "Zalcano",
   "Zulrah",
-];
-
-/** Clues, points and ratings, which the hiscores list beside the bosses. */
-export const OTHER_ACTIVITIES: readonly string[] = [
-  "Grid Points",
-  "League Points",
-  "Deadman Points",
-  "Bounty Hunter - Hunter",
-  "Bounty Hunter - Rogue",
-  "Bounty Hunter (Legacy) - Hunter",
-  "Bounty Hunter (Legacy) - Rogue",
-  "Clue Scrolls (all)",
-  "Clue Scrolls (beginner)",
-  "Clue Scrolls (easy)",
-  "Clue Scrolls (medium)",
-  "Clue Scrolls (hard)",
-  "Clue Scrolls (elite)",
-  "Clue Scrolls (master)",
-  "LMS - Rank",
-  "PvP Arena - Rank",
-  "Soul Wars Zeal",
-  "Rifts closed",
-  "Colosseum Glory",
-  "Collections Logged",
 ];

@@ -1,5 +1,5 @@
 /** A skill's name in lower case. Any string can be one: the game adds skills. */
-export type SkillKey = string;
+export type SkillKey = string & { readonly keyOf?: "skill" };
 
 /** The hiscores' first row. It holds the totals, hidden skills included, and is not a skill. */
 export const OVERALL = "overall";

@@ -27,18 +27,24 @@ export function createHttpSource({ baseUrl, get, now }: HttpSourceOptions): Hisc
   return {
     async lookUp(name, table): Promise<Lookup> {
       const reply = await get(hiscoresUrl(baseUrl, name, table)).catch(() => null);
-      if (reply?.status === 404) return { kind: "notFound" };
-      if (reply?.status === 429) {
-        return { kind: "rateLimited", retryAfterMs: readRetryAfter(reply.retryAfter, now()) };
-      }
-      const stats = reply?.status === 200 ? readReply(reply.body) : null;
-      return stats ? { kind: "found", stats, table } : { kind: "error" };
+      return lookupOf(reply, table, now());
     },
   };
 }
 
+export function lookupOf(reply: HttpReply | null, table: HiscoreTable, now: number): Lookup {
+  if (!reply) return { kind: "error" };
+  if (reply.status === 404) return { kind: "notFound" };
+  const stats = reply.status === 200 ? readReply(reply.body) : null;
+  if (stats) return { kind: "found", stats, table };
+
+  const retryAfterMs = readRetryAfter(reply.retryAfter, now);
+  const isLimit = reply.status === 429 || retryAfterMs !== null;
+  return isLimit ? { kind: "rateLimited", retryAfterMs } : { kind: "error" };
+}
+
 /** The header holds either seconds or a date. */
-function readRetryAfter(header: string | null, now: number): number | null {
+export function readRetryAfter(header: string | null, now: number): number | null {
   if (header === null) return null;
   const waitMs = /^\d+$/.test(header) ? Number(header) * SECOND_MS : Date.parse(header) - now;
   return Number.isFinite(waitMs) ? Math.max(0, waitMs) : null;

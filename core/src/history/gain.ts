@@ -1,68 +1,76 @@
-import { DAY_MS, HOUR_MS } from "../time/index.ts";
-import type { SeriesPoint } from "./snapshot.ts";
+import { bisector } from "d3-array";
 
-export const RANGES = ["7d", "30d", "all"] as const;
-export type Range = (typeof RANGES)[number];
+import { DAY_MS } from "../time/index.ts";
+import type { Series, SeriesPoint } from "./series.ts";
+import type { TimeWindow } from "./window.ts";
 
-const RANGE_LENGTH_MS: Record<Range, number> = {
-  "7d": 7 * DAY_MS,
-  "30d": 30 * DAY_MS,
-  all: Infinity,
-};
+/** Players are read about daily, so the reading nearest a window's end often lies outside it. */
+export const GAIN_REACH_MS = 2 * DAY_MS;
 
-/** Players are synced about daily, so the reading nearest a range's start often lies before it. */
-const TREND_LOOK_BACK_MS = 2 * DAY_MS;
-const MIN_TREND_SPAN_MS = HOUR_MS;
-
-/** Ranges roll by whole 24-hour days, so daylight saving does not move them. */
-export function rangeStart(range: Range, now: number): number {
-  return now - RANGE_LENGTH_MS[range];
-}
-
-/** The earliest moment that `trendGain` can use: read history from here. */
-export function trendHorizon(range: Range, now: number): number {
-  return rangeStart(range, now) - TREND_LOOK_BACK_MS;
-}
-
-export type Gain = {
+/** `from` and `to` are the moments that the gain really runs between. */
+export type Gain = TimeWindow & {
+  /** XP or a count. Never negative. */
   amount: number;
-  /** The moments that the gain really runs between. */
-  from: number;
-  to: number;
+  levels: number;
   first: SeriesPoint;
   last: SeriesPoint;
 };
 
-/** A chart's gain: it looks only inside the range, so that it matches the line. */
-export function chartGain(points: readonly SeriesPoint[], range: Range, now: number): Gain | null {
-  const start = rangeStart(range, now);
-  return gainNearest(points, start, start);
+/** A moment at which the value is known: any from a point's `takenAt` to its `confirmedAt`. */
+export type KnownMoment = { at: number; index: number; point: SeriesPoint };
+
+const byTakenAt = bisector((point: SeriesPoint) => point.takenAt);
+
+/** The one gain that every screen shows. Null means "not enough history", which is not zero. */
+export function gainBetween(series: Series, { from, to }: TimeWindow): Gain | null {
+  const reach = { from: from - GAIN_REACH_MS, to: to + GAIN_REACH_MS };
+  const [start, end] = [nearestKnown(series, from, reach), nearestKnown(series, to, reach)];
+  if (!start || !end || start.at >= end.at) return null;
+
+  const [first, last] = [start.point, end.point];
+  let [amount, levels, before] = [0, 0, first];
+  for (const point of series.slice(start.index + 1, end.index + 1)) {
+    if (!point.isBaseline) {
+      amount += point.value - before.value;
+      levels += point.level - before.level;
+    }
+    before = point;
+  }
+  [amount, levels] = [Math.max(0, amount), Math.max(0, levels)];
+  return { from: start.at, to: end.at, amount, levels, first, last };
 }
 
-/** A rivalry's or a clan's gain. Null means "not enough history", which is not zero. */
-export function trendGain(points: readonly SeriesPoint[], range: Range, now: number): Gain | null {
-  return trendGainSince(points, rangeStart(range, now));
+export function nearestKnown(
+  series: Series,
+  moment: number,
+  reach: TimeWindow,
+): KnownMoment | null {
+  const candidate = (index: number): KnownMoment | null => {
+    const point = series[index];
+    if (!point) return null;
+    const at = Math.max(point.takenAt, Math.min(point.confirmedAt, moment));
+    return at >= reach.from && at <= reach.to ? { at, index, point } : null;
+  };
+  const next = byTakenAt.right(series, moment);
+  const [before, after] = [candidate(next - 1), candidate(next)];
+  return before && after && after.at - moment < moment - before.at ? after : (before ?? after);
 }
 
-export function trendGainSince(points: readonly SeriesPoint[], start: number): Gain | null {
-  const gain = gainNearest(points, start, start - TREND_LOOK_BACK_MS);
-  return gain && gain.to - gain.from >= MIN_TREND_SPAN_MS ? gain : null;
+/** The point whose value held at a moment, never a later one. */
+export function pointAt(series: Series, moment: number): SeriesPoint | null {
+  return series[byTakenAt.right(series, moment) - 1] ?? null;
 }
 
-/** From the known moment nearest `start`, but none before `earliest`, to the latest one. */
-function gainNearest(points: readonly SeriesPoint[], start: number, earliest: number): Gain | null {
-  const last = points.at(-1);
-  const next = points.findIndex((point) => point.confirmedAt >= start);
-  const after = points[next];
-  if (!last || !after) return null;
+/** Where a gain misses over a day at its window's start: the older reading to offer as "Since". */
+export function olderStart(series: Series, window: TimeWindow): number | null {
+  const gain = gainBetween(series, window);
+  if (gain && gain.from - window.from <= DAY_MS) return null;
 
-  const afterMoment = Math.max(after.takenAt, start);
-  const before = points[next - 1];
-  const startsBefore =
-    before !== undefined &&
-    before.confirmedAt >= earliest &&
-    start - before.confirmedAt < afterMoment - start;
-  const first = startsBefore ? before : after;
-  const from = startsBefore ? before.confirmedAt : afterMoment;
-  return { amount: Math.max(0, last.value - first.value), from, to: last.confirmedAt, first, last };
+  const older = pointAt(series, window.from)?.confirmedAt;
+  return older !== undefined && gainBetween(series, { ...window, from: older }) ? older : null;
+}
+
+/** A gain made in less than a day is not stretched to one. */
+export function gainPerDay({ amount, from, to }: Gain): number {
+  return Math.round(amount / Math.max(1, (to - from) / DAY_MS));
 }

@@ -1,13 +1,22 @@
-import { nameKeyOf, tidyName, type SkillKey, type SkillStat, type Stats } from "../game/index.ts";
+import { nameKeyOf, tidyName, type Stats } from "../game/index.ts";
 import type { HiscoreTable } from "../hiscores/index.ts";
 import type { Snapshot } from "../history/index.ts";
+import type { Hold, SkillMarks } from "./doubt.ts";
 
 export const MAX_TRACKED_PLAYERS = 200;
 
 export const SYNC_STATES = ["ok", "notFound", "error"] as const;
 export type SyncState = (typeof SYNC_STATES)[number];
 
-export type SkillMarks = Record<SkillKey, Pick<SkillStat, "level" | "xp">>;
+/** What a successful look-up gave. */
+export type Reading = {
+  stats: Stats;
+  table: HiscoreTable;
+  askedAt: number;
+  readAt: number;
+  /** The saved stats came from a frozen row, so the step up to these is no gain. */
+  isBaseline: boolean;
+};
 
 export type TrackedPlayer = {
   id: string;
@@ -18,10 +27,11 @@ export type TrackedPlayer = {
   /** Came with a clan, and is not tracked in their own right. */
   clanOnly: boolean;
 
-  /** The board that the ranks belong to. */
-  board: HiscoreTable;
-  mainBoardTriedAt: number | null;
-  /** When `stats` was read. */
+  /** The table that the ranks belong to. */
+  table: HiscoreTable;
+  mainTableTriedAt: number | null;
+  /** When `stats` was asked for, and when it was read. */
+  askedAt: number | null;
   lastSyncedAt: number | null;
   lastAttemptAt: number | null;
   /** How the last attempt went. */
@@ -35,11 +45,22 @@ export type TrackedPlayer = {
   lastReal: SkillMarks;
   /** The highest values reached, for skills that have since fallen, so no event is made twice. */
   peaks: SkillMarks;
-  /** A reading with less XP than before, kept out of the history until the user accepts it. */
-  heldBack: Stats | null;
-  /** When to look again for a manual snapshot that was answered from an earlier reading. */
-  recheckAt: number | null;
+  /** When a count or the clock last went backwards. History near it is read from further back. */
+  lastSetbackAt: number | null;
+  /** A reading that may be someone else's, kept out of the history until the user decides. */
+  held: (Reading & Hold) | null;
 };
+
+export const NO_HISTORY = {
+  askedAt: null,
+  lastSyncedAt: null,
+  stats: null,
+  latest: null,
+  snapshotCount: 0,
+  lastReal: {},
+  peaks: {},
+  lastSetbackAt: null,
+} satisfies Partial<TrackedPlayer>;
 
 export function newPlayer(
   id: string,
@@ -48,23 +69,17 @@ export function newPlayer(
   clanOnly = false,
 ): TrackedPlayer {
   return {
+    ...NO_HISTORY,
     id,
     name: tidyName(name),
     nameKey: nameKeyOf(name),
     addedAt,
     clanOnly,
-    board: "main",
-    mainBoardTriedAt: null,
-    lastSyncedAt: null,
+    table: "main",
+    mainTableTriedAt: null,
     lastAttemptAt: null,
     syncState: "ok",
-    stats: null,
-    latest: null,
-    snapshotCount: 0,
-    lastReal: {},
-    peaks: {},
-    heldBack: null,
-    recheckAt: null,
+    held: null,
   };
 }
 

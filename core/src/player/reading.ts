@@ -1,96 +1,99 @@
 import { achievementsBetween, type EventDraft } from "../feed/index.ts";
-import { isHidden, ownValue, visibleSkill, type SkillKey, type Stats } from "../game/index.ts";
-import type { Snapshot } from "../history/index.ts";
-import { MINUTE_MS, isWithin } from "../time/index.ts";
-import type { SkillMarks, TrackedPlayer } from "./player.ts";
+import {
+  METRIC_KINDS,
+  figuresOf,
+  metricsOf,
+  ownValue,
+  visibleSkill,
+  type SkillKey,
+  type Stats,
+} from "../game/index.ts";
+import type { Snapshot, SnapshotSource } from "../history/index.ts";
+import { findDoubt, hasLessXp, lastRealValue, type SkillMarks } from "./doubt.ts";
+import type { Reading, TrackedPlayer } from "./player.ts";
 
-/** A look that comes later than this, say after the app was closed, is an ordinary sync. */
-const RECHECK_GRACE_MS = 2 * MINUTE_MS;
-
-export type PlayerUpdate = {
-  player: TrackedPlayer;
-  events: EventDraft[];
-};
+export type PlayerUpdate = { player: TrackedPlayer; events: EventDraft[] };
 
 export type ReadingOptions = {
-  at: number;
   /** The id for a snapshot, should one be made. */
   snapshotId: string;
-  /** Store a snapshot whether or not anything changed. */
-  manual?: boolean;
-  /** The user has accepted these stats although they hold less XP than before. */
-  acceptLower?: boolean;
+  /** A manual snapshot is stored whether or not anything changed. */
+  source?: SnapshotSource;
+  /** The user has said that these stats are the player's own. */
+  isConfirmed?: boolean;
 };
 
 /** What a successful look-up does to a player's record, history and feed. */
 export function applyReading(
   player: TrackedPlayer,
-  stats: Stats,
-  options: ReadingOptions,
+  reading: Reading,
+  { snapshotId: id, source = "auto", isConfirmed = false }: ReadingOptions,
 ): PlayerUpdate {
-  const { at, snapshotId, manual = false, acceptLower = false } = options;
-  const attempted = { ...player, lastAttemptAt: at, syncState: "ok" as const, recheckAt: null };
-  if (!acceptLower && hasLessXp(stats, player)) {
-    return { player: { ...attempted, heldBack: stats }, events: [] };
+  const { stats, table, askedAt, readAt, isBaseline } = reading;
+  const answered: TrackedPlayer = { ...player, lastAttemptAt: readAt, syncState: "ok" };
+  const isTrusted = isConfirmed || (isBaseline && !hasLessXp(player, stats));
+  const doubt = isTrusted ? null : findDoubt(player, stats, readAt);
+  if (doubt) {
+    const since = player.held?.doubt === doubt ? player.held.since : readAt;
+    return { player: { ...answered, held: { ...reading, doubt, since } }, events: [] };
   }
 
   const { latest } = player;
-  const synced = {
-    ...attempted,
-    ...marksAfter(player, stats),
-    stats,
-    lastSyncedAt: at,
-    heldBack: null,
-  };
-  if (latest && !manual && haveSameValues(latest, stats)) {
-    const confirmed = { ...latest, confirmedAt: Math.max(latest.takenAt, at) };
-    return { player: { ...synced, latest: confirmed }, events: [] };
+  const accepted = { table, askedAt, held: null };
+  // After the clock went back, a snapshot of its own keeps this date from replacing another.
+  if (latest && source === "auto" && readAt >= latest.confirmedAt && isUnchanged(latest, stats)) {
+    const confirmed = { latest: confirm(latest, reading), stats, lastSyncedAt: readAt };
+    return { player: { ...answered, ...confirmed, ...accepted }, events: [] };
   }
 
-  const events = eventsOf(player, stats, at);
-  const taken = { ...stats, playerId: player.id, takenAt: at, confirmedAt: at };
-  if (latest && !manual && isRecheck(player, at)) {
-    const broughtUpToDate = { ...latest, ...taken };
-    return { player: { ...synced, latest: broughtUpToDate }, events };
-  }
+  const snapshot = { ...stats, id, takenAt: readAt, confirmedAt: readAt, source, isBaseline };
+  const update = addSnapshot(answered, snapshot);
+  return { ...update, player: { ...update.player, ...accepted } };
+}
 
-  const snapshot: Snapshot = { ...taken, id: snapshotId, source: manual ? "manual" : "auto" };
+/** Makes a snapshot the player's latest. Replaying a history through it gives the same events again. */
+export function addSnapshot(player: TrackedPlayer, snapshot: Snapshot): PlayerUpdate {
+  const { skills, bosses, activities, takenAt, confirmedAt } = snapshot;
+  const { latest, lastSetbackAt } = player;
+  const isSetback = latest && (takenAt < latest.confirmedAt || hasLowerCount(latest, snapshot));
   return {
-    player: { ...synced, latest: snapshot, snapshotCount: player.snapshotCount + 1 },
-    events,
+    player: {
+      ...player,
+      ...marksAfter(player, snapshot),
+      stats: { skills, bosses, activities },
+      latest: snapshot,
+      snapshotCount: player.snapshotCount + 1,
+      askedAt: confirmedAt,
+      lastSyncedAt: confirmedAt,
+      lastSetbackAt: isSetback ? Math.max(takenAt, latest.confirmedAt) : lastSetbackAt,
+    },
+    events: snapshot.isBaseline ? [] : eventsOf(player, snapshot),
   };
-}
-
-/** True where any skill has less XP than its last real value: a rollback, or another person. */
-export function hasLessXp(stats: Stats, player: TrackedPlayer): boolean {
-  return Object.entries(stats.skills).some(
-    ([key, stat]) => !isHidden(stat) && stat.xp < (lastRealValue(player, key)?.xp ?? 0),
-  );
-}
-
-export function lastRealValue(
-  player: TrackedPlayer,
-  key: SkillKey,
-): SkillMarks[string] | undefined {
-  return visibleSkill(player.stats, key) ?? ownValue(player.lastReal, key);
-}
-
-function isRecheck({ recheckAt }: TrackedPlayer, at: number): boolean {
-  return isWithin(recheckAt, RECHECK_GRACE_MS, at);
 }
 
 /** Ranks drift without play, and a boss that arrives with no kills is no news. */
-function haveSameValues(one: Stats, other: Stats): boolean {
-  const kills = (stats: Stats, key: string): number =>
-    Math.max(0, ownValue(stats.bosses, key)?.kills ?? 0);
-  return (
-    Object.keys({ ...one.skills, ...other.skills }).every((key) => {
-      const [first, second] = [visibleSkill(one, key), visibleSkill(other, key)];
-      return first?.xp === second?.xp && first?.level === second?.level;
-    }) &&
-    Object.keys({ ...one.bosses, ...other.bosses }).every(
-      (key) => kills(one, key) === kills(other, key),
-    )
+function isUnchanged(before: Stats, after: Stats): boolean {
+  return METRIC_KINDS.flatMap((kind) => metricsOf(kind, [before, after])).every((metric) => {
+    const [from, to] = [figuresOf(before, metric), figuresOf(after, metric)];
+    return (from.value ?? 0) === (to.value ?? 0) && from.level === to.level;
+  });
+}
+
+/** A count that is first known as 0 has been 0 all along, and its first kills are then a gain. */
+function confirm(snapshot: Snapshot, { stats, readAt }: Reading): Snapshot {
+  const withZeros = (field: "bosses" | "activities"): Stats["bosses"] => ({
+    ...snapshot[field],
+    ...Object.fromEntries(Object.entries(stats[field]).filter(([, { count }]) => count === 0)),
+  });
+  const counts = { bosses: withZeros("bosses"), activities: withZeros("activities") };
+  return { ...snapshot, ...counts, confirmedAt: readAt };
+}
+
+function hasLowerCount(before: Stats, after: Stats): boolean {
+  return (["bosses", "activities"] as const).some((field) =>
+    Object.entries(before[field]).some(
+      ([key, { count }]) => count > Math.max(0, ownValue(after[field], key)?.count ?? 0),
+    ),
   );
 }
 
@@ -120,12 +123,12 @@ function marksAfter(
 }
 
 /** A skill's first real value is a baseline, and so makes no event. */
-function eventsOf(player: TrackedPlayer, stats: Stats, occurredAt: number): EventDraft[] {
-  const about = { playerId: player.id, playerName: player.name, occurredAt };
-  return Object.entries(stats.skills)
-    .flatMap(([key, stat]) => {
-      const from = highestValue(player, key);
-      return from && !isHidden(stat) ? achievementsBetween(key, from, stat) : [];
+function eventsOf(player: TrackedPlayer, snapshot: Snapshot): EventDraft[] {
+  const achiever = { playerId: player.id, playerName: player.name };
+  return Object.keys(snapshot.skills)
+    .flatMap((key) => {
+      const [from, to] = [highestValue(player, key), visibleSkill(snapshot, key)];
+      return from && to ? achievementsBetween(key, from, to, achiever) : [];
     })
-    .map((event) => ({ ...event, ...about, opponent: null, subjectId: null, outcome: null }));
+    .map((achievement) => ({ ...achievement, occurredAt: snapshot.takenAt }));
 }

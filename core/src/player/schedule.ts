@@ -1,6 +1,10 @@
-import { HISCORE_TABLES, LOOKUP_INTERVAL_MS, type HiscoreTable } from "../hiscores/index.ts";
-import { DAY_MS, isWithin } from "../time/index.ts";
+import { LOOKUP_INTERVAL_MS } from "../hiscores/index.ts";
+import { HOUR_MS, MINUTE_MS, isWithin } from "../time/index.ts";
 import type { TrackedPlayer } from "./player.ts";
+
+/** Under a day, so that a visit at about the same time each evening skips none. */
+export const DAILY_SYNC_MS = 20 * HOUR_MS;
+const MAX_BACK_OFF_MS = 15 * MINUTE_MS;
 
 /** When the player may next be looked up, or null if they may be now. */
 export function coolsDownAt({ lastAttemptAt }: TrackedPlayer, now: number): number | null {
@@ -9,21 +13,36 @@ export function coolsDownAt({ lastAttemptAt }: TrackedPlayer, now: number): numb
     : null;
 }
 
-/** False after a failure, and where the app was closed before the reply came. */
-export function wasLastAttemptAnswered(player: TrackedPlayer): boolean {
-  const wasRead = player.lastSyncedAt === player.lastAttemptAt || player.heldBack !== null;
-  return player.syncState === "ok" && wasRead;
+/** A minute after the first failure, and twice as long after each further one. */
+export function backOffMs(failures: number): number {
+  return Math.min(MAX_BACK_OFF_MS, LOOKUP_INTERVAL_MS * 2 ** (failures - 1));
 }
 
-/** A player who has been read, or was not found, waits a day. One whose call failed does not. */
 export function isDueDailySync(player: TrackedPlayer, now: number): boolean {
-  const isSettled = player.syncState === "notFound" || player.heldBack !== null;
-  return !isWithin(isSettled ? player.lastAttemptAt : player.lastSyncedAt, DAY_MS, now);
+  return player.syncState === "error" || !isWithin(player.lastAttemptAt, DAILY_SYNC_MS, now);
 }
 
-/** Low ironmen can be missing from the main board, so they are tried there only once a day. */
-export function tablesToTry(player: TrackedPlayer, now: number): readonly HiscoreTable[] {
-  if (player.stats === null || player.syncState === "notFound") return HISCORE_TABLES;
-  if (player.board === "main") return ["main"];
-  return isWithin(player.mainBoardTriedAt, DAY_MS, now) ? ["ironman"] : HISCORE_TABLES;
+/**
+ * Whoever was tried longest ago goes first. Those whose last call failed take every other place: at
+ * the back, a rate limit would hit the same ones each time, and at the front they could stop the run.
+ */
+export function inSyncOrder(players: readonly TrackedPlayer[]): TrackedPlayer[] {
+  const oldestFirst = [...players].sort((a, b) => (a.lastAttemptAt ?? 0) - (b.lastAttemptAt ?? 0));
+  const failed = oldestFirst.filter(({ syncState }) => syncState === "error");
+  const others = oldestFirst.filter(({ syncState }) => syncState !== "error");
+  return [...others.flatMap((player) => [player, ...failed.splice(0, 1)]), ...failed];
+}
+
+/** Why a player's figures are not moving. */
+export type Trouble = "notAnswering" | "notFound" | "held";
+
+export function troubleOf({ syncState, held }: TrackedPlayer): Trouble | null {
+  if (syncState === "notFound") return "notFound";
+  if (held) return "held";
+  return syncState === "error" ? "notAnswering" : null;
+}
+
+/** The player's trouble may not pass until the user edits their name or answers a question. */
+export function needsUser({ syncState, held }: TrackedPlayer): boolean {
+  return syncState === "notFound" || held !== null;
 }

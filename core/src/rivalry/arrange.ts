@@ -9,11 +9,11 @@ export type RowOrder = (typeof ROW_ORDERS)[number];
 const GAP_WEIGHT: Record<RowOrder, number> = { game: 0, closest: 1, biggest: -1 };
 
 /** Ties show under "all" only, where bosses that neither player has killed come last. */
-export function arrangeRows(
-  rows: readonly ComparedRow[],
+export function arrangeRows<Row extends ComparedRow>(
+  rows: readonly Row[],
   filter: RowFilter,
   order: RowOrder,
-): ComparedRow[] {
+): Row[] {
   return rows
     .map((row, position) => ({ row, position }))
     .filter(({ row }) => filter === "all" || row.outcome === filter)

@@ -1,4 +1,4 @@
-import { MAX_LEVEL, MAX_SKILL_XP, xpForLevel } from "../game/index.ts";
+import { MAX_LEVEL, MAX_SKILL_XP, xpForLevel, type SkillMetric } from "../game/index.ts";
 import { arrangeRows } from "./arrange.ts";
 import type { ComparedRow } from "./compare.ts";
 import type { Side } from "./rivalry.ts";
@@ -14,8 +14,8 @@ export function amountToOvertake(row: ComparedRow): number | null {
 
 /** The skills nearest to changing hands, in my favour and against me. */
 export function closestToFlipping(
-  skills: readonly ComparedRow[],
-): Record<"take" | "defend", ComparedRow[]> {
+  skills: readonly ComparedRow<SkillMetric>[],
+): Record<"take" | "defend", ComparedRow<SkillMetric>[]> {
   const open = skills.filter((row) => amountToOvertake(row) !== null);
   return {
     take: arrangeRows(open, "losing", "closest").slice(0, CLOSEST_COUNT),

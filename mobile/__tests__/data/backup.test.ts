@@ -123,7 +123,7 @@ describe("export, delete all, restore", () => {
 
     await restoreBackup(file);
     expectSameValues(storage.values, entries);
-    expect(useTracker.getState()).toEqual({ ...before, feedRevision: feedRevision + 2 });
+    expect(useTracker.getState()).toEqual({ ...before, feedRevision });
     return file;
   }
 
@@ -149,7 +149,7 @@ describe("export, delete all, restore", () => {
   });
 
   test("leaves out a damaged value, so that the rest can still be restored", async () => {
-    const damaged = [CHUNK_KEY, "feed/0"].map((key) => [spacePrefix(1) + key, "{broken"]);
+    const damaged = [CHUNK_KEY, "events/0"].map((key) => [spacePrefix(1) + key, "{broken"]);
     const backup = await backupOf([...SAVED, ...damaged]);
     expect(useTracker.getState().problem).toBe("damaged");
 
@@ -178,7 +178,7 @@ describe("a restore refuses, and keeps the old data whole", () => {
   test.each([
     ["an empty file", "notBackup", () => ""],
     ["other JSON", "notBackup", () => '{"format":"other","version":1}\n'],
-    ["a newer version", "newer", () => '{"format":"rivalry-tracker-backup","version":2}\n'],
+    ["a newer version", "newer", () => '{"format":"rivalry-tracker-backup","version":3}\n'],
     ["a file with no closing line", "damaged", (text) => text.replace(/[^\n]+\n$/, "")],
     ["a changed digit", "damaged", (text) => text.replace('"targetXp":1000', '"targetXp":2000')],
     ["two backups in one file", "damaged", (text) => text + text],
@@ -187,7 +187,10 @@ describe("a restore refuses, and keeps the old data whole", () => {
 
   test.each([
     ["a key that is not ours", (values) => [...values, ["../root", {}]]],
-    ["a journal", (values) => [...values, ["journal", [["index", false]]]]],
+    [
+      "a journal",
+      (values) => [...values, ["changes/0", { partCount: 1, changes: [["index", null]] }]],
+    ],
     [
       "a stranger's history",
       (values) => [...values, ["history/x/0", new Map(values).get(CHUNK_KEY)]],
@@ -300,7 +303,7 @@ test("a backup made by release 1.0.0 restores", async () => {
   expect(snapshots.map(({ skills }) => skills.fishing.xp)).toEqual([700_000, 710_000, 750_000]);
   expect([...clans.values()]).toMatchObject([{ name: "Bog Lanterns" }]);
   expect([...races.values()]).toMatchObject([{ status: "finished", winnerName: "Moss Otter" }]);
-  expect(settings.notify).toMatchObject({ levelUp: true, milestone: false });
+  expect(settings.mutedTypes).toEqual(["milestone"]);
   const { events } = await readFeedSlice(disk, feedPages, "everyone", null);
   expect(events.map(({ type }) => type)).toEqual(["leadChange", "raceResult", "levelUp"]);
 });

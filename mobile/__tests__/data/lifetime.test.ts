@@ -13,7 +13,7 @@ import { planRename, renamePlayer } from "@/data/players/renamePlayer";
 import { createRace } from "@/data/races";
 import { startRivalry } from "@/data/rivalries";
 import { syncOnOpen } from "@/data/sync/automatic";
-import { syncPlayers } from "@/data/sync/syncRun";
+import { syncPlayers } from "@/data/sync/syncPlayers";
 
 import { START, openPhone, player, rest, skip, snapshotsOf, state, storedEvents } from "./phone";
 

@@ -1,16 +1,20 @@
 import { createHttpSource, HISCORES_TIMEOUT_MS } from "@rivalry/core/hiscores";
+import { gainBetween, rangeWindow } from "@rivalry/core/history";
 import { HiscoresStandIn } from "@rivalry/testing/hiscores";
 import { MemoryStore } from "@rivalry/testing/memoryStore";
 import { openInNode } from "@rivalry/testing/nodePhone";
 import { savedEntries } from "@rivalry/testing/savedData";
-import { afterEach, beforeEach, vi } from "vitest";
+import { onlineManager } from "@tanstack/react-query";
+import { afterEach, beforeEach, expect, vi } from "vitest";
 
+import { readHistories } from "@/data/history/historyCache";
 import { closeTracker } from "@/data/open";
 import { addPlayer, findByName } from "@/data/players/addPlayer";
 import { currentDatabase } from "@/data/database";
 import { readSnapshots } from "@/data/storage/archive";
 import { useTracker } from "@/data/store";
-import { syncPlayers } from "@/data/sync/syncRun";
+import { doDueWork } from "@/data/sync/automatic";
+import { syncPlayers } from "@/data/sync/syncPlayers";
 
 export { storedEvents } from "@rivalry/testing/nodePhone";
 
@@ -19,9 +23,15 @@ export const START = Date.parse("2027-01-06T12:00:00Z");
 beforeEach(
   () => void vi.useFakeTimers({ now: START, toFake: ["Date", "setTimeout", "clearTimeout"] }),
 );
+
+/** What would have gone to the crash reports. */
+export const reported = [];
+
 afterEach(() => {
   closeTracker("loading");
   vi.useRealTimers();
+  const isBug = ({ name }) => name !== "StorageError" && name !== "DamagedValueError";
+  expect(reported.splice(0).filter(isBug)).toEqual([]);
 });
 
 export const state = () => useTracker.getState();
@@ -32,6 +42,25 @@ export const snapshotsOf = (name) => readSnapshots(currentDatabase().disk, playe
 /** Lets work that nobody awaits, such as a sweep, come to its end. */
 export const rest = () => new Promise((resolve) => setImmediate(resolve));
 
+/** Leaves the app open for this long. */
+export async function stayOpen(ms) {
+  for (let passed = 0; passed < ms; passed += 1_000) {
+    await vi.advanceTimersByTimeAsync(1_000);
+    await doDueWork();
+  }
+  await rest();
+}
+
+export async function seriesOf(name, metric, from = -Infinity) {
+  return (await readHistories([player(name)], from)).get(player(name).id).series(metric);
+}
+
+/** The gain that a screen would show. */
+export async function gainOf(name, metric, range = "all") {
+  const window = rangeWindow(range, Date.now());
+  return gainBetween(await seriesOf(name, metric, window.from), window);
+}
+
 /** The real data layer, on a storage in memory and stand-in hiscores. */
 export async function openPhone(saved = undefined) {
   const hiscores = new HiscoresStandIn();
@@ -39,7 +68,12 @@ export async function openPhone(saved = undefined) {
   const phone = {
     hiscores,
     storage: new MemoryStore(saved ? savedEntries(saved, hiscores) : []),
-    isOffline: false,
+    get isOffline() {
+      return !onlineManager.isOnline();
+    },
+    set isOffline(isOffline) {
+      onlineManager.setOnline(!isOffline);
+    },
 
     /** Opens whatever is stored now. Work left over from before can no longer reach the storage. */
     async restart(entries = phone.storage.values) {
@@ -49,6 +83,7 @@ export async function openPhone(saved = undefined) {
         phone.storage,
         createHttpSource({ baseUrl: "", get, now: Date.now }),
         () => phone.isOffline,
+        (error) => reported.push(error),
       );
       await rest();
     },
@@ -60,7 +95,6 @@ export async function openPhone(saved = undefined) {
 
     pull: (...names) =>
       syncPlayers(
-        "test",
         names.map((name) => player(name).id),
         { asked: true },
       ),
@@ -69,9 +103,11 @@ export async function openPhone(saved = undefined) {
     async play(name, stats) {
       skip(60_000);
       hiscores.set(name, stats);
-      return [...(await phone.pull(name)).attempts.values()][0];
+      const outcome = await phone.pull(name);
+      return player(name).held ? "held" : outcome;
     },
   };
+  phone.isOffline = false;
   await phone.restart();
   return phone;
 }

@@ -100,7 +100,7 @@ test("neither a first snapshot nor an ironman's arrival on the main board makes 
   await submitName("add-player", "Moss Otter");
   await tap("Feed");
   await syncWith("Moss Otter", fisher(69), ["main", "ironman"]);
-  expect(world.hiscores.requestsFor("Moss Otter").map(({ board }) => board)).toEqual([
+  expect(world.hiscores.requestsFor("Moss Otter").map(({ table }) => table)).toEqual([
     "main",
     "ironman",
     "main",

@@ -1,5 +1,5 @@
 import type { Medal } from "@rivalry/core/clan";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import Svg, { Circle, Path, Text } from "react-native-svg";
 
 import { palette, typeface, type Tone } from "@/constants/theme";
@@ -12,13 +12,7 @@ export const MEDAL_TONES: Record<Medal, Tone> = {
 const NUMBERS: Record<Medal, number> = { gold: 1, silver: 2, bronze: 3 };
 
 /** A medal on its ribbon. It carries its number, so that colour is not all there is to go by. */
-export const MedalMark = memo(function MedalMark({
-  medal,
-  size,
-}: {
-  medal: Medal;
-  size: number;
-}): ReactNode {
+export function MedalMark({ medal, size }: { medal: Medal; size: number }): ReactNode {
   const color = palette[MEDAL_TONES[medal]];
   return (
     <Svg aria-hidden width={size} height={size * 1.2} viewBox="0 0 40 48">
@@ -46,4 +40,4 @@ export const MedalMark = memo(function MedalMark({
       </Text>
     </Svg>
   );
-});
+}

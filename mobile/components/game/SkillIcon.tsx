@@ -1,5 +1,4 @@
-import { OVERALL, isKnownSkill, type KnownSkill, type SkillKey } from "@rivalry/core/game";
-import type { RowRef } from "@rivalry/core/history";
+import { OVERALL, isKnownSkill, type KnownSkill, type SkillKey, Metric } from "@rivalry/core/game";
 import type { LucideIcon } from "lucide-react-native";
 import Anvil from "lucide-react-native/icons/anvil";
 import Axe from "lucide-react-native/icons/axe";
@@ -28,7 +27,7 @@ import Sword from "lucide-react-native/icons/sword";
 import Swords from "lucide-react-native/icons/swords";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { palette, tints } from "@/constants/theme";
 
@@ -70,18 +69,12 @@ export function skillTint(key: SkillKey): string {
   return lookOf(key).tint;
 }
 
-export const SkillIcon = memo(function SkillIcon({
-  skill,
-  size = 18,
-}: {
-  skill: SkillKey;
-  size?: number;
-}): ReactNode {
+export function SkillIcon({ skill, size = 18 }: { skill: SkillKey; size?: number }): ReactNode {
   const { Icon, tint } = lookOf(skill);
   return <Icon color={tint} size={size} />;
-});
+}
 
-export function RowIcon({ row, size = 18 }: { row: RowRef; size?: number }): ReactNode {
+export function RowIcon({ row, size = 18 }: { row: Metric; size?: number }): ReactNode {
   return row.kind === "skill" ? (
     <SkillIcon skill={row.key} size={size} />
   ) : (

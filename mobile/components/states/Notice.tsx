@@ -9,6 +9,7 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { gap, palette } from "@/constants/theme";
 
 type Props = {
+  testID?: string;
   title: string;
   message?: string;
   /** Buttons. */
@@ -16,10 +17,10 @@ type Props = {
 };
 
 /** Something is wrong, but the screen around it still works. */
-export function Notice({ title, message, children }: Props): ReactNode {
+export function Notice({ testID, title, message, children }: Props): ReactNode {
   useAnnouncement(title);
   return (
-    <Card role="alert" style={styles.card}>
+    <Card testID={testID} role="alert" style={styles.card}>
       <Row space="ms" style={styles.top}>
         <TriangleAlert color={palette.trail} size={20} />
         <Column space="xs" grow>

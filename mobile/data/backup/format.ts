@@ -2,11 +2,11 @@ import { z } from "zod";
 
 import { storageKeys } from "@/constants/storageKeys";
 
+import { archiveKeys } from "../storage/archive";
 import { decodeChunk } from "../storage/chunk";
-import type { Decode } from "../storage/disk";
-import { DOCUMENT_NAMES, DOCUMENT_SCHEMAS } from "../storage/documents";
-import { decodeFeedPage } from "../storage/feedPages";
-import { TABLE_DECODERS, TABLE_NAMES, type Index } from "../storage/records";
+import type { Change, Decode, Disk } from "../storage/disk";
+import { decodeFeedPage, feedIndexKey, feedIndexSchema } from "../storage/feedPages";
+import type { Records } from "../storage/records";
 
 /*
  * A backup is lines of JSON: a header, then `[key, value]` for each stored value with the index
@@ -20,6 +20,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1e6;
 /** Both are several times what the app stores. They bound the memory that a bad file can take. */
 export const MAX_BACKUP_VALUES = 200_000;
 export const MAX_LINE_LENGTH = 1_000_000;
+const VALUES_PER_READ = 32;
 
 /** What every version's header has. */
 export const versionSchema = z.object({
@@ -35,8 +36,11 @@ export type BackupHeader = z.infer<typeof headerSchema>;
 export type BackupFault = "notBackup" | "newer" | "tooLarge" | "damaged";
 
 export class BackupError extends Error {
-  constructor(readonly fault: BackupFault) {
-    super(`The backup was refused: ${fault}`);
+  constructor(
+    readonly fault: BackupFault,
+    cause?: unknown,
+  ) {
+    super(`The backup was refused: ${fault}`, { cause });
   }
 }
 
@@ -48,29 +52,34 @@ export function checksumAfter(line: string, checksum = 0x811c9dc5): number {
   return checksum >>> 0;
 }
 
-/** The values that a backup with this index holds beside history, each with its decoder. */
-export function listedValues(index: Index): Map<string, Decode<unknown>> {
+/** The values that a backup holds beside the records, each with its decoder. */
+export function bulkValues({ players, feedPages }: Records): Map<string, Decode<unknown>> {
   const values = new Map<string, Decode<unknown>>();
-  for (const name of DOCUMENT_NAMES) values.set(name, (json) => DOCUMENT_SCHEMAS[name].parse(json));
-  for (const table of TABLE_NAMES) {
-    for (const id of table === "players" ? index.players.map(([own]) => own) : index[table]) {
-      values.set(storageKeys.record(table, id), (json) => {
-        if (TABLE_DECODERS[table](json).id !== id) throw new Error("A record has another's key");
-      });
-    }
+  for (const player of players.values()) {
+    archiveKeys(player).forEach((key) => values.set(key, decodeChunk));
+    if (values.size + feedPages > MAX_BACKUP_VALUES) break;
   }
-  for (let page = 0; page < index.feedPages; page++) {
-    values.set(storageKeys.feed(page), decodeFeedPage);
+  if (values.size + feedPages > MAX_BACKUP_VALUES) throw new BackupError("tooLarge");
+  for (let page = 0; page < feedPages; page++) {
+    values.set(storageKeys.feedPage(page), decodeFeedPage);
+    values.set(feedIndexKey(page), feedIndexSchema.parse);
   }
   return values;
 }
 
-/** The decoder for a key that is part of a listed player's history. */
-export function historyDecoder(index: Index, key: string): Decode<unknown> | undefined {
-  const [, playerId, chunk = ""] = key.split("/");
-  const owner = index.players.find(([id]) => id === playerId);
-  const isChunk = /^\d{1,6}$/.test(chunk);
-  return owner && isChunk && key === storageKeys.history(owner[0], Number(chunk))
-    ? decodeChunk
-    : undefined;
+/** Reads values a few at a time, and hands over those that are there and sound. */
+export async function readInBatches(
+  disk: Disk,
+  values: ReadonlyMap<string, Decode<unknown>>,
+  onBatch: (batch: Change[]) => void = () => undefined,
+): Promise<void> {
+  for (const unread = [...values]; unread.length > 0;) {
+    const batch = unread.splice(0, VALUES_PER_READ);
+    const texts = await disk.readText(batch.map(([key]) => key));
+    const checked = batch.map(async ([key, decode], i): Promise<Change> => {
+      const text = texts[i] ?? null;
+      return [key, (await disk.decode(key, text, decode)) ? text : null];
+    });
+    onBatch(await Promise.all(checked));
+  }
 }

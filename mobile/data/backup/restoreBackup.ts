@@ -5,19 +5,22 @@ import { STORAGE_VERSION, storageKeys } from "@/constants/storageKeys";
 import type { PickedFile } from "@/lib/fileAccess";
 
 import { replaceAllData } from "../open";
-import type { Change, Decode, Disk } from "../storage/disk";
-import { DOCUMENT_NAMES, DOCUMENT_SCHEMAS } from "../storage/documents";
-import { indexSchema, type Index } from "../storage/records";
+import type { Change, Disk } from "../storage/disk";
+import { DOCUMENT_NAMES } from "../storage/documents";
+import { StorageError } from "../storage/errors";
+import { loadRecords } from "../storage/load";
+import { migrate } from "../storage/migrations";
+import { KIND_NAMES, indexSchema, type Records } from "../storage/records";
 import { useTracker } from "../store";
 import {
   BackupError,
   MAX_BACKUP_BYTES,
   MAX_BACKUP_VALUES,
   MAX_LINE_LENGTH,
+  bulkValues,
   checksumAfter,
   headerSchema,
-  historyDecoder,
-  listedValues,
+  readInBatches,
   versionSchema,
   type BackupFault,
   type BackupHeader,
@@ -26,7 +29,11 @@ import {
 const MAX_HEADER_BYTES = 1_024;
 const BYTES_PER_READ = 256 * 1_024;
 
-const valueLineSchema = z.tuple([z.string(), z.unknown()]);
+/** The storage's own bookkeeping, which would be acted on before any check could refuse it. */
+const FORBIDDEN_KEYS = /^(version|journal|changes)/;
+
+const keySchema = z.string().refine((key) => !FORBIDDEN_KEYS.test(key));
+const valueLineSchema = z.tuple([keySchema, z.unknown()]);
 const closingSchema = z.object({ count: z.int(), checksum: z.int() });
 
 /** Reads only the first line, so that a wrong file is refused before the user is asked anything. */
@@ -41,83 +48,88 @@ export async function readBackupHeader(file: PickedFile): Promise<BackupHeader> 
 
 /** Replaces all saved data. If it rejects, the old data is whole. */
 export async function restoreBackup(file: PickedFile): Promise<void> {
-  await readBackupHeader(file);
+  const { version } = await readBackupHeader(file);
   await replaceAllData(async (disk) => {
-    const checker = new LineChecker();
-    const decoder = new TextDecoder();
-    let unfinished = "";
-    for (let start = 0; start < file.size; start += BYTES_PER_READ) {
-      const bytes = await file.read(start, Math.min(BYTES_PER_READ, file.size - start));
-      const lines = (unfinished + decoder.decode(bytes, { stream: true })).split("\n");
-      unfinished = lines.pop() ?? "";
-      if (unfinished.length > MAX_LINE_LENGTH) throw new BackupError("damaged");
-      await disk.apply(orRefuse("damaged", () => lines.flatMap((line) => checker.check(line))));
-    }
-    if (unfinished !== "" || !checker.isComplete) throw new BackupError("damaged");
-    await keepAccount(disk);
+    await copyValues(file, disk);
+    const { sharing } = await migrate(disk, version)
+      .then(() => checkValues(disk))
+      .catch((cause: unknown) => {
+        throw cause instanceof StorageError ? cause : new BackupError("damaged", cause);
+      });
+    // Whether the server holds records of this phone's user is a fact about now, not about the backup.
+    const { account } = useTracker.getState().sharing;
+    if (account !== "never")
+      await disk.apply([["sharing", JSON.stringify({ ...sharing, account })]]);
   });
 }
 
-/** Whether the server holds records of this phone's user is a fact about now, not about the backup. */
-async function keepAccount(disk: Disk): Promise<void> {
-  const { account } = useTracker.getState().sharing;
-  if (account === "never") return;
-  const restored = await disk.readOne("sharing", (json) => DOCUMENT_SCHEMAS.sharing.parse(json));
-  await disk.apply([["sharing", JSON.stringify({ ...restored, account })]]);
+async function copyValues(file: PickedFile, disk: Disk): Promise<void> {
+  const reader = new LineReader();
+  const decoder = new TextDecoder();
+  let unfinished = "";
+  for (let start = 0; start < file.size; start += BYTES_PER_READ) {
+    const bytes = await file.read(start, Math.min(BYTES_PER_READ, file.size - start));
+    const lines = (unfinished + decoder.decode(bytes, { stream: true })).split("\n");
+    unfinished = lines.pop() ?? "";
+    if (unfinished.length > MAX_LINE_LENGTH) throw new BackupError("damaged");
+    await disk.apply(orRefuse("damaged", () => lines.flatMap((line) => reader.read(line))));
+  }
+  if (unfinished !== "" || !reader.isComplete) throw new BackupError("damaged");
+}
+
+/** Opens the restored values as a launch would. Here the disk throws at any that is damaged. */
+async function checkValues(disk: Disk): Promise<Records> {
+  const { ids } = indexSchema.parse(await disk.readOne(storageKeys.index, (json) => json));
+  const listed = KIND_NAMES.flatMap(
+    (kind) => ids[kind]?.map((id) => storageKeys.record(kind, id)) ?? [],
+  );
+  const keys = new Set(await disk.keys());
+  if (!listed.every((key) => keys.delete(key))) throw new Error("A record is missing");
+  if ((ids.players?.length ?? 0) > MAX_TRACKED_PLAYERS)
+    throw new Error("There are too many players");
+
+  const records = await loadRecords(disk);
+  const bulk = bulkValues(records);
+  for (const key of [storageKeys.version, storageKeys.index, ...DOCUMENT_NAMES]) keys.delete(key);
+  if (![...keys].every((key) => bulk.has(key))) throw new Error("A key is not one of ours");
+  await readInBatches(disk, bulk);
+  return records;
 }
 
 function orRefuse<T>(fault: BackupFault, read: () => T): T {
   try {
     return read();
-  } catch {
-    throw new BackupError(fault);
+  } catch (cause) {
+    throw new BackupError(fault, cause);
   }
 }
 
 /** Takes a backup's lines in order, and throws at the first that does not belong. */
-class LineChecker {
+class LineReader {
   isComplete = false;
   private checksum: number | undefined;
-  private index: Index | null = null;
-  private awaited = new Map<string, Decode<unknown>>();
-  private readonly seen = new Set<string>();
+  private readonly keys = new Set<string>();
 
   /** What to store for this line. */
-  check(line: string): Change[] {
+  read(line: string): Change[] {
     if (this.isComplete) throw new Error("A line follows the closing one");
     const checksumBefore = this.checksum;
     this.checksum = checksumAfter(line, checksumBefore);
     if (checksumBefore === undefined) return [];
 
     const json: unknown = JSON.parse(line);
-    if (Array.isArray(json)) return [this.checkValue(...valueLineSchema.parse(json))];
+    if (Array.isArray(json)) {
+      const [key, value] = valueLineSchema.parse(json);
+      if (this.keys.has(key) || this.keys.size >= MAX_BACKUP_VALUES)
+        throw new Error("One too many");
+      this.keys.add(key);
+      return [[key, JSON.stringify(value)]];
+    }
 
     const { count, checksum } = closingSchema.parse(json);
-    // A release before this one may not have had every document, and each has its defaults.
-    DOCUMENT_NAMES.forEach((name) => this.awaited.delete(name));
-    const isWhole = this.index !== null && this.awaited.size === 0 && count === this.seen.size;
-    if (!isWhole || checksum !== checksumBefore) throw new Error("The lines do not add up");
+    if (count !== this.keys.size || checksum !== checksumBefore)
+      throw new Error("The lines do not add up");
     this.isComplete = true;
     return [];
-  }
-
-  private checkValue(key: string, json: unknown): Change {
-    if (this.seen.has(key) || this.seen.size >= MAX_BACKUP_VALUES) throw new Error("One too many");
-    this.seen.add(key);
-
-    if (key === storageKeys.index) {
-      this.index = indexSchema.parse(json);
-      const { players, feedPages } = this.index;
-      if (players.length > MAX_TRACKED_PLAYERS || feedPages > MAX_BACKUP_VALUES) {
-        throw new Error("The index lists too much");
-      }
-      this.awaited = listedValues(this.index);
-    } else {
-      const decode = this.index && (this.awaited.get(key) ?? historyDecoder(this.index, key));
-      if (!decode) throw new Error("The key is not one of ours");
-      decode(json);
-      this.awaited.delete(key);
-    }
-    return [key, JSON.stringify(json)];
   }
 }

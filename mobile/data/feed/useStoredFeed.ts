@@ -1,14 +1,13 @@
-import type { FeedFilter } from "@rivalry/core/feed";
+import type { FeedEvent, FeedFilter } from "@rivalry/core/feed";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 
-import { currentDatabase, findDatabase } from "../database";
-import type { StoredEvent } from "../storage/feedPages";
+import { currentDatabase } from "../database";
 import { useTracker } from "../store";
 import { readFeedSlice } from "./readFeed";
 
 export type StoredFeed = {
-  events: StoredEvent[];
+  events: FeedEvent[];
   hasMore: boolean;
   isReading: boolean;
   hasFailed: boolean;
@@ -21,8 +20,7 @@ export function useStoredFeed(filter: FeedFilter, isShown: boolean): StoredFeed 
   const meId = useTracker((state) => state.settings.meId);
   const revision = useTracker((state) => state.feedRevision);
   const { data, hasNextPage, isFetching, isError, fetchNextPage, refetch } = useInfiniteQuery({
-    // A restore or a deletion opens another space, and nothing of the old one may be shown.
-    queryKey: ["feed", findDatabase()?.space, filter, meId],
+    queryKey: ["feed", filter, meId],
     enabled: isShown,
     staleTime: Infinity,
     initialPageParam: Infinity,
@@ -44,7 +42,7 @@ export function useStoredFeed(filter: FeedFilter, isShown: boolean): StoredFeed 
   }, [isShown, isOutdated, isFetching, isError, refetch, data]);
 
   return {
-    events: useMemo(() => data?.pages.flatMap((slice) => slice.events) ?? [], [data]),
+    events: data?.pages.flatMap((slice) => slice.events) ?? [],
     hasMore: hasNextPage,
     isReading: isFetching || (data === undefined && !isError),
     hasFailed: isError,

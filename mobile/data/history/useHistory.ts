@@ -1,51 +1,64 @@
-import { trendHorizon, type Range } from "@rivalry/core/history";
+import { rangeWindow, type History, type Range, type TimeWindow } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { queryOptions, useQuery, type UseQueryOptions } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
+import { useQuery } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
 
-import { currentDatabase } from "../database";
-import { readArchive, type Archive } from "../storage/archive";
-import type { History } from "./series";
+import { cachedHistory, readHistories, type Histories } from "./historyCache";
 
-type RangeArchive = { playerId: string; range: Range; archive: Archive };
+type Status = { hasFailed: boolean; retry: () => void };
 
-/** An archive changes only when a snapshot is added, and so does the key. */
-export function archiveQuery(player: TrackedPlayer, range: Range): UseQueryOptions<RangeArchive> {
-  return queryOptions<RangeArchive>({
-    queryKey: ["archive", player.id, player.snapshotCount, range],
-    queryFn: async () => ({
-      playerId: player.id,
-      range,
-      archive: await readArchive(currentDatabase().disk, player, trendHorizon(range, Date.now())),
-    }),
-    staleTime: Infinity,
-  });
-}
-
-export type LoadedHistory = History & {
-  /** The range that it covers, which lags behind the one asked for while that is read. */
-  range: Range;
-  /** The moment that ranges are measured back from. */
-  now: number;
-};
-
-export type HistoryResult = {
-  history: LoadedHistory | null;
-  hasFailed: boolean;
-  retry: () => void;
-};
-
-/** Reads only the part of a player's history that the range touches. */
-export function useHistory(player: TrackedPlayer, range: Range): HistoryResult {
+/**
+ * The players' histories for windows that start at `from` or later. They are there at once if they
+ * have been read before, and null until then. A new snapshot replaces them without a gap.
+ */
+export function useHistories(
+  players: readonly TrackedPlayer[],
+  from: number,
+): Status & { histories: Histories | null } {
+  const fromDay = Math.floor(from / DAY_MS) * DAY_MS;
+  const fromCache = (mayLag: boolean): Histories | undefined => {
+    const histories = new Map<string, History>();
+    for (const player of players) {
+      const history = cachedHistory(player, fromDay, mayLag);
+      if (!history) return undefined;
+      histories.set(player.id, history);
+    }
+    return histories;
+  };
+  const versions = players.map(
+    ({ id, snapshotCount, latest }) =>
+      `${latest?.id ?? id} ${snapshotCount} ${latest?.confirmedAt}`,
+  );
   const { data, isError, refetch } = useQuery({
-    ...archiveQuery(player, range),
-    placeholderData: (previous) => (previous?.playerId === player.id ? previous : undefined),
+    queryKey: ["history", String(fromDay), versions.join()],
+    queryFn: () => readHistories(players, fromDay),
+    initialData: () => fromCache(false),
+    placeholderData: () => fromCache(true),
+    staleTime: Infinity,
+    gcTime: 0,
   });
-  const { latest } = player;
-  const history = useMemo(() => (data ? asOfNow(data, latest) : null), [data, latest]);
-  return { history, hasFailed: isError, retry: () => void refetch() };
+  return { histories: data ?? null, hasFailed: isError, retry: () => void refetch() };
 }
 
-function asOfNow({ archive, range }: RangeArchive, latest: History["latest"]): LoadedHistory {
-  return { archive, latest, range, now: Date.now() };
+export function useHistory(
+  player: TrackedPlayer,
+  from: number,
+): Status & { history: History | null } {
+  const { histories, ...status } = useHistories([player], from);
+  return { ...status, history: histories?.get(player.id) ?? null };
+}
+
+/** A rolling range's window. It moves on each minute, at the same moment for every screen. */
+export function useRangeWindow(range: Range): TimeWindow {
+  return rangeWindow(range, useSyncExternalStore(subscribeToMinutes, thisMinute));
+}
+
+function thisMinute(): number {
+  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+}
+
+function subscribeToMinutes(listener: () => void): () => void {
+  const timer = setInterval(listener, MINUTE_MS);
+  return () => clearInterval(timer);
 }

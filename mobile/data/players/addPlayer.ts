@@ -22,19 +22,19 @@ export function findByName(
 /** Looks a valid name up and tracks it. A name that is tracked already costs no request. */
 export async function addPlayer(
   name: string,
-  { asMe = false } = {},
+  { asMe, signal }: { asMe?: boolean; signal?: AbortSignal } = {},
 ): Promise<Tracked | AddFailure> {
   const db = currentDatabase();
   const state = useTracker.getState();
   const isNew = findByName(state, name) === undefined;
   if (isNew && state.players.size >= MAX_TRACKED_PLAYERS) return { kind: "full" };
 
-  const lookup = isNew ? await lookUpName(name, db) : null;
+  const lookup = isNew ? await lookUpName(name, signal, db) : null;
   if (lookup && lookup.kind !== "found") return lookup;
 
   return transact((draft) => {
     const result = trackInDraft(draft, name, lookup);
-    if (asMe && "player" in result) draft.settings = { ...draft.settings, meId: result.player.id };
+    if (asMe && "player" in result) draft.settings.meId = result.player.id;
     return result;
   }, db);
 }
@@ -46,24 +46,23 @@ export function trackInDraft(
   found: Found | null,
 ): Tracked | { kind: "full" } {
   const known = findByName(draft, name);
-  if (known) return { kind: "alreadyTracked", player: trackInOwnRight(draft, known) };
+  if (known) return { kind: "alreadyTracked", player: trackInOwnRight(known) };
   if (draft.players.size >= MAX_TRACKED_PLAYERS) return { kind: "full" };
 
-  const db = currentDatabase();
-  const player = newPlayer(db.deps.newId(), name, Date.now());
+  const player = newPlayer(currentDatabase().deps.newId(), name, Date.now());
   draft.players.set(player.id, player);
-  return { kind: "added", player: found ? saveReading(db, draft, player, found) : player };
+  return { kind: "added", player: found ? saveReading(draft, player, found) : player };
 }
 
-export function trackInOwnRight(draft: Draft, player: TrackedPlayer): TrackedPlayer {
-  const tracked = player.clanOnly ? { ...player, clanOnly: false } : player;
-  draft.players.set(player.id, tracked);
-  return tracked;
+/** Takes a player of a draft. */
+export function trackInOwnRight(player: TrackedPlayer): TrackedPlayer {
+  player.clanOnly = false;
+  return player;
 }
 
 export function setAsMe(id: string): Promise<void> {
   return transact((draft) => {
     const player = draft.players.get(id);
-    if (player) draft.settings = { ...draft.settings, meId: trackInOwnRight(draft, player).id };
+    if (player) draft.settings.meId = trackInOwnRight(player).id;
   });
 }

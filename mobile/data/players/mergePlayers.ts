@@ -1,87 +1,78 @@
+import { playerIdsOf, withPlayers } from "@rivalry/core/feed";
+import { withTimesInOrder } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { isBetween } from "@rivalry/core/rivalry";
+import { createDraft, type Draft as Mutable } from "immer";
 
 import { currentDatabase } from "../database";
-import { packArchive, readSnapshots } from "../storage/archive";
+import { readSnapshots } from "../storage/archive";
+import { changeLinked, removeFromDraft } from "../storage/linkedRecords";
+import type { Records } from "../storage/records";
 import { useTracker } from "../store";
 import { transactAndSweep } from "../sweep";
-import { reportingFailure, type Draft } from "../transact";
-import { renameRacer } from "./renamePlayer";
+import type { Draft } from "../transact";
+import { renameInDraft } from "./renamePlayer";
+import { replaceHistory } from "./replaceHistory";
 
-/**
- * Makes one player of someone tracked under both an old and a new name, and gives that player's id.
- * The id is new, so that the joined history is written beside the old two and not over either.
- */
-export async function mergePlayers(oldId: string, newId: string): Promise<string | null> {
-  const db = currentDatabase();
-  const { players } = useTracker.getState();
-  const [former, current] = [players.get(oldId), players.get(newId)];
-  if (!former || !current?.latest) return null;
+/** Someone who is tracked under both an old and a new name. The merged player has the id `keptId`. */
+export type Merge = { formerId: string; currentId: string; keptId: string };
 
-  const id = db.deps.newId();
-  const older = await reportingFailure(db, async () => {
-    const histories = await Promise.all(
-      [former, current].map((player) => readSnapshots(db.disk, player)),
-    );
-    const snapshots = histories
-      .flat()
-      .filter((snapshot) => snapshot !== current.latest)
-      .sort((one, other) => one.takenAt - other.takenAt);
-    await db.writes.add(() => db.disk.apply(packArchive(id, snapshots)));
-    return snapshots;
-  });
-
-  const isMerged = await transactAndSweep((draft) => {
-    const [formerNow, currentNow] = [draft.players.get(oldId), draft.players.get(newId)];
-    const isUpToDate =
-      formerNow?.latest?.id === former.latest?.id && currentNow?.latest?.id === current.latest?.id;
-    if (!formerNow || !currentNow?.latest || !isUpToDate) {
-      draft.departed = [...draft.departed, { id, heirId: null }];
-      return false;
-    }
-    replaceWith(draft, [oldId, newId], {
-      ...currentNow,
-      id,
-      addedAt: Math.min(former.addedAt, current.addedAt),
-      clanOnly: formerNow.clanOnly && currentNow.clanOnly,
-      latest: { ...currentNow.latest, playerId: id },
-      snapshotCount: older.length + 1,
-    });
-    return true;
-  }, db);
-  // A sync stored a snapshot while the histories were being joined, so join them again.
-  return isMerged ? id : mergePlayers(oldId, newId);
+export function mergePlayers(merge: Merge): Promise<void> {
+  return transactAndSweep((draft) => mergeInDraft(draft, merge));
 }
 
-function replaceWith(draft: Draft, ids: readonly string[], heir: TrackedPlayer): void {
-  const inherit = (id: string): string => (ids.includes(id) ? heir.id : id);
-  ids.forEach((id) => draft.players.delete(id));
-  draft.players.set(heir.id, heir);
-  draft.departed = [...draft.departed, ...ids.map((id) => ({ id, heirId: heir.id }))];
-  if (ids.includes(draft.settings.meId ?? ""))
-    draft.settings = { ...draft.settings, meId: heir.id };
+/** Call it inside `transactAndSweep`. */
+export async function mergeInDraft(draft: Draft, merge: Merge): Promise<void> {
+  const { players } = useTracker.getState();
+  const [former, current] = [players.get(merge.formerId), players.get(merge.currentId)];
+  if (!former || !current) return;
 
-  for (const clan of draft.clans.values()) {
-    if (!clan.memberIds.some((id) => ids.includes(id))) continue;
-    draft.clans.set(clan.id, { ...clan, memberIds: [...new Set(clan.memberIds.map(inherit))] });
-  }
+  const ids = [former.id, current.id];
+  const merged: TrackedPlayer = {
+    ...current,
+    id: merge.keptId,
+    addedAt: Math.min(former.addedAt, current.addedAt),
+    clanOnly: former.clanOnly && current.clanOnly,
+  };
+  mergeLinked(draft, merge);
+  if (ids.includes(draft.settings.meId ?? "")) draft.settings.meId = merged.id;
+  removeFromDraft(draft, former.id === merged.id ? current.id : former.id);
+  await draft.feed.edit(ids, (event) =>
+    playerIdsOf(event).some((id) => ids.includes(id))
+      ? withPlayers(event, (one) => (ids.includes(one.id) ? { ...one, id: merged.id } : one))
+      : event,
+  );
 
-  for (const race of draft.races.values()) {
-    const [first, second] = [inherit(race.playerIds[0]), inherit(race.playerIds[1])];
-    if (first === second) draft.races.delete(race.id);
-    else if (first === heir.id || second === heir.id)
-      draft.races.set(race.id, { ...race, playerIds: [first, second] });
-  }
-  renameRacer(draft, heir);
+  const dated = await Promise.all(
+    [former, current].map(async (player) => {
+      const snapshots = await readSnapshots(currentDatabase().disk, player);
+      const ordered = withTimesInOrder(snapshots, Infinity);
+      return snapshots.map((snapshot, i) => ({ snapshot, at: ordered[i]?.takenAt ?? 0 }));
+    }),
+  );
+  const joined = dated.flat().sort((one, other) => one.at - other.at);
+  await replaceHistory(
+    draft,
+    merged,
+    joined.map(({ snapshot }) => snapshot),
+  );
+  renameInDraft(draft, merged.id, merged.name);
+}
 
-  // Where both had a rivalry with one player, a shared one is the one to keep.
-  const sharedFirst = [...draft.rivalries.values()]
-    .filter(({ meId, rivalId }) => ids.includes(meId) || ids.includes(rivalId))
-    .sort((one, other) => Number(other.remoteId !== null) - Number(one.remoteId !== null));
-  for (const rivalry of sharedFirst) {
-    const [meId, rivalId] = [inherit(rivalry.meId), inherit(rivalry.rivalId)];
-    const isRepeat = [...draft.rivalries.values()].some((other) => isBetween(other, meId, rivalId));
-    if (meId === rivalId || isRepeat) draft.rivalries.delete(rivalry.id);
-    else draft.rivalries.set(rivalry.id, { ...rivalry, meId, rivalId });
-  }
+/** What a merge would remove: contests between the two, and rivalries that would be doubled. */
+export function countMergeLosses(
+  records: Records,
+  merge: Merge,
+): { rivalries: number; races: number } {
+  const trial = createDraft(records);
+  mergeLinked(trial, merge);
+  return {
+    rivalries: records.rivalries.size - trial.rivalries.size,
+    races: records.races.size - trial.races.size,
+  };
+}
+
+function mergeLinked(draft: Mutable<Records>, { formerId, currentId, keptId }: Merge): void {
+  const ids = [formerId, currentId];
+  const follow = (id: string): string => (ids.includes(id) ? keptId : id);
+  changeLinked(draft, ids, (kind, row, others) => kind.onMerge(row, follow, others));
 }

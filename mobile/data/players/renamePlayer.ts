@@ -1,77 +1,52 @@
 import { nameKeyOf, tidyName } from "@rivalry/core/game";
-import { hasLessXp, type TrackedPlayer } from "@rivalry/core/player";
-import type { Racer } from "@rivalry/core/race";
+import { NO_HISTORY, type Reading } from "@rivalry/core/player";
+import { current } from "immer";
 
 import { currentDatabase } from "../database";
-import { useTracker } from "../store";
-import { lookUpName, type Found, type LookupFailure } from "../sync/lookUpName";
+import { changeLinked } from "../storage/linkedRecords";
+import { judgeContests } from "../sync/judgeContests";
 import { saveReading } from "../sync/saveReading";
-import { syncPlayers } from "../sync/syncRun";
-import { transactWithRacers } from "../sync/withRacers";
-import type { Draft } from "../transact";
+import { transact, type Draft } from "../transact";
 import { findByName } from "./addPlayer";
+import { keepOnly } from "./deleteSnapshots";
 
-/** "lessXp" and "merge" need the user's yes; "taken" is a refusal. */
-export type RenamePlan =
-  | { kind: "rename" | "lessXp"; found: Found | null }
-  | { kind: "merge" | "taken"; other: TrackedPlayer };
+/** Whose a reading is, as the user has decided. With "wrongPerson", the saved history was not theirs. */
+export type Identity = "samePlayer" | "wrongPerson";
 
-/** Looks the new name up and says what renaming would mean. The player is not changed. */
-export async function planRename(
-  player: TrackedPlayer,
-  name: string,
-): Promise<RenamePlan | LookupFailure> {
-  if (nameKeyOf(name) === player.nameKey) return { kind: "rename", found: null };
-
-  const tracked = findByName(useTracker.getState(), name);
-  if (!tracked) {
-    const found = await lookUpName(name);
-    if (found.kind !== "found") return found;
-    return { kind: hasLessXp(found.stats, player) ? "lessXp" : "rename", found };
-  }
-
-  const run = await syncPlayers(`rename:${player.id}`, [tracked.id], { urgent: true });
-  const other = useTracker.getState().players.get(tracked.id);
-  if (run.phase === "offline") return { kind: "offline" };
-  if (other?.syncState === "notFound") return { kind: "notFound" };
-  if (!other?.stats || other.syncState === "error") return { kind: "notAnswering" };
-  return { kind: hasLessXp(other.stats, player) ? "taken" : "merge", other };
-}
-
-/** History, races and events stay with the player. False where the name has been taken meanwhile. */
+/**
+ * Gives a player a name, which may be the one that they have, and a reading of it. False where
+ * another tracked player has the name.
+ */
 export async function renamePlayer(
   id: string,
   name: string,
-  found: Found | null,
+  reading: Reading | null,
+  identity: Identity = "samePlayer",
 ): Promise<boolean> {
   const db = currentDatabase();
-  return transactWithRacers(id, (draft) => {
+  const isRenamed = await transact(async (draft) => {
     const player = draft.players.get(id);
     if (!player || (findByName(draft, name) ?? player).id !== id) return false;
 
-    const renamed = { ...player, name: tidyName(name), nameKey: nameKeyOf(name) };
-    draft.players.set(id, renamed);
-    if (found) saveReading(db, draft, renamed, found, { acceptLower: true });
-    renameRacer(draft, renamed);
+    renameInDraft(draft, id, name);
+    if (!reading) return true;
+    if (identity === "samePlayer") {
+      saveReading(draft, player, reading, { isConfirmed: true });
+    } else {
+      const anew = saveReading(draft, { ...current(player), ...NO_HISTORY, held: null }, reading);
+      const snapshots = anew.latest ? [anew.latest] : [];
+      await keepOnly(draft, anew, snapshots, { from: -Infinity, to: reading.readAt - 1 });
+    }
     return true;
-  });
+  }, db);
+  await judgeContests(db);
+  return isRenamed;
 }
 
-/** Shared races keep the names that the server knows. */
-export function renameRacer(draft: Draft, { id, name }: TrackedPlayer): void {
-  for (const race of draft.races.values()) {
-    const place = race.playerIds.indexOf(id);
-    if (place === -1 || race.remoteId !== null) continue;
-
-    const named = (index: 0 | 1): Racer => ({
-      ...race.participants[index],
-      ...(index === place && { playerName: name }),
-    });
-    const hasWon = race.winnerName === race.participants[place]?.playerName;
-    draft.races.set(race.id, {
-      ...race,
-      participants: [named(0), named(1)],
-      winnerName: hasWon ? name : race.winnerName,
-    });
-  }
+/** History, races and events stay with the player. */
+export function renameInDraft(draft: Draft, id: string, name: string): void {
+  const player = draft.players.get(id);
+  if (!player) return;
+  Object.assign(player, { name: tidyName(name), nameKey: nameKeyOf(name) });
+  changeLinked(draft, [id], (kind, row) => kind.onRename?.(row, player));
 }

@@ -7,8 +7,8 @@ import { ServerError, failedWith, type Call } from "@/lib/server";
 import { findDatabase, perDatabase, type Database } from "../database";
 import { useTracker } from "../store";
 import { priorityPlayerIds } from "../sync/priorities";
-import { syncPlayers } from "../sync/syncRun";
-import { judgeContests } from "../sync/verdicts";
+import { syncPlayers } from "../sync/syncPlayers";
+import { judgeContests } from "../sync/judgeContests";
 import { SaveError, transact } from "../transact";
 import { accountSender, currentToken, isSignedIn, type Sender } from "./account";
 import { calls } from "./calls";
@@ -62,7 +62,7 @@ export function syncNewcomers(): void {
   const ids = [...priorityPlayerIds(state)].filter(
     (id) => state.players.get(id)?.lastAttemptAt === null,
   );
-  if (ids.length > 0) void syncPlayers("newcomers", ids, { urgent: true });
+  if (ids.length > 0) void syncPlayers(ids, { urgent: true });
 }
 
 async function visitServer(db: Database, send: Sender): Promise<boolean> {

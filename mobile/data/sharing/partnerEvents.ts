@@ -1,5 +1,5 @@
 import type { SharedEvent } from "@rivalry/core/api";
-import type { FeedEvent } from "@rivalry/core/feed";
+import { expandAchievement, type FeedEvent } from "@rivalry/core/feed";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 
@@ -48,15 +48,11 @@ export function refreshPartnerEvents(): void {
   void queryClient.invalidateQueries({ queryKey: [QUERY_NAME] }, { cancelRefetch: false });
 }
 
-function inFeed({ isMine, ...event }: SharedEvent): FeedEvent {
+function inFeed(event: SharedEvent): FeedEvent {
   return {
-    ...event,
+    ...expandAchievement(event, { playerId: null, playerName: event.playerName }),
     // Ids are made by each partner's phone, so two partners' could be alike.
     id: `${event.playerName}:${event.id}`,
-    shared: true,
-    playerId: null,
-    opponent: null,
-    subjectId: null,
-    outcome: null,
+    occurredAt: event.occurredAt,
   };
 }

@@ -3,13 +3,14 @@ import {
   uploadedEventSchema,
   wouldPartnerSee,
   type Partnership,
+  type UploadedEvent,
 } from "@rivalry/core/api";
+import { compactAchievement, isAchievement } from "@rivalry/core/feed";
 
-import { storageKeys } from "@/constants/storageKeys";
 import { failedWith } from "@/lib/server";
 
 import type { Disk } from "../storage/disk";
-import { decodeFeedPage, type StoredEvent } from "../storage/feedPages";
+import { readFeedPages } from "../storage/feedPages";
 import { useTracker } from "../store";
 import { transact } from "../transact";
 import { calls } from "./calls";
@@ -49,19 +50,24 @@ async function readBack(
   pageCount: number,
   cursor: Cursor,
   partnerships: readonly Partnership[],
-): Promise<{ unseen: StoredEvent[]; end: Cursor }> {
+): Promise<{ unseen: UploadedEvent[]; end: Cursor }> {
   const earliest = Math.min(...partnerships.map(({ since }) => since));
-  const unseen: StoredEvent[] = [];
+  const unseen: UploadedEvent[] = [];
   let end: Cursor = null;
   for (let page = pageCount - 1; page >= (cursor?.page ?? 0); page--) {
-    const events = (await disk.readOne(storageKeys.feed(page), decodeFeedPage)) ?? [];
+    const events = (await readFeedPages(disk, [page]))[0]?.events ?? [];
     const newest = events.at(-1);
     if (!newest) continue;
 
     end ??= { page, eventId: newest.id };
     // Where the cursor's event has gone with its player, this takes the whole page.
     const fresh = events.slice(events.findIndex(({ id }) => id === cursor?.eventId) + 1);
-    unseen.unshift(...fresh.filter((event) => wouldPartnerSee(event, partnerships)));
+    unseen.unshift(
+      ...fresh
+        .filter(isAchievement)
+        .map((event) => ({ ...event, ...compactAchievement(event) }))
+        .filter((event) => wouldPartnerSee(event, partnerships)),
+    );
     // A race's result is dated by its end, however late the phone hears of it.
     if (events.every(({ type, occurredAt }) => type !== "raceResult" && occurredAt < earliest))
       break;

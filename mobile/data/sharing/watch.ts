@@ -1,8 +1,7 @@
+import { focusManager } from "@tanstack/react-query";
 import { sharedEventTypeSchema } from "@rivalry/core/api";
 import type { Race } from "@rivalry/core/race";
 import { SECOND_MS } from "@rivalry/core/time";
-
-import { subscribeToForeground } from "@/lib/foreground";
 
 import { findDatabase } from "../database";
 import { useTracker } from "../store";
@@ -15,7 +14,7 @@ import { awaitsJudgement, openSharedRaces } from "./raceCopies";
 const RETRY_MS = 20 * SECOND_MS;
 
 /** Starts an exchange whenever there is cause for one, until the function that it gives is called. */
-export function watchForExchanges(isInFront: () => boolean): () => void {
+export function watchForExchanges(): () => void {
   let hasFailed = false;
   let chores = listChores();
   let db = findDatabase();
@@ -28,13 +27,13 @@ export function watchForExchanges(isInFront: () => boolean): () => void {
     if (db !== dbBefore || chores.some((chore) => !choresBefore.includes(chore))) start();
   };
   const timer = setInterval(() => {
-    if (isInFront() && (hasFailed || dueRaces().length > 0)) start();
+    if (focusManager.isFocused() && (hasFailed || dueRaces().length > 0)) start();
   }, RETRY_MS);
   const stops = [
     () => clearInterval(timer),
     useTracker.subscribe(onChange),
     useAccount.subscribe((now, before) => before.token === null && isSignedIn(now) && start()),
-    subscribeToForeground(start),
+    focusManager.subscribe((isFocused) => isFocused && start()),
     subscribeToNews((events) => {
       const isShareable = events.some(({ type }) => sharedEventTypeSchema.safeParse(type).success);
       if (isShareable && useTracker.getState().sharing.partnerships.length > 0) start();

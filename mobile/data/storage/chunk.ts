@@ -1,10 +1,7 @@
-import { isHidden } from "@rivalry/core/game";
-import type { RowRef, SeriesPoint, Snapshot } from "@rivalry/core/history";
+import type { Snapshot, SnapshotInfo } from "@rivalry/core/history";
 import { z } from "zod";
 
 import {
-  BOSS_FIELDS,
-  SKILL_FIELDS,
   isColumn,
   isStatColumns,
   packColumn,
@@ -24,6 +21,7 @@ const chunkSchema = z.object({
   /** From `takenAt` to `confirmedAt`. */
   heldMs: column,
   manual: column,
+  baseline: column.optional(),
   stats: z.custom<StatColumns>(isStatColumns),
 });
 
@@ -40,74 +38,24 @@ export function packChunk(snapshots: readonly Snapshot[]): Chunk {
     takenAt: packColumn(snapshots.map((snapshot) => snapshot.takenAt)),
     heldMs: packColumn(snapshots.map((snapshot) => snapshot.confirmedAt - snapshot.takenAt)),
     manual: packColumn(snapshots.map((snapshot) => Number(snapshot.source === "manual"))),
+    baseline: packColumn(snapshots.map((snapshot) => Number(snapshot.isBaseline))),
     stats: packStats(snapshots),
   };
 }
 
-export function chunkSnapshots(chunk: Chunk, playerId: string): Snapshot[] {
-  return momentsOf(chunk).map((moment, position) => ({
-    ...moment,
-    ...unpackStats(chunk.stats, position),
-    id: chunk.ids[position] ?? "",
-    playerId,
+export function unpackChunk(chunk: Chunk): Snapshot[] {
+  const readings = unpackStats(chunk.stats, chunk.ids.length);
+  return unpackInfo(chunk).flatMap((info, i) => (readings[i] ? { ...info, ...readings[i] } : []));
+}
+
+export function unpackInfo(chunk: Chunk): SnapshotInfo[] {
+  const unpack = (packed?: Column): number[] => unpackColumn(packed, chunk.ids.length);
+  const [heldMs, manual, baseline] = [chunk.heldMs, chunk.manual, chunk.baseline].map(unpack);
+  return unpack(chunk.takenAt).map((takenAt, i) => ({
+    id: chunk.ids[i] ?? "",
+    takenAt,
+    confirmedAt: takenAt + (heldMs?.[i] ?? 0),
+    source: manual?.[i] ? "manual" : "auto",
+    isBaseline: Boolean(baseline?.[i]),
   }));
-}
-
-/** One row's real values, without unpacking any other row. */
-export function chunkSeries(chunk: Chunk, row: RowRef): SeriesPoint[] {
-  const { skills, bosses, skillColumns, bossColumns } = chunk.stats;
-  const isSkill = row.kind === "skill";
-  const index = (isSkill ? skills : bosses).indexOf(row.key);
-  if (index === -1) return [];
-
-  const { length } = chunk.ids;
-  const values = unpackColumn(
-    isSkill
-      ? skillColumns[index * SKILL_FIELDS.count + SKILL_FIELDS.xp]
-      : bossColumns[index * BOSS_FIELDS.count + BOSS_FIELDS.kills],
-    length,
-  );
-  const levels = isSkill
-    ? unpackColumn(skillColumns[index * SKILL_FIELDS.count + SKILL_FIELDS.level], length)
-    : [];
-  const points: SeriesPoint[] = [];
-  momentsOf(chunk).forEach(({ takenAt, confirmedAt, source }, position) => {
-    const value = values[position] ?? -1;
-    const level = levels[position] ?? 0;
-    const isReal = isSkill ? !isHidden({ level, xp: value }) : value >= 0;
-    if (isReal) points.push({ takenAt, confirmedAt, source, value, level });
-  });
-  return points;
-}
-
-export function chunkStart(chunk: Chunk): number {
-  return chunk.takenAt[0] ?? 0;
-}
-
-/** The chunk without the snapshot `id` and any after it. Columns may be longer than `ids`. */
-export function cutBefore(chunk: Chunk, id: string): Chunk {
-  const position = chunk.ids.indexOf(id);
-  return position === -1 ? chunk : { ...chunk, ids: chunk.ids.slice(0, position) };
-}
-
-type Moment = Pick<Snapshot, "takenAt" | "confirmedAt" | "source">;
-
-/** Every row of a chunk shares its times, so they are unpacked once. */
-const moments = new WeakMap<Chunk, Moment[]>();
-
-function momentsOf(chunk: Chunk): Moment[] {
-  const known = moments.get(chunk);
-  if (known) return known;
-
-  const heldMs = unpackColumn(chunk.heldMs, chunk.ids.length);
-  const manual = unpackColumn(chunk.manual, chunk.ids.length);
-  const unpacked = unpackColumn(chunk.takenAt, chunk.ids.length).map(
-    (takenAt, position): Moment => ({
-      takenAt,
-      confirmedAt: takenAt + (heldMs[position] ?? 0),
-      source: manual[position] ? "manual" : "auto",
-    }),
-  );
-  moments.set(chunk, unpacked);
-  return unpacked;
 }

@@ -1,20 +1,34 @@
-import { ownValue, type Stats } from "@rivalry/core/game";
+import {
+  METRIC_KINDS,
+  OVERALL,
+  STATS_FIELDS,
+  isHidden,
+  isSameRow,
+  ownValue,
+  type Metric,
+  type MetricKind,
+  type Stats,
+} from "@rivalry/core/game";
+import type { MetricValue } from "@rivalry/core/history";
 
 /** The first value, then each difference, with trailing zeros cut. */
 export type Column = number[];
 
-/** Several readings, a column for each field: level, XP and rank by skill; kills and rank by boss. */
-export type StatColumns = {
-  skills: string[];
-  bosses: string[];
-  skillColumns: Column[];
-  bossColumns: Column[];
+/** Several readings. For each kind of metric: the rows' names, then a column for each field of each. */
+export type StatColumns = { [Kind in MetricKind as (typeof STATS_FIELDS)[Kind]]?: string[] } & {
+  [Kind in MetricKind as `${Kind}Columns`]?: Column[];
 };
 
-/** In the XP or kills column: this reading did not list the row. */
+const FIELDS = {
+  skill: ["level", "xp", "rank"],
+  boss: ["count", "rank"],
+  activity: ["count", "rank"],
+} as const;
+
+/** As XP or a count: this reading did not list the row. */
 const ABSENT = -2;
-export const SKILL_FIELDS = { level: 0, xp: 1, rank: 2, count: 3 } as const;
-export const BOSS_FIELDS = { kills: 0, rank: 1, count: 2 } as const;
+const ABSENT_ROW = { level: 0, xp: ABSENT, count: ABSENT, rank: 0 };
+type Row = Partial<typeof ABSENT_ROW>;
 
 export function packColumn(values: readonly number[]): Column {
   const column = values.map((value, index) => value - (values[index - 1] ?? 0));
@@ -32,68 +46,89 @@ export function unpackColumn(column: Column | undefined, length: number): number
 }
 
 export function packStats(readings: readonly Stats[]): StatColumns {
-  const skills = [...new Set(readings.flatMap((stats) => Object.keys(stats.skills)))];
-  const bosses = [...new Set(readings.flatMap((stats) => Object.keys(stats.bosses)))];
-  return {
-    skills,
-    bosses,
-    skillColumns: skills.flatMap((key) => {
-      const rows = readings.map((stats) => ownValue(stats.skills, key));
-      return [
-        packColumn(rows.map((row) => row?.level ?? 0)),
-        packColumn(rows.map((row) => row?.xp ?? ABSENT)),
-        packColumn(rows.map((row) => row?.rank ?? 0)),
-      ];
-    }),
-    bossColumns: bosses.flatMap((key) => {
-      const rows = readings.map((stats) => ownValue(stats.bosses, key));
-      return [
-        packColumn(rows.map((row) => row?.kills ?? ABSENT)),
-        packColumn(rows.map((row) => row?.rank ?? 0)),
-      ];
-    }),
-  };
+  const packed: StatColumns = {};
+  for (const kind of METRIC_KINDS) {
+    const lists = readings.map((stats): Record<string, Row> => stats[STATS_FIELDS[kind]]);
+    const names = [...new Set(lists.flatMap(Object.keys))];
+    packed[STATS_FIELDS[kind]] = names;
+    packed[`${kind}Columns`] = names.flatMap((name) => {
+      const rows = lists.map((list) => ownValue(list, name) ?? ABSENT_ROW);
+      return FIELDS[kind].map((field) => packColumn(rows.map((row) => row[field] ?? 0)));
+    });
+  }
+  return packed;
 }
 
-/** The one reading at `position`. */
-export function unpackStats(columns: StatColumns, position: number): Stats {
-  const { skillColumns, bossColumns } = columns;
-  const stats: Stats = { skills: {}, bosses: {} };
-  columns.skills.forEach((key, row) => {
-    const first = row * SKILL_FIELDS.count;
-    const xp = valueAt(skillColumns[first + SKILL_FIELDS.xp], position);
-    if (xp === ABSENT) return;
-    const level = valueAt(skillColumns[first + SKILL_FIELDS.level], position);
-    stats.skills[key] = {
-      level,
-      xp,
-      rank: valueAt(skillColumns[first + SKILL_FIELDS.rank], position),
-    };
-  });
-  columns.bosses.forEach((key, row) => {
-    const first = row * BOSS_FIELDS.count;
-    const kills = valueAt(bossColumns[first + BOSS_FIELDS.kills], position);
-    if (kills === ABSENT) return;
-    stats.bosses[key] = { kills, rank: valueAt(bossColumns[first + BOSS_FIELDS.rank], position) };
-  });
-  return stats;
+export function unpackStats(packed: StatColumns, length: number): Stats[] {
+  const readings = Array.from({ length }, (): Stats => ({
+    skills: {},
+    bosses: {},
+    activities: {},
+  }));
+  for (const kind of METRIC_KINDS) {
+    const columns = packed[`${kind}Columns`];
+    let next = 0;
+    for (const name of packed[STATS_FIELDS[kind]] ?? []) {
+      const levels = kind === "skill" ? columns?.[next++] : undefined;
+      const [values, ranks] = [columns?.[next++], columns?.[next++]];
+      let [level, value, rank] = [0, 0, 0];
+      readings.forEach((stats, index) => {
+        level += levels?.[index] ?? 0;
+        value += values?.[index] ?? 0;
+        rank += ranks?.[index] ?? 0;
+        if (value === ABSENT) return;
+        if (kind === "skill") stats.skills[name] = { level, xp: value, rank };
+        else stats[STATS_FIELDS[kind]][name] = { count: value, rank };
+      });
+    }
+  }
+  return readings;
 }
 
-function valueAt(column: Column = [], position: number): number {
-  let value = 0;
-  for (let index = Math.min(position, column.length - 1); index >= 0; index--)
-    value += column[index] ?? 0;
-  return value;
+/** One metric's value in each reading, or null where it is hidden. Other rows stay packed. */
+export function unpackMetric(
+  packed: StatColumns,
+  { kind, key }: Metric,
+  length: number,
+): (MetricValue | null)[] {
+  const fields: readonly string[] = FIELDS[kind];
+  const column = (row: number, field: string): number[] =>
+    unpackColumn(packed[`${kind}Columns`]?.[row * fields.length + fields.indexOf(field)], length);
+  const found = new Array<MetricValue | null>(length).fill(null);
+  const sumsOfSkills = new Array<number>(length).fill(0);
+  packed[STATS_FIELDS[kind]]?.forEach((name, row) => {
+    if (isSameRow(name, key)) {
+      const levels = kind === "skill" ? column(row, "level") : [];
+      column(row, kind === "skill" ? "xp" : "count").forEach((value, i) => {
+        if (value >= 0) found[i] = { value, level: levels[i] ?? 0 };
+      });
+    } else if (key === OVERALL) {
+      column(row, "xp").forEach(
+        (xp, i) => (sumsOfSkills[i] = (sumsOfSkills[i] ?? 0) + Math.max(0, xp)),
+      );
+    }
+  });
+  if (kind !== "skill") return found;
+  return found.map((read, i) =>
+    read && !isHidden({ level: read.level, xp: read.value }, sumsOfSkills[i]) ? read : null,
+  );
 }
 
 /** Plain loops, because a schema library is far too slow for this many numbers. */
 export function isStatColumns(value: unknown): value is StatColumns {
-  const { skills, bosses, skillColumns, bossColumns } = (value ?? {}) as Record<string, unknown>;
+  const packed = (value ?? {}) as Record<string, unknown>;
   return (
-    areNames(skills) &&
-    areNames(bosses) &&
-    areColumns(skillColumns, skills.length * SKILL_FIELDS.count) &&
-    areColumns(bossColumns, bosses.length * BOSS_FIELDS.count)
+    packed.skills !== undefined &&
+    METRIC_KINDS.every((kind) => {
+      const { [STATS_FIELDS[kind]]: names = [], [`${kind}Columns`]: columns = [] } = packed;
+      return (
+        Array.isArray(names) &&
+        names.every((name) => typeof name === "string" && name !== "__proto__") &&
+        Array.isArray(columns) &&
+        columns.length === names.length * FIELDS[kind].length &&
+        columns.every(isColumn)
+      );
+    })
   );
 }
 
@@ -102,14 +137,4 @@ export function isColumn(value: unknown): value is Column {
   for (let index = 0; index < value.length; index++)
     if (!Number.isSafeInteger(value[index])) return false;
   return true;
-}
-
-function areColumns(value: unknown, count: number): boolean {
-  return Array.isArray(value) && value.length === count && value.every(isColumn);
-}
-
-function areNames(value: unknown): value is string[] {
-  return (
-    Array.isArray(value) && value.every((name) => typeof name === "string" && name !== "__proto__")
-  );
 }

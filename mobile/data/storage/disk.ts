@@ -3,45 +3,46 @@ import { z } from "zod";
 import { storageKeys } from "@/constants/storageKeys";
 import type { Entry, KeyValueStore } from "@/lib/keyValueStore";
 
+import { DamagedValueError, StorageError } from "./errors";
+
 /** A null value removes the key. */
 export type Change = readonly [key: string, value: string | null];
 
 /** Throws where the value is not what it should be. */
 export type Decode<T> = (json: unknown) => T;
 
-const journalSchema = z.array(z.tuple([z.string(), z.boolean()]));
+/** No stored value may pass 256 KB, so a large journal has several parts. */
+const JOURNAL_PART_LENGTH = 100_000;
+
+const journalPartSchema = z.object({
+  partCount: z.int().min(1).max(100_000),
+  changes: z.array(z.tuple([z.string(), z.string().nullable()])),
+});
 
 /**
- * One space of the key-value store, with changes to several keys made all or nothing, and with a copy
- * kept of any value that cannot be read. Callers make one write at a time.
+ * One space of the key-value store. It makes changes to several keys all or nothing, and keeps a copy
+ * of any value that cannot be read. Callers make one write at a time.
  */
 export class Disk {
-  /** Committed through the journal, but not yet in place. Reads see these first. */
-  private unapplied: Map<string, string | null> | null = null;
-  /** Copies of damaged values that could not be stored yet. Nothing is written before they are. */
-  private readonly unsavedCopies = new Map<string, string>();
+  /** Changes that stand, but are not yet in place. Reads see them, and the next write makes them. */
+  private pending: ReadonlyMap<string, string | null> = new Map();
+  private journalKeys: string[] = [];
   private isClosed = false;
 
   constructor(
     private readonly store: KeyValueStore,
     private readonly prefix: string,
-    private readonly onDamage: () => void,
+    /** Hears of every error that is not thrown. */
+    readonly onError: (error: unknown) => void,
   ) {}
 
   /** Finishes a change that was committed just before the app was stopped. */
   async recover(): Promise<void> {
-    const journal = await this.readOne(storageKeys.journal, (json) => journalSchema.parse(json));
-    if (!journal) return;
-
-    const staged = await this.readText(journal.map((_, position) => storageKeys.staged(position)));
-    // Staged values are only removed once everything is in place, so a missing one is done with.
-    const changes = journal.flatMap(([key, hasValue], position): Change[] => {
-      const value = staged[position] ?? null;
-      if (!hasValue) return [[key, null]];
-      return value === null ? [] : [[key, value]];
-    });
-    this.unapplied = new Map(changes);
-    await this.flush().catch(() => undefined);
+    const first = await this.readOne(storageKeys.journal(0), journalPartSchema.parse);
+    if (!first) return;
+    this.journalKeys = Array.from({ length: first.partCount }, (_, n) => storageKeys.journal(n));
+    const parts = await this.read(this.journalKeys, journalPartSchema.parse);
+    await this.applySoon(parts.flatMap((part) => part?.changes ?? []));
   }
 
   /** From now on every write is refused, so that work in flight cannot bring old data back. */
@@ -49,20 +50,22 @@ export class Disk {
     this.isClosed = true;
   }
 
-  async keys(): Promise<string[]> {
-    const stored = (await this.store.keys())
+  async keys(prefix = ""): Promise<string[]> {
+    const stored = (await this.store.keys().catch(refused("read")))
       .filter((key) => key.startsWith(this.prefix))
       .map((key) => key.slice(this.prefix.length));
-    return [...new Set([...stored, ...(this.unapplied?.keys() ?? [])])].filter(
-      (key) => this.unapplied?.get(key) !== null && !key.startsWith(storageKeys.journal),
+    return [...new Set([...stored, ...this.pending.keys()])].filter(
+      (key) => key.startsWith(prefix) && this.pending.get(key) !== null,
     );
   }
 
   async readText(keys: readonly string[]): Promise<(string | null)[]> {
     if (keys.length === 0) return [];
-    const { unapplied } = this;
-    const values = await this.store.read(keys.map((key) => this.prefix + key));
-    return keys.map((key, i) => (unapplied?.has(key) ? unapplied.get(key) : values[i]) ?? null);
+    const { pending } = this;
+    const texts = await this.store
+      .read(keys.map((key) => this.prefix + key))
+      .catch(refused("read"));
+    return keys.map((key, i) => (pending.has(key) ? pending.get(key) : texts[i]) ?? null);
   }
 
   /** Null stands for a value that is missing, or damaged and now set aside. */
@@ -76,10 +79,14 @@ export class Disk {
   }
 
   async decode<T>(key: string, text: string | null, decode: Decode<T>): Promise<T | null> {
+    if (text === null) return null;
     try {
-      return text === null ? null : decode(JSON.parse(text));
-    } catch {
-      await this.setAside(key, text ?? "");
+      return decode(JSON.parse(text));
+    } catch (cause) {
+      const copy: Change = [storageKeys.damaged(key, text.length), text];
+      if ((await this.readText([copy[0]]))[0] === text) return null;
+      this.onError(new DamagedValueError(key, cause));
+      await this.put([copy]).catch(() => (this.pending = new Map([copy, ...this.pending])));
       return null;
     }
   }
@@ -94,49 +101,72 @@ export class Disk {
   async commit(changes: readonly Change[]): Promise<void> {
     if (changes.length < 2) return this.apply(changes);
 
-    const journal = changes.map(([key, value]) => [key, value !== null]);
-    await this.apply(
-      changes.flatMap(([, value], i): Change[] =>
-        value === null ? [] : [[storageKeys.staged(i), value]],
-      ),
-    );
-    await this.put([[storageKeys.journal, JSON.stringify(journal)]]);
-    this.unapplied = new Map(changes);
-    // The change now stands. If the disk is full, it is put in place before the next write.
-    await this.flush().catch(() => undefined);
+    await this.flush();
+    const parts = journalOf(changes);
+    this.journalKeys = parts.map(([key]) => key);
+    try {
+      // The first part commits the change, so it is written last.
+      await this.put(parts.slice(1));
+      await this.put(parts.slice(0, 1));
+    } catch (error) {
+      // iOS keeps a refused value in memory, and would store it with the next write.
+      await this.flush().catch(this.onError);
+      throw error;
+    }
+    await this.applySoon(changes);
+  }
+
+  /** The changes stand from now on. On a full disk, they are put in place before the next write. */
+  async applySoon(changes: readonly Change[]): Promise<void> {
+    this.pending = new Map([...this.pending, ...changes]);
+    await this.flush().catch(this.onError);
+  }
+
+  /** Goes ahead of pending changes, since it may make the room that they need. */
+  remove(keys: readonly string[]): Promise<void> {
+    return this.put(keys.map((key) => [key, null]));
   }
 
   private async flush(): Promise<void> {
-    const copies = [...this.unsavedCopies];
-    await this.put(copies);
-    for (const [key] of copies) this.unsavedCopies.delete(key);
-    if (!this.unapplied) return;
-
-    const changes = [...this.unapplied];
-    await this.put(changes);
-    const journalKeys = [storageKeys.journal, ...changes.map((_, i) => storageKeys.staged(i))];
-    await this.put(journalKeys.map((key) => [key, null]));
-    this.unapplied = null;
+    const { pending } = this;
+    await this.put([...pending]);
+    await this.remove(this.journalKeys);
+    this.journalKeys = [];
+    this.pending = new Map([...this.pending].filter(([key]) => !pending.has(key)));
   }
 
   private async put(changes: readonly Change[]): Promise<void> {
-    if (this.isClosed) throw new Error("The storage has been closed");
+    if (this.isClosed) throw new StorageError("write", "The storage has been closed");
     const entries: Entry[] = [];
     const removals: string[] = [];
     for (const [key, value] of changes) {
       if (value === null) removals.push(this.prefix + key);
       else entries.push([this.prefix + key, value]);
     }
-    if (entries.length > 0) await this.store.write(entries);
-    if (removals.length > 0) await this.store.remove(removals);
+    if (entries.length > 0) await this.store.write(entries).catch(refused("write"));
+    if (removals.length > 0) await this.store.remove(removals).catch(refused("write"));
   }
+}
 
-  private async setAside(key: string, text: string): Promise<void> {
-    const copyKey = storageKeys.damaged(key, text.length);
-    const [earlierCopy] = await this.readText([copyKey]);
-    if (earlierCopy === text) return;
-
-    this.onDamage();
-    await this.put([[copyKey, text]]).catch(() => this.unsavedCopies.set(copyKey, text));
+function journalOf(changes: readonly Change[]): Change[] {
+  const parts: Change[][] = [];
+  let length = Infinity;
+  for (const change of changes) {
+    if (length > JOURNAL_PART_LENGTH) {
+      parts.push([]);
+      length = 0;
+    }
+    parts.at(-1)?.push(change);
+    length += change[0].length + (change[1]?.length ?? 0);
   }
+  return parts.map((part, n) => [
+    storageKeys.journal(n),
+    JSON.stringify({ partCount: parts.length, changes: part }),
+  ]);
+}
+
+function refused(operation: StorageError["detail"]): (cause: unknown) => never {
+  return (cause) => {
+    throw new StorageError(operation, cause);
+  };
 }

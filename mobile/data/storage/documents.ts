@@ -1,68 +1,32 @@
 import { RANGES } from "@rivalry/core/history";
 import { z } from "zod";
 
+import { sharingSchema } from "../sharing/schema";
+import type { Disk } from "./disk";
+
 const settingsSchema = z.object({
   meId: z.string().nullable().default(null),
-  notify: z
-    .object({
-      levelUp: z.boolean(),
-      milestone: z.boolean(),
-      raceResult: z.boolean(),
-      leadChange: z.boolean(),
-    })
-    .default({ levelUp: true, milestone: true, raceResult: true, leadChange: true }),
+  /** The types of event that raise no notification. */
+  mutedTypes: z.array(z.string()).default([]),
   chartRange: z.enum(RANGES).default("7d"),
   backgroundSync: z.boolean().default(true),
 });
 
-/** What keeps the app polite to the hiscores across a restart. */
-const paceSchema = z.object({
-  /** Look-ups that had been sent, by player id, when this was last written. */
-  sentAt: z.record(z.string(), z.int()).default({}),
-  /** The wait that the hiscores last asked for. */
-  pause: z.object({ from: z.int(), lengthMs: z.int() }).nullable().default(null),
-});
-
-const knownPartnershipSchema = z.object({
-  /** The accepted challenge. */
-  id: z.string(),
-  /** The account that it belongs to. A phone can be signed in to several in turn. */
-  userId: z.string(),
-  /** Once this rivalry is gone, the partnership has to be ended on the server. */
-  rivalryId: z.string(),
-  /** Which of the rivalry's players is this account's. */
-  mySide: z.enum(["me", "rival"]),
-  myName: z.string(),
-  partnerName: z.string(),
-  since: z.int(),
-});
-
-const waitingLinkSchema = z.object({
-  id: z.string(),
-  url: z.string(),
-  expiresAt: z.int(),
-  /** Set where the link is accepted, but the phone has no room to track the players. */
-  partnerName: z.string().nullable(),
-});
-
-/** What the phone knows of the server. The token is kept elsewhere, so no backup holds it. */
-const sharingSchema = z.object({
-  /** As the user left it. "signedIn" with no token means that the session has ended. */
-  account: z.enum(["never", "signedIn", "signedOut"]).default("never"),
-  partnerships: z.array(knownPartnershipSchema).default([]),
-  waiting: z.array(waitingLinkSchema).default([]),
-  /** Ended races that the server still lists, so that one deleted here is not copied again. */
-  endedRaceIds: z.array(z.string()).default([]),
-  /** The challenge that is open on the screen, and the name given for it. */
-  invitation: z.object({ id: z.string(), name: z.string().nullable() }).nullable().default(null),
-  /** The newest stored event that has been considered for upload. */
-  feedCursor: z.object({ page: z.int(), eventId: z.string() }).nullable().default(null),
+/** What a sync needs in order to go on after a restart. */
+const syncSchema = z.object({
+  /** Players whom a sync has yet to get an answer for. */
+  unreadIds: z.array(z.string()).default([]),
+  /** A back-off from the hiscores. It is required where they named its length. */
+  pause: z
+    .object({ from: z.int(), lengthMs: z.int(), isRequired: z.boolean() })
+    .nullable()
+    .default(null),
 });
 
 /** Values of which there is one, each stored under its name. Every field has a default. */
 export const DOCUMENT_SCHEMAS = {
   settings: settingsSchema,
-  pace: paceSchema,
+  sync: syncSchema,
   sharing: sharingSchema,
 };
 
@@ -74,4 +38,20 @@ export const DOCUMENT_NAMES = Object.keys(DOCUMENT_SCHEMAS) as DocumentName[];
 export function defaultDocuments(): Documents {
   const entries = DOCUMENT_NAMES.map((name) => [name, DOCUMENT_SCHEMAS[name].parse({})]);
   return Object.fromEntries(entries) as Documents;
+}
+
+/** A damaged field takes its default, and the others stay. */
+export async function readDocuments(disk: Disk): Promise<Documents> {
+  const documents = defaultDocuments();
+  const read = (name: DocumentName): Promise<unknown> =>
+    disk.readOne(name, (json) => {
+      const schema: z.ZodObject = DOCUMENT_SCHEMAS[name];
+      for (const [field, value] of Object.entries(json ?? {})) {
+        const valid = schema.safeParse({ [field]: value }).data?.[field];
+        if (valid !== undefined) Object.assign(documents[name], { [field]: valid });
+      }
+      return schema.parse(json);
+    });
+  await Promise.all(DOCUMENT_NAMES.map(read));
+  return documents;
 }

@@ -1,107 +1,83 @@
-import { newPlayer, type TrackedPlayer } from "@rivalry/core/player";
+import { newPlayer } from "@rivalry/core/player";
+import { castDraft } from "immer";
 
 import { storageKeys } from "@/constants/storageKeys";
 
-import { keyNumbers, withArchivedLatest } from "./archive";
+import { keyNumbers, recoverFromArchive } from "./archive";
 import type { Change, Disk } from "./disk";
-import { DOCUMENT_NAMES, DOCUMENT_SCHEMAS, defaultDocuments, type Documents } from "./documents";
-import { lookupNoteSchema, withLookupNote } from "./lookupNote";
-import { playerChanges } from "./playerRecord";
+import { readDocuments } from "./documents";
+import { DamagedValueError } from "./errors";
+import { removeFromDraft } from "./linkedRecords";
 import {
-  TABLE_DECODERS,
+  KIND_NAMES,
+  changesBetween,
+  decodeRecord,
+  emptyRecords,
   encodeIndex,
   indexSchema,
   type Index,
+  type KindName,
   type Records,
-  type Rows,
-  type TableName,
 } from "./records";
 
+/** A record that the index lists, and that is damaged or not there at all. */
+type Loss = { kind: KindName; id: string; position: number; isMissing: boolean };
+
 /** Reads what launch needs. Whatever is damaged is set aside, and the rest opens. */
-export async function loadRecords(disk: Disk, onLoss: () => void): Promise<Records> {
-  await disk.recover();
-  const storedIndex = await disk.readOne(storageKeys.index, (json) => indexSchema.parse(json));
-  const index = storedIndex ?? (await indexFromKeys(disk));
-  const playerIds = index.players.map(([id]) => id);
-  const [documents, readPlayers, notes, rivalries, clans, races] = await Promise.all([
+export async function loadRecords(disk: Disk): Promise<Records> {
+  const storedIndex = await disk.readOne(storageKeys.index, indexSchema.parse);
+  const { ids, names, ...counts } = storedIndex ?? (await indexFromKeys(disk));
+  const records = castDraft({ ...emptyRecords(), ...counts });
+  const [documents, ...lossesByKind] = await Promise.all([
     readDocuments(disk),
-    readTable(disk, "players", playerIds),
-    disk.read(playerIds.map(storageKeys.lookupNote), (json) => lookupNoteSchema.parse(json)),
-    readTable(disk, "rivalries", index.rivalries),
-    readTable(disk, "clans", index.clans),
-    readTable(disk, "races", index.races),
+    ...KIND_NAMES.map((kind) => readInto(records[kind], disk, kind, ids[kind] ?? [])),
   ]);
+  Object.assign(records, documents);
+  const losses = lossesByKind.flat();
+  if (storedIndex && losses.length === 0) return records;
 
   const repairs: Change[] = [];
-  const players = new Map<string, TrackedPlayer>();
-  for (const [position, [id, name]] of index.players.entries()) {
-    const note = notes[position];
-    let player = readPlayers.get(id);
-    if (player && note) player = withLookupNote(player, note);
-    if (!player && name !== "") {
-      player = await withArchivedLatest(disk, newPlayer(id, name, Date.now()));
-      repairs.push(...playerChanges(undefined, player), [storageKeys.lookupNote(id), null]);
-    }
-    if (player) players.set(id, withSentStamp(player, documents.pace.sentAt[id]));
+  for (const { kind, id, position, isMissing } of losses) {
+    const name = kind === "players" ? names[position] : undefined;
+    const found = name ? await recoverFromArchive(disk, newPlayer(id, name, Date.now())) : null;
+    // On a full disk, a player is removed by deleting their history and record and nothing else.
+    const wasRemoved = kind === "players" && isMissing && !found?.player.latest;
+    if (isMissing && !wasRemoved) disk.onError(new DamagedValueError(kind, "It is missing"));
+    if (wasRemoved) removeFromDraft(records, id);
+    else if (found) records.players.set(id, found.player);
+    repairs.push(...(found?.changes ?? []));
   }
-
-  const { feedPages, departed } = index;
-  const records = { ...documents, players, rivalries, clans, races, feedPages, departed };
-  const listed =
-    playerIds.length + index.rivalries.length + index.clans.length + index.races.length;
-  const hasLoss = readPlayers.size + rivalries.size + clans.size + races.size < listed;
-  if (hasLoss) onLoss();
-  if (hasLoss || !storedIndex) {
-    // The same repair is made again at the next launch if it cannot be saved now.
-    await disk
-      .commit([...repairs, [storageKeys.index, encodeIndex(records)]])
-      .catch(() => undefined);
-  }
+  repairs.push(...changesBetween(emptyRecords(), records), [
+    storageKeys.index,
+    encodeIndex(records),
+  ]);
+  await disk.commit(repairs).catch(() => disk.applySoon(repairs));
   return records;
 }
 
-/** A look-up that was cut short by the app closing still counts as an attempt. */
-function withSentStamp(player: TrackedPlayer, sentAt: number | undefined): TrackedPlayer {
-  const wasCutShort = sentAt !== undefined && sentAt > (player.lastAttemptAt ?? -Infinity);
-  return wasCutShort && sentAt <= Date.now() ? { ...player, lastAttemptAt: sentAt } : player;
-}
-
-async function readTable<Name extends TableName>(
+async function readInto(
+  rows: Map<string, unknown>,
   disk: Disk,
-  table: Name,
+  kind: KindName,
   ids: readonly string[],
-): Promise<Map<string, Rows[Name]>> {
-  const keys = ids.map((id) => storageKeys.record(table, id));
-  const rows = await disk.read(keys, TABLE_DECODERS[table]);
-  return new Map(
-    rows.flatMap((row, i) => (row && row.id === ids[i] ? [[row.id, row] as const] : [])),
-  );
-}
-
-async function readDocuments(disk: Disk): Promise<Documents> {
-  const texts = await disk.readText(DOCUMENT_NAMES);
-  const documents = defaultDocuments();
-  for (const [i, name] of DOCUMENT_NAMES.entries()) {
-    const stored = await disk.decode(name, texts[i] ?? null, (json) =>
-      DOCUMENT_SCHEMAS[name].parse(json),
-    );
-    if (stored) Object.assign(documents, { [name]: stored });
+): Promise<Loss[]> {
+  const losses: Loss[] = [];
+  const texts = await disk.readText(ids.map((id) => storageKeys.record(kind, id)));
+  for (const [position, id] of ids.entries()) {
+    const [key, text] = [storageKeys.record(kind, id), texts[position] ?? null];
+    const row = await disk.decode(key, text, (json) => decodeRecord(kind, id, json));
+    if (row) rows.set(id, row);
+    else losses.push({ kind, id, position, isMissing: text === null });
   }
-  return documents;
+  return losses;
 }
 
 async function indexFromKeys(disk: Disk): Promise<Index> {
-  const keys = await disk.keys();
-  const idsIn = (table: TableName): string[] => {
-    const prefix = storageKeys.record(table, "");
-    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-  };
-  return {
-    players: idsIn("players").map((id) => [id, ""]),
-    rivalries: idsIn("rivalries"),
-    clans: idsIn("clans"),
-    races: idsIn("races"),
-    feedPages: (keyNumbers(keys, storageKeys.feed("")).at(-1) ?? -1) + 1,
-    departed: [],
-  };
+  const ids: Index["ids"] = {};
+  for (const kind of KIND_NAMES) {
+    const prefix = storageKeys.record(kind, "");
+    ids[kind] = (await disk.keys(prefix)).map((key) => key.slice(prefix.length));
+  }
+  const lastPage = (await keyNumbers(disk, storageKeys.feedPage(""))).at(-1) ?? -1;
+  return { ids, names: [], feedPages: lastPage + 1, removedPlayers: [] };
 }

@@ -1,24 +1,15 @@
 import { nameKeyOf } from "@rivalry/core/game";
 import { HISCORE_TABLES } from "@rivalry/core/hiscores";
-import { SYNC_STATES, type TrackedPlayer } from "@rivalry/core/player";
+import { DOUBTS, SYNC_STATES, type TrackedPlayer } from "@rivalry/core/player";
 import { z } from "zod";
 
-import { storageKeys } from "@/constants/storageKeys";
-
-import type { Change } from "./disk";
-import {
-  flatDifferences,
-  flatStatsSchema,
-  flattenStats,
-  unflattenStats,
-  withFlatDifferences,
-} from "./flatStats";
-import { lookupNoteOf, withLookupNote } from "./lookupNote";
+import { isStatColumns, packStats, unpackStats, type StatColumns } from "./columns";
 
 /** Far more than a sync every minute for ten years; it bounds the work that a bad count can cause. */
 const MAX_SNAPSHOT_COUNT = 6_000_000;
 
 const moment = z.int().nullable();
+const table = z.enum(HISCORE_TABLES);
 const marks = z.record(z.string(), z.object({ level: z.int(), xp: z.int() }));
 
 const recordSchema = z.object({
@@ -26,73 +17,54 @@ const recordSchema = z.object({
   name: z.string(),
   addedAt: z.int(),
   clanOnly: z.boolean(),
-  board: z.enum(HISCORE_TABLES),
-  mainBoardTriedAt: moment,
+  table,
+  mainTableTriedAt: moment,
+  askedAt: moment,
   lastSyncedAt: moment,
   lastAttemptAt: moment,
   syncState: z.enum(SYNC_STATES),
   snapshotCount: z.int().min(0).max(MAX_SNAPSHOT_COUNT),
   lastReal: marks,
   peaks: marks,
-  recheckAt: moment,
+  lastSetbackAt: moment,
   latest: z
     .object({
       id: z.string(),
       takenAt: z.int(),
       confirmedAt: z.int(),
       source: z.enum(["manual", "auto"]),
-      /** How it differs from `stats`, which is mostly in its ranks. */
-      differences: flatStatsSchema,
+      isBaseline: z.boolean(),
     })
     .nullable(),
-  stats: flatStatsSchema.nullable(),
-  heldBack: flatStatsSchema.nullable(),
+  held: z
+    .object({
+      table,
+      askedAt: z.int(),
+      readAt: z.int(),
+      isBaseline: z.boolean(),
+      doubt: z.enum(DOUBTS),
+      since: z.int(),
+    })
+    .nullable(),
+  /** The stats of the newest reading, then of `latest` and `held`. Alike, they pack into little. */
+  readings: z.custom<StatColumns>(isStatColumns),
 });
 
-/** The writes that store a player. `before` is the player as last stored. */
-export function playerChanges(before: TrackedPlayer | undefined, player: TrackedPlayer): Change[] {
-  const text = JSON.stringify(encodePlayer(player));
-  const record: Change = [storageKeys.record("players", player.id), text];
-  if (!before) return [record];
-
-  const noteKey = storageKeys.lookupNote(player.id);
-  const note = lookupNoteOf(player);
-  const isNoteEnough = JSON.stringify(encodePlayer(withLookupNote(before, note))) === text;
-  return isNoteEnough ? [[noteKey, JSON.stringify(note)]] : [record, [noteKey, null]];
-}
-
-function encodePlayer(player: TrackedPlayer): z.infer<typeof recordSchema> {
-  const { nameKey, latest, heldBack, ...fields } = player;
-  const stats = player.stats && flattenStats(player.stats);
-  return {
-    ...fields,
-    stats,
-    latest: latest && {
-      id: latest.id,
-      takenAt: latest.takenAt,
-      confirmedAt: latest.confirmedAt,
-      source: latest.source,
-      differences: flatDifferences(stats ?? [[], []], flattenStats(latest)),
-    },
-    heldBack: heldBack && flattenStats(heldBack),
-  };
+export function encodePlayer(player: TrackedPlayer): z.infer<typeof recordSchema> {
+  const readings = [player.stats, player.latest, player.held?.stats].flatMap(
+    (stats) => stats ?? [],
+  );
+  return recordSchema.parse({ ...player, readings: packStats(readings) });
 }
 
 export function decodePlayer(json: unknown): TrackedPlayer {
-  const record = recordSchema.parse(json);
-  const { id, name, stats, latest, heldBack } = record;
+  const { readings, latest, held, ...fields } = recordSchema.parse(json);
+  const [stats, latestStats, heldStats] = latest ? unpackStats(readings, held ? 3 : 2) : [];
   return {
-    ...record,
-    nameKey: nameKeyOf(name),
-    stats: stats && unflattenStats(stats),
-    latest: latest && {
-      id: latest.id,
-      playerId: id,
-      takenAt: latest.takenAt,
-      confirmedAt: latest.confirmedAt,
-      source: latest.source,
-      ...unflattenStats(withFlatDifferences(stats ?? [[], []], latest.differences)),
-    },
-    heldBack: heldBack && unflattenStats(heldBack),
+    ...fields,
+    nameKey: nameKeyOf(fields.name),
+    stats: stats ?? null,
+    latest: latest && latestStats ? { ...latest, ...latestStats } : null,
+    held: held && heldStats ? { ...held, stats: heldStats } : null,
   };
 }

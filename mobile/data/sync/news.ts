@@ -1,7 +1,8 @@
-import type { Database } from "../database";
-import type { StoredEvent } from "../storage/feedPages";
+import type { FeedEvent } from "@rivalry/core/feed";
 
-type NewsListener = (events: readonly StoredEvent[]) => void;
+import type { Database } from "../database";
+
+type NewsListener = (events: readonly FeedEvent[]) => void;
 
 const listeners = new Set<NewsListener>();
 

@@ -1,87 +1,110 @@
 import {
-  LOOKUP_INTERVAL_MS,
-  lookUpOnTables,
-  type HiscoreTable,
-  type Lookup,
-} from "@rivalry/core/hiscores";
-import { DAY_MS, isWithin } from "@rivalry/core/time";
+  backOffMs,
+  lookUpPlayer,
+  type PlayerLookup,
+  type TrackedPlayer,
+} from "@rivalry/core/player";
+import { DAY_MS, HOUR_MS, SECOND_MS, isWithin } from "@rivalry/core/time";
+import { onlineManager } from "@tanstack/react-query";
 import PQueue from "p-queue";
 
 import { perDatabase, type Database } from "../database";
 import { useTracker } from "../store";
 import { ignoreSaveError, transact } from "../transact";
+import { pauseEnd, type Pause } from "./syncState";
 
 export const MAX_REQUESTS_AT_ONCE = 5;
 const MAX_ERRORS_IN_A_ROW = 5;
-const URGENT = 1;
 
-export type LookupRequest = {
-  /** Lets a queued request be moved to the front. */
-  id?: string;
-  /** The user is waiting, so it takes the next free slot. */
-  urgent: boolean;
-  /** Called when the request leaves the queue, whether or not it is then sent. */
-  onTurn?: () => void;
-  /** Called just before it is sent. Null withdraws it. */
-  prepare: () => { name: string; tables: readonly HiscoreTable[] } | null;
-};
+/** "urgent" is a single look-up that the user is waiting on. */
+export const PRIORITIES = { normal: 0, high: 1, urgent: 2 };
+export type Priority = keyof typeof PRIORITIES;
 
-const queueOf = perDatabase(() => ({
-  slots: new PQueue({ concurrency: MAX_REQUESTS_AT_ONCE }),
-  errorsInARow: 0,
-  backOffs: 0,
-  pause: useTracker.getState().pace.pause,
-}));
+/** Every look-up goes through here: five at a time, and none during a pause. */
+class LookupQueue {
+  private readonly slots = new PQueue({ concurrency: MAX_REQUESTS_AT_ONCE });
+  private readonly waitingIds = new Set<string>();
+  private pause = useTracker.getState().sync.pause;
+  private pausesInARow = 0;
+  private sentCount = 0;
+  /** Numbered in the order that they were sent, since errors come back sooner than answers. */
+  private errors: number[] = [];
 
-/** Every look-up goes through here. Null means that it was withdrawn, or dropped by a back-off. */
-export function enqueueLookup(db: Database, request: LookupRequest): Promise<Lookup | null> {
-  const queue = queueOf(db);
-  const backOffsBefore = queue.backOffs;
-  const task = async (): Promise<Lookup | null> => {
-    request.onTurn?.();
-    const isDropped = !request.urgent && queue.backOffs !== backOffsBefore;
-    if (!db.isOpen || isDropped || pausedUntil(db) !== null) return null;
-    const target = request.prepare();
-    if (!target) return null;
+  constructor(private readonly db: Database) {}
 
-    const lookup = await lookUpOnTables(db.deps.hiscores, target.name, target.tables);
-    // Before the slot is freed, so that a back-off holds the very next request.
-    noteReply(db, lookup);
-    return lookup;
-  };
-  return queue.slots.add(task, { id: request.id, priority: request.urgent ? URGENT : 0 });
-}
+  /** `whom` is asked when the turn comes. Null means that nothing reached the hiscores. */
+  add(
+    id: string,
+    priority: Priority,
+    whom: () => TrackedPlayer | undefined,
+  ): Promise<PlayerLookup | null> {
+    const task = async (): Promise<PlayerLookup | null> => {
+      this.waitingIds.delete(id);
+      const isHeld =
+        this.pausedUntil() !== null && (priority !== "urgent" || this.pause?.isRequired);
+      const player = this.db.isOpen && onlineManager.isOnline() && !isHeld && whom();
+      if (!player) return null;
 
-/** Only for a request that is still waiting for its turn. */
-export function hurryLookup(db: Database, id: string): void {
-  queueOf(db).slots.setPriority(id, URGENT);
-}
-
-/** The end of the wait that the hiscores asked for, if it is still on. */
-export function pausedUntil(db: Database): number | null {
-  const { pause } = queueOf(db);
-  return pause && isWithin(pause.from, pause.lengthMs, Date.now())
-    ? pause.from + pause.lengthMs
-    : null;
-}
-
-export function countBackOffs(db: Database): number {
-  return queueOf(db).backOffs;
-}
-
-function noteReply(db: Database, lookup: Lookup): void {
-  const queue = queueOf(db);
-  queue.errorsInARow = lookup.kind === "error" ? queue.errorsInARow + 1 : 0;
-  if (lookup.kind === "rateLimited") {
-    const lengthMs = Math.min(DAY_MS, lookup.retryAfterMs ?? LOOKUP_INTERVAL_MS);
-    const pause = { from: Date.now(), lengthMs };
-    if (pause.from + lengthMs > (pausedUntil(db) ?? 0)) queue.pause = pause;
-    transact((draft) => {
-      draft.pace = { ...draft.pace, pause: queue.pause };
-    }, db).catch(ignoreSaveError);
+      const number = ++this.sentCount;
+      const lookup = await lookUpPlayer(this.db.deps.hiscores, player, Date.now);
+      if (lookup.kind === "error" && (await this.checkOffline())) return null;
+      // Before the slot is freed, so that a pause holds the very next request.
+      this.noteReply(lookup, number);
+      return lookup;
+    };
+    this.waitingIds.add(id);
+    return this.slots.add(task, { id, priority: PRIORITIES[priority] });
   }
-  if (lookup.kind === "rateLimited" || queue.errorsInARow === MAX_ERRORS_IN_A_ROW) {
-    queue.backOffs++;
-    queue.errorsInARow = 0;
+
+  hurry(id: string): void {
+    if (this.waitingIds.has(id)) this.slots.setPriority(id, PRIORITIES.urgent);
+  }
+
+  /** Asks the system, whose word on a change of network can come late. */
+  async checkOffline(): Promise<boolean> {
+    const isOffline = await this.db.deps.isOffline();
+    onlineManager.setOnline(!isOffline);
+    return isOffline;
+  }
+
+  pausedUntil(): number | null {
+    return pauseEnd(this.pause, Date.now());
+  }
+
+  /** A pause of our own choosing ends. One whose length the hiscores named does not. */
+  endPause(): void {
+    if (this.pausedUntil() !== null && !this.pause?.isRequired) this.setPause(null);
+  }
+
+  private noteReply(lookup: PlayerLookup, number: number): void {
+    if (lookup.kind === "rateLimited") {
+      this.errors = [];
+      this.backOff(lookup.retryAfterMs);
+    } else if (lookup.kind === "error") {
+      if (this.errors.push(number) >= MAX_ERRORS_IN_A_ROW) this.backOff(null);
+    } else {
+      const later = this.errors.filter((sent) => sent > number);
+      const wasStreak = this.errors.length >= MAX_ERRORS_IN_A_ROW;
+      if (wasStreak && later.length < MAX_ERRORS_IN_A_ROW) this.endPause();
+      [this.errors, this.pausesInARow] = [later, 0];
+    }
+  }
+
+  private backOff(askedMs: number | null): void {
+    const [from, until] = [Date.now(), this.pausedUntil()];
+    if (askedMs !== null) {
+      const lengthMs = Math.min(DAY_MS, Math.max(SECOND_MS, askedMs, (until ?? 0) - from));
+      this.setPause({ from, lengthMs, isRequired: true });
+    } else if (until === null) {
+      if (!isWithin(this.pause?.from ?? null, HOUR_MS, from)) this.pausesInARow = 0;
+      this.setPause({ from, lengthMs: backOffMs(++this.pausesInARow), isRequired: false });
+    }
+  }
+
+  private setPause(pause: Pause | null): void {
+    this.pause = pause;
+    transact((draft) => void (draft.sync.pause = pause), this.db).catch(ignoreSaveError);
   }
 }
+
+export const queueOf = perDatabase((db) => new LookupQueue(db));

@@ -1,26 +1,44 @@
-import { applyReading, type ReadingOptions, type TrackedPlayer } from "@rivalry/core/player";
+import {
+  applyReading,
+  type Reading,
+  type ReadingOptions,
+  type TrackedPlayer,
+} from "@rivalry/core/player";
+import { restartRacer } from "@rivalry/core/race";
+import { current, isDraft } from "immer";
 
-import type { Database } from "../database";
+import { currentDatabase } from "../database";
 import type { Draft } from "../transact";
-import type { Found } from "./lookUpName";
+import { resetLeads } from "./judgeContests";
 
-type Options = Pick<ReadingOptions, "manual" | "acceptLower"> & { triedMainTable?: boolean };
+type Options = Omit<ReadingOptions, "snapshotId"> & { triedMainTable?: boolean };
 
 /** Puts a successful look-up into the draft: the player's record, and the events that it makes. */
 export function saveReading(
-  db: Database,
   draft: Draft,
   player: TrackedPlayer,
-  { stats, table: board, at }: Found,
+  reading: Reading,
   { triedMainTable = true, ...options }: Options = {},
 ): TrackedPlayer {
-  const update = applyReading(player, stats, { ...options, at, snapshotId: db.deps.newId() });
-  const saved = {
-    ...update.player,
-    board: update.player.heldBack ? player.board : board,
-    mainBoardTriedAt: triedMainTable ? at : player.mainBoardTriedAt,
-  };
+  const snapshotId = currentDatabase().deps.newId();
+  // Reading a hundred rows through a draft's proxies is slow.
+  const plain = isDraft(player) ? current(player) : player;
+  const { player: saved, events } = applyReading(plain, reading, { ...options, snapshotId });
+  if (triedMainTable) saved.mainTableTriedAt = reading.readAt;
   draft.players.set(saved.id, saved);
-  draft.events.push(...update.events);
+  draft.events.push(...events);
+  markAnswered(draft, saved.id);
+
+  if (saved.latest?.id === snapshotId && reading.isBaseline) {
+    resetLeads(draft, saved.id);
+    for (const race of draft.races.values()) {
+      if (race.remoteId === null)
+        draft.races.set(race.id, restartRacer(race, race.playerIds.indexOf(saved.id)));
+    }
+  }
   return saved;
+}
+
+export function markAnswered({ sync }: Draft, id: string): void {
+  if (sync.unreadIds.includes(id)) sync.unreadIds = sync.unreadIds.filter((other) => other !== id);
 }

@@ -7,8 +7,8 @@ import { Field } from "@/components/ui/Field";
 import { Screen } from "@/components/ui/Screen";
 import { addMembers } from "@/data/clans";
 import { useTracker } from "@/data/store";
-import { toastOutcome } from "@/features/sync";
 import { t } from "@/locales";
+import { toast } from "@/components/ui/toast";
 
 import { RosterForm } from "./components/RosterForm";
 import { useClanNameField } from "./hooks/useClanNameField";
@@ -34,7 +34,7 @@ function ClanForm({ clan }: { clan: Clan | undefined }): ReactNode {
     const result = await addMembers(clan ?? { name }, draft.joiners);
     if (!result || "by" in result) return result && describeExcess(result);
     draft.discard();
-    void result.sync.then((run) => run.phase === "offline" && toastOutcome(run));
+    void result.sync.then((outcome) => outcome === "offline" && toast(t("sync.offline")));
     router.dismissTo(`/clan/${result.clan.id}`);
     return null;
   }

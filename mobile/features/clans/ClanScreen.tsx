@@ -1,7 +1,7 @@
 import type { Clan } from "@rivalry/core/clan";
 import Pencil from "lucide-react-native/icons/pencil";
 import Users from "lucide-react-native/icons/users";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { EmptyCard } from "@/components/states/StateCard";
@@ -10,15 +10,13 @@ import { Page } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { membersOf } from "@/data/clans";
-import { usePlayer, useTracker } from "@/data/store";
-import { clanScope, forgetEndedRun } from "@/data/sync/runStore";
+import { useTracker } from "@/data/store";
 import { Leaderboard, ShareLeaderboardButton, useLeaderboard } from "@/features/leaderboard";
-import { RenameSheet } from "@/features/players";
+import { FixList } from "@/features/players";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { ClanHero } from "./components/ClanHero";
-import { FixList } from "./components/FixList";
 import { ManageSheet } from "./components/ManageSheet";
 
 export function ClanScreen({ id }: { id: string }): ReactNode {
@@ -30,14 +28,8 @@ function ClanDetail({ clan }: { clan: Clan }): ReactNode {
   const players = useTracker((state) => state.players);
   const members = useMemo(() => membersOf(clan, players), [clan, players]);
   const board = useLeaderboard(members);
-  const scope = clanScope(clan.id);
-  const sync = useSync(scope, () => clan.memberIds);
+  const sync = useSync(clan.memberIds);
   const [isManaging, setManaging] = useState(false);
-  const [renamingId, setRenamingId] = useState<string>();
-  const renaming = usePlayer(renamingId);
-
-  // The final count stays for as long as the screen does.
-  useEffect(() => () => forgetEndedRun(scope), [scope]);
 
   return (
     <Screen
@@ -59,13 +51,13 @@ function ClanDetail({ clan }: { clan: Clan }): ReactNode {
       ) : (
         <Leaderboard
           board={board}
-          scope={scope}
+          scope={clan.id}
           refresh={sync}
           header={
             <>
               <ClanHero members={members} />
               <SyncStatus keepsCount sync={sync} />
-              <FixList members={members} sync={sync} onEditName={setRenamingId} />
+              <FixList players={members} sync={sync} />
             </>
           }
         />
@@ -73,7 +65,6 @@ function ClanDetail({ clan }: { clan: Clan }): ReactNode {
       {isManaging && (
         <ManageSheet clan={clan} members={members} onClose={() => setManaging(false)} />
       )}
-      {renaming && <RenameSheet player={renaming} onClose={() => setRenamingId(undefined)} />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { DAY_MS } from "@rivalry/core/time";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { EmptyCard, ErrorCard, LoadingCard } from "@/components/states/StateCard";
 import { Column } from "@/components/ui/layout";
@@ -11,7 +12,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
 import { useNow } from "@/components/ui/useNow";
 import { gap } from "@/constants/theme";
-import { useTracker } from "@/data/store";
+import { useTracker, type TrackerState } from "@/data/store";
 import { priorityPlayerIds } from "@/data/sync/priorities";
 import { AGE_REFRESH_MS, SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
@@ -27,7 +28,10 @@ export function FeedScreen(): ReactNode {
   const [filter, setFilter] = useState<FeedFilter>("everyone");
   const feed = useFeed(filter);
   const now = useNow(AGE_REFRESH_MS);
-  const sync = useSync("feed", () => playerIdsIn(filter), feed.refreshPartners);
+  const sync = useSync(
+    useTracker(useShallow((state) => playerIdsIn(state, filter))),
+    feed.refreshPartners,
+  );
   const when = (at: number): string => (now - at < SHOWS_AGE_FOR_MS ? ago(at, now) : day(at));
 
   return (
@@ -67,8 +71,7 @@ function FeedEnd({ feed }: { feed: Feed }): ReactNode {
   return <EmptyCard icon={Newspaper} title={t("feed.empty")} message={t("feed.emptyHelp")} />;
 }
 
-function playerIdsIn(filter: FeedFilter): string[] {
-  const state = useTracker.getState();
+function playerIdsIn(state: TrackerState, filter: FeedFilter): string[] {
   return [...(filter === "mine" ? priorityPlayerIds(state) : state.players.keys())];
 }
 

@@ -13,7 +13,6 @@ import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette } from "@/constants/theme";
 import { useMe, useTracker } from "@/data/store";
-import { HOME_SCOPE } from "@/data/sync/automatic";
 import { PlayerRow, openPlayer } from "@/features/players";
 import { SyncButton, useSync } from "@/features/sync";
 import { t } from "@/locales";
@@ -30,7 +29,7 @@ export function HomeScreen(): ReactNode {
     () => listHomeItems({ players, clans }, me?.id, unfoldedIds),
     [players, clans, me?.id, unfoldedIds],
   );
-  const sync = useSync(HOME_SCOPE, () => [...players.keys()]);
+  const sync = useSync([...players.keys()]);
 
   function renderItem({ item }: { item: HomeItem }): ReactElement {
     if (item.kind === "player") return <PlayerRow player={item.player} onPress={openPlayer} />;

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
-import { memo, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,6 @@ import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { membersOf } from "@/data/clans";
 import { useTracker } from "@/data/store";
-import { clanScope } from "@/data/sync/runStore";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
@@ -27,9 +26,7 @@ export function LeaderboardScreen(): ReactNode {
     [clan, tracked],
   );
   const board = useLeaderboard(players);
-  const sync = useSync(clan ? clanScope(clan.id) : "leaderboard", () =>
-    players.map(({ id }) => id),
-  );
+  const sync = useSync(players.map(({ id }) => id));
 
   const header = (
     <>
@@ -49,7 +46,7 @@ export function LeaderboardScreen(): ReactNode {
       }
     >
       {players.length > 0 ? (
-        <Leaderboard isTab board={board} scope={sync.scope} header={header} refresh={sync} />
+        <Leaderboard isTab board={board} scope={clan?.id ?? ""} header={header} refresh={sync} />
       ) : (
         <Page>
           {header}
@@ -68,7 +65,7 @@ export function LeaderboardScreen(): ReactNode {
 
 type ScopeProps = { clanId: string | null; onChange: (clanId: string | null) => void };
 
-const ScopePicker = memo(function ScopePicker({ clanId, onChange }: ScopeProps): ReactNode {
+function ScopePicker({ clanId, onChange }: ScopeProps): ReactNode {
   const clans = useTracker((state) => state.clans);
   if (clans.size === 0) return null;
   return (
@@ -79,4 +76,4 @@ const ScopePicker = memo(function ScopePicker({ clanId, onChange }: ScopeProps):
       ))}
     </ChipStrip>
   );
-});
+}

@@ -1,9 +1,10 @@
+export { FixList } from "./components/FixList";
 export { NameForm } from "./components/NameForm";
 export { NewRivalrySheet } from "./components/NewRivalrySheet";
 export { PlayerFigures } from "./components/PlayerFigures";
 export { PlayerRow } from "./components/PlayerRow";
-export { RenameSheet } from "./components/RenameSheet";
 export { TakeSnapshotButton } from "./components/TakeSnapshotButton";
 export { PlayerScreen } from "./PlayerScreen";
+export { askToDeleteSnapshot } from "./utils/askToDeleteSnapshot";
 export { openPlayer } from "./utils/navigation";
-export { describeNameProblem, describePlayer, playerTestId, troubleOf } from "./utils/playerText";
+export { describeNameProblem, describePlayer, playerTestId } from "./utils/playerText";

@@ -1,4 +1,4 @@
-import { OVERALL, isKnownSkill, skillKeysOf, type SkillKey } from "@rivalry/core/game";
+import { OVERALL, isKnownSkill, metricsOf, type SkillKey } from "@rivalry/core/game";
 import { RANGES } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { useCallback, useDeferredValue, useRef, useState, type ReactNode } from "react";
@@ -10,15 +10,14 @@ import { ErrorCard, LoadingCard } from "@/components/states/StateCard";
 import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { SectionTitle } from "@/components/ui/SectionTitle";
-import { useHistory } from "@/data/history/useHistory";
+import { useHistory, useRangeWindow } from "@/data/history/useHistory";
 import { usePlayer } from "@/data/store";
-import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { StaleNote, SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { ChartCard } from "./components/ChartCard";
 import { GainsTable } from "./components/GainsTable";
 import { RivalPicker } from "./components/RivalPicker";
-import { WarmRanges } from "./components/WarmRanges";
 import { useChartRange } from "./hooks/useChartRange";
 import type { Scale } from "./utils/traces";
 
@@ -29,7 +28,11 @@ export function ProgressScreen({ id, skill = OVERALL, rivalId }: Props): ReactNo
   if (!player) return <MissingScreen message={t("missing.player")} />;
 
   const key = String(skill).toLowerCase();
-  const isSkill = isKnownSkill(key) || skillKeysOf([player.stats]).includes(key);
+  const isSkill =
+    isKnownSkill(key) ||
+    metricsOf("skill", [player.stats])
+      .map(({ key }) => key)
+      .includes(key);
   return (
     <Progress
       key={`${id} ${key}`}
@@ -48,12 +51,13 @@ function Progress({ player, firstSkill, firstRivalId }: ProgressProps): ReactNod
   const [rivalId, setRivalId] = useState(firstRivalId);
   const [scale, setScale] = useState<Scale>("total");
   const rival = usePlayer(rivalId ?? undefined);
-  const { history, hasFailed, retry } = useHistory(player, range);
-  const rivalHistory = useHistory(rival ?? player, range).history;
+  const window = useRangeWindow(range);
+  const { history, hasFailed, retry } = useHistory(player, window.from);
+  const rivalHistory = useHistory(rival ?? player, window.from).history;
   // The chart comes first. The table follows in a later frame.
   const tableHistory = useDeferredValue(history, null);
   const tableSkill = useDeferredValue(skill);
-  const sync = useSync(`player:${player.id}`, () => (rival ? [player.id, rival.id] : [player.id]));
+  const sync = useSync(rival ? [player.id, rival.id] : [player.id]);
 
   const page = useRef<ScrollView>(null);
   const chooseSkill = useCallback((key: SkillKey) => {
@@ -73,12 +77,13 @@ function Progress({ player, firstSkill, firstRivalId }: ProgressProps): ReactNod
             skill={skill}
             history={history}
             rivalName={rival?.name}
-            rivalHistory={rival && rivalHistory?.range === history.range ? rivalHistory : null}
+            rivalHistory={rival ? rivalHistory : null}
             scale={rival ? scale : "total"}
-            scope={sync.scope}
+            window={window}
             onShowAll={() => setRange("all")}
           />
         )}
+        <StaleNote players={rival ? [player, rival] : [player]} />
         <SyncStatus sync={sync} />
         {tableHistory && (
           <>
@@ -89,14 +94,14 @@ function Progress({ player, firstSkill, firstRivalId }: ProgressProps): ReactNod
               onRival={setRivalId}
               onScale={setScale}
             />
-            <SectionTitle title={t("chart.gains")} note={t(`ranges.long.${tableHistory.range}`)} />
+            <SectionTitle title={t("chart.gains")} note={t(`ranges.long.${range}`)} />
             <GainsTable
               stats={player.stats}
               history={tableHistory}
+              window={window}
               chosen={tableSkill}
               onChoose={chooseSkill}
             />
-            <WarmRanges player={player} />
           </>
         )}
       </Page>

@@ -10,7 +10,7 @@ import { Page } from "@/components/ui/Page";
 import { Screen, goBack } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
-import { canDeleteRace, deleteRace, raceScope } from "@/data/races";
+import { canDeleteRace, deleteRace } from "@/data/races";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
 import { useSharingRefresh } from "@/features/challenges";
@@ -28,11 +28,7 @@ export function RaceScreen({ id }: { id: string }): ReactNode {
 function RaceDetail({ race }: { race: Race }): ReactNode {
   const refreshSharing = useSharingRefresh();
   const isShared = race.remoteId !== null;
-  const sync = useSync(
-    raceScope(race.id),
-    () => race.playerIds,
-    isShared ? refreshSharing : undefined,
-  );
+  const sync = useSync(race.playerIds, isShared ? refreshSharing : undefined);
   // A race lists its creator first.
   const [mine, theirs] = race.isMine ? ([0, 1] as const) : ([1, 0] as const);
 

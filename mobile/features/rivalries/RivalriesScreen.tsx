@@ -28,8 +28,7 @@ export function RivalriesScreen(): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const refreshSharing = useSharingRefresh();
   const sync = useSync(
-    "rivalries",
-    () => [...new Set(rivalries.flatMap(({ meId, rivalId }) => [meId, rivalId]))],
+    [...new Set(rivalries.flatMap(({ meId, rivalId }) => [meId, rivalId]))],
     refreshSharing,
   );
 

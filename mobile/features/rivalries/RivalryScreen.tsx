@@ -1,4 +1,4 @@
-import type { RowRef } from "@rivalry/core/history";
+import type { Metric } from "@rivalry/core/game";
 import type { Comparison, Rivalry } from "@rivalry/core/rivalry";
 import { router } from "expo-router";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -14,6 +14,7 @@ import { shareWithToast } from "@/components/ui/toast";
 import { deleteRivalry } from "@/data/rivalries";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
+import { FixList } from "@/features/players";
 import { RaceList } from "@/features/races";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
@@ -24,7 +25,6 @@ import { LiveWork } from "./components/LiveWork";
 import { Prospects } from "./components/Prospects";
 import { RowSheet } from "./components/RowSheet";
 import { useDuel } from "./hooks/useDuel";
-import { rivalryScope } from "./hooks/useLiveSync";
 import { useNewLeads } from "./hooks/useNewLeads";
 import { noTrend } from "./hooks/useTrends";
 import { scoreline, type Duel, type Names } from "./utils/rivalryText";
@@ -39,14 +39,14 @@ export function RivalryScreen({ id }: { id: string }): ReactNode {
 type Props = { rivalry: Rivalry; duel: Duel; comparison: Comparison };
 
 function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
-  const sync = useSync(rivalryScope(rivalry.id), () => [rivalry.meId, rivalry.rivalId]);
+  const sync = useSync([rivalry.meId, rivalry.rivalId]);
   const [{ trendOf }, setTrends] = useState({ trendOf: noTrend });
   const { seen, isNewLead } = useNewLeads(rivalry, comparison);
   const names = useMemo(
     () => ({ me: duel.me.name, rival: duel.rival.name }),
     [duel.me.name, duel.rival.name],
   );
-  const [opened, setOpened] = useState<RowRef | null>(null);
+  const [opened, setOpened] = useState<Metric | null>(null);
   const openedRow = (opened?.kind === "boss" ? comparison.bosses : comparison.skills).find(
     ({ key }) => key === opened?.key,
   );
@@ -96,6 +96,7 @@ function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
           <>
             <DuelCard duel={duel} comparison={comparison} />
             <SyncStatus sync={sync} />
+            <FixList players={[duel.me, duel.rival]} />
             {hasRows && (
               <Prospects
                 skills={comparison.skills}

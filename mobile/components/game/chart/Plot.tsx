@@ -1,4 +1,4 @@
-import { memo, useId, type ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import Svg, { Defs, G, Line, LinearGradient, Stop, Text } from "react-native-svg";
 import { VictoryAxis } from "victory-native/lib/components/victory-axis";
 import { Area } from "victory-native/lib/components/victory-primitives/area";
@@ -14,7 +14,7 @@ const TIME_AXIS = { axis: { stroke: palette.hairline }, tickLabels: { padding: 1
 const MIN_LEVEL_LABEL_GAP_PT = 14;
 
 /** Standalone parts, since a whole `VictoryChart` takes twice as long to draw. */
-export const Plot = memo(function Plot({
+export function Plot({
   traces,
   geometry,
 }: {
@@ -75,7 +75,7 @@ export const Plot = memo(function Plot({
       ))}
     </Svg>
   );
-});
+}
 
 type TickProps = { x?: number; y?: number; text?: string; textAnchor?: "start" | "middle" | "end" };
 

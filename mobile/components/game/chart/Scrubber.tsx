@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, PointerType } from "react-native-gesture-handler";
 
@@ -12,7 +12,7 @@ type Props = {
 };
 
 /** Lies over the plot, and reports where a finger or a mouse is pointing. */
-export const Scrubber = memo(function Scrubber({ left, onPoint }: Props): ReactNode {
+export function Scrubber({ left, onPoint }: Props): ReactNode {
   const gesture = useMemo(() => {
     const point = ({ x }: { x: number }): void => onPoint(left + x);
     // A browser reports a finger as hovering too, even one that is only scrolling.
@@ -33,6 +33,6 @@ export const Scrubber = memo(function Scrubber({ left, onPoint }: Props): ReactN
       <View collapsable={false} style={[styles.cover, { left }]} />
     </GestureDetector>
   );
-});
+}
 
 const styles = StyleSheet.create({ cover: { position: "absolute", top: 0, right: 0, bottom: 0 } });

@@ -1,4 +1,4 @@
-import { nearestDot } from "@rivalry/core/history";
+import { pointAt } from "@rivalry/core/history";
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -34,13 +34,13 @@ export function XpChart({ traces, width, height, showsLevels, summary }: Props):
   );
   const rowScale = useRowScale();
   const [trace] = traces;
-  const { dots, previous } = trace.line;
+  const dots = trace.points;
   // A moment and not an index, so that the choice outlasts a change of skill, range or history.
   const [chosenAt, setChosenAt] = useState<number | null>(null);
-  const index = chosenAt === null ? dots.length - 1 : nearestDot(dots, chosenAt);
+  const index = chosenAt === null ? dots.length - 1 : indexAt(dots, chosenAt);
   const choose = useCallback((to: number) => setChosenAt((at) => dots[to]?.takenAt ?? at), [dots]);
   const point = useCallback(
-    (x: number) => choose(nearestDot(dots, geometry.momentAt(x))),
+    (x: number) => choose(indexAt(dots, geometry.momentAt(x))),
     [choose, dots, geometry],
   );
 
@@ -51,7 +51,7 @@ export function XpChart({ traces, width, height, showsLevels, summary }: Props):
   const dot = dots[index];
   if (!dot) return null;
 
-  const before = dots[index - 1] ?? previous;
+  const before = dots[index - 1];
   const moment = dayAndTime(dot.takenAt);
   const when = dot.source === "manual" ? t("chart.manualAt", { when: moment }) : moment;
   const xp = t("game.xp", { amount: exact(dot.value) });
@@ -97,6 +97,11 @@ export function XpChart({ traces, width, height, showsLevels, summary }: Props):
       </Stepper>
     </View>
   );
+}
+
+function indexAt(points: Trace["points"], moment: number): number {
+  const point = pointAt(points, moment);
+  return point ? points.indexOf(point) : 0;
 }
 
 function Marker({

@@ -5,6 +5,7 @@ import {
   timeAxis,
   valueAxis,
   type ChartLine,
+  type Series,
   type Span,
   type Vertex,
 } from "@rivalry/core/history";
@@ -21,7 +22,7 @@ const TIME_LABEL_PT = 62;
 const MAX_VERTICES = 140;
 
 /** One player's line. `baseline` is taken off every value, to draw a gain from zero. */
-export type Trace = { name: string; tone: Tone; line: ChartLine; baseline: number };
+export type Trace = { name: string; tone: Tone; line: ChartLine; points: Series; baseline: number };
 
 export type Tick = { at: number; label: string };
 

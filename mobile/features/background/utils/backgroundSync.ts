@@ -1,7 +1,7 @@
 import { exchange } from "@/data/sharing/exchange";
 import { startTracker } from "@/data/start";
 import { useTracker, type TrackerState } from "@/data/store";
-import { syncPriorityPlayers } from "@/data/sync/automatic";
+import { syncOnOpen } from "@/data/sync/automatic";
 import { notificationsRaised, startNotifying } from "@/features/notifications";
 import { defineBackgroundTask, scheduleBackgroundTask } from "@/lib/backgroundTask";
 
@@ -29,9 +29,9 @@ async function syncInBackground(): Promise<boolean> {
   if (!isWanted(state)) return state.status === "ready";
 
   startNotifying();
-  const run = await syncPriorityPlayers();
+  const outcome = await syncOnOpen();
   // Only the server can decide a shared race.
   await exchange();
   await notificationsRaised();
-  return run?.phase === "done";
+  return outcome !== "unfinished" && outcome !== "offline";
 }

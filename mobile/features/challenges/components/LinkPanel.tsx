@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { SECOND_MS } from "@rivalry/core/time";
 import { router } from "expo-router";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
@@ -12,7 +13,6 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { WaitingLink } from "@/data/sharing/document";
 import { exchange } from "@/data/sharing/exchange";
 import { useTracker } from "@/data/store";
-import { isInFront } from "@/lib/foreground";
 import { shareText } from "@/lib/shareText";
 import { t } from "@/locales";
 import { dayAndTime } from "@/locales/format";
@@ -58,7 +58,7 @@ function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLea
     return () => clearTimeout(timer);
   }, [url, sharesAtOnce]);
   useEffect(() => {
-    const poll = (): unknown => isInFront() && exchange();
+    const poll = (): unknown => focusManager.isFocused() && exchange();
     const timer = setInterval(poll, POLL_MS);
     return () => clearInterval(timer);
   }, []);

@@ -7,14 +7,13 @@ import { exchange } from "@/data/sharing/exchange";
 import { subscribeToNotices } from "@/data/sharing/notices";
 import { watchForExchanges } from "@/data/sharing/watch";
 import { useTracker } from "@/data/store";
-import { isInFront } from "@/lib/foreground";
 import { t } from "@/locales";
 
 /** Keeps the phone and the server in step for as long as the app is open. Call it once. */
 export function useSharing(): void {
   const pathname = usePathname();
   const reopen = useEffectEvent(() => reopenInvitation(pathname));
-  useEffect(() => watchForExchanges(isInFront), []);
+  useEffect(() => watchForExchanges(), []);
   useEffect(
     () => subscribeToNotices(({ kind, name }) => toast(t(`challenge.notice.${kind}`, { name }))),
     [],

@@ -1,6 +1,6 @@
 import { clanTotals } from "@rivalry/core/clan";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Hero } from "@/components/ui/Card";
@@ -14,11 +14,7 @@ import { AGE_REFRESH_MS } from "@/features/sync";
 import { t } from "@/locales";
 import { ago, exact, spoken } from "@/locales/format";
 
-export const ClanHero = memo(function ClanHero({
-  members,
-}: {
-  members: readonly TrackedPlayer[];
-}): ReactNode {
+export function ClanHero({ members }: { members: readonly TrackedPlayer[] }): ReactNode {
   const { level, xp, maxedCount, averageLevel, counted, oldestReadingAt } = clanTotals(members);
   const now = useNow(AGE_REFRESH_MS);
   const isNarrow = useIsNarrow();
@@ -72,7 +68,7 @@ export const ClanHero = memo(function ClanHero({
       </Column>
     </Hero>
   );
-});
+}
 
 const styles = StyleSheet.create({
   foot: { paddingTop: gap.ms, borderTopWidth: 1, borderTopColor: palette.hairline },

@@ -1,6 +1,6 @@
 import type { EventType, FeedRow } from "@rivalry/core/feed";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
@@ -20,13 +20,7 @@ const EDGES: Record<EventType, Tone> = {
   leadChange: "rival",
 };
 
-export const EventCard = memo(function EventCard({
-  row,
-  when,
-}: {
-  row: FeedRow;
-  when: string;
-}): ReactNode {
+export function EventCard({ row, when }: { row: FeedRow; when: string }): ReactNode {
   const path = useTracker((state) => pathOfRow(row, state));
   const { title, detail } = describeRow(row);
   const label = `${title}. ${detail}, ${when}`;
@@ -59,7 +53,7 @@ export const EventCard = memo(function EventCard({
       {content}
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: {

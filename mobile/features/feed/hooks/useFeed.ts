@@ -1,9 +1,14 @@
-import { feedRows, withoutKnown, type FeedRow, type FeedFilter } from "@rivalry/core/feed";
+import {
+  feedRows,
+  withPlayers,
+  withoutKnown,
+  type FeedFilter,
+  type FeedRow,
+} from "@rivalry/core/feed";
 import { useIsFocused } from "expo-router";
 import { useEffect, useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { withPresentNames } from "@/data/feed/readFeed";
 import { useStoredFeed, type StoredFeed } from "@/data/feed/useStoredFeed";
 import { usePartnerEvents } from "@/data/sharing/partnerEvents";
 import { useTracker } from "@/data/store";
@@ -24,7 +29,11 @@ export function useFeed(filter: FeedFilter): Feed {
   const isEveryone = filter === "everyone";
 
   const rows = useMemo(() => {
-    const own = withPresentNames(events, names);
+    const present = ({ id }: { id: string }): { id: string; name: string } | undefined => {
+      const name = names.get(id);
+      return name === undefined ? undefined : { id, name };
+    };
+    const own = events.flatMap((event) => withPlayers(event, present) ?? []);
     // A partner's older events wait until ours have been read as far back, to keep the order.
     const readBackTo = stored.hasMore ? (events.at(-1)?.occurredAt ?? Infinity) : -Infinity;
     const shared = isEveryone ? withoutKnown(partners.events, [...own, ...events]) : [];

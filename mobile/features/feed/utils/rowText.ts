@@ -1,4 +1,4 @@
-import { milestoneKind, type FeedRow } from "@rivalry/core/feed";
+import type { FeedRow } from "@rivalry/core/feed";
 import { skillName } from "@rivalry/core/game";
 
 import type { Records } from "@/data/storage/records";
@@ -8,45 +8,46 @@ import { exact } from "@/locales/format";
 export const FEED_PATH = "/feed";
 
 export function describeRow(row: FeedRow): { title: string; detail: string } {
-  const { value, count } = row;
-  const words = {
-    name: row.playerName,
-    opponent: row.opponent?.name,
-    skill: skillName(row.skillKey),
-    value: exact(value),
-  };
+  const { count } = row;
+  const words = { name: row.playerName, skill: skillName(row.skillKey) };
   switch (row.type) {
     case "levelUp":
       return {
         title:
           count === 1
-            ? t("feed.level", { ...words, level: value })
-            : t("feed.levels", { ...words, first: value - count + 1, last: value }),
+            ? t("feed.level", { ...words, level: row.level })
+            : t("feed.levels", { ...words, first: row.level - count + 1, last: row.level }),
         detail: t("feed.gained", { ...words, count }),
       };
-    case "milestone":
+    case "milestone": {
+      const amount = row.kind === "xp" ? { millions: row.xp / 1e6 } : { value: exact(row.level) };
       return {
-        title: t(`feed.milestone.${milestoneKind(row)}`, { ...words, millions: value / 1e6 }),
+        title: t(`feed.milestone.${row.kind}`, { ...words, ...amount }),
         detail: t("feed.reached", words),
       };
+    }
     case "raceResult": {
-      const outcome = row.outcome ?? "expired";
+      const facts = { ...words, opponent: row.opponent.name, value: exact(row.gainXp) };
       return {
-        title: t(`feed.race.${outcome}`, words),
-        detail: t(`feed.raceDetail.${outcome}`, words),
+        title: t(`feed.race.${row.outcome}`, facts),
+        detail: t(`feed.raceDetail.${row.outcome}`, facts),
       };
     }
-    case "leadChange":
-      return { title: t("feed.lead", words), detail: t("feed.leadDetail", words) };
+    case "leadChange": {
+      const facts = { ...words, opponent: row.opponent.name, value: exact(row.leadXp) };
+      return { title: t("feed.lead", facts), detail: t("feed.leadDetail", facts) };
+    }
   }
 }
 
 /** The race or rivalry while it lasts, and otherwise the skill's chart. A partner's event has none. */
 export function pathOfRow(
-  { subjectId, playerId, skillKey }: FeedRow,
+  row: FeedRow,
   { races, rivalries }: Pick<Records, "races" | "rivalries">,
 ): string | null {
-  if (subjectId !== null && races.has(subjectId)) return `/race/${subjectId}`;
-  if (subjectId !== null && rivalries.has(subjectId)) return `/rivalry/${subjectId}`;
-  return playerId && `/player/${playerId}/progress?skill=${encodeURIComponent(skillKey)}`;
+  if (row.type === "raceResult" && races.has(row.raceId)) return `/race/${row.raceId}`;
+  if (row.type === "leadChange" && rivalries.has(row.rivalryId)) return `/rivalry/${row.rivalryId}`;
+  return (
+    row.playerId && `/player/${row.playerId}/progress?skill=${encodeURIComponent(row.skillKey)}`
+  );
 }

@@ -1,5 +1,5 @@
 import { MAX_LEVEL, xpForLevel } from "@rivalry/core/game";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { surfaces } from "@/components/ui/Card";
@@ -35,7 +35,7 @@ export function LevelTable({ myLevel }: { myLevel: number | null }): ReactNode {
 
 type RowProps = { level: number; isMine: boolean };
 
-const LevelRow = memo(function LevelRow({ level, isMine }: RowProps): ReactNode {
+function LevelRow({ level, isMine }: RowProps): ReactNode {
   const xp = exact(xpForLevel(level));
   return (
     <Row
@@ -53,6 +53,6 @@ const LevelRow = memo(function LevelRow({ level, isMine }: RowProps): ReactNode 
       </Txt>
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { padding: gap.sm }, level: { width: 52 } });

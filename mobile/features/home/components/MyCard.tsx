@@ -9,18 +9,12 @@ import { Column, Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette } from "@/constants/theme";
-import {
-  PlayerFigures,
-  describePlayer,
-  openPlayer,
-  playerTestId,
-  troubleOf,
-} from "@/features/players";
-import { LastSynced } from "@/features/sync";
+import { PlayerFigures, describePlayer, openPlayer, playerTestId } from "@/features/players";
+import { LastSynced, useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 
 export function MyCard({ me }: { me: TrackedPlayer }): ReactNode {
-  const trouble = troubleOf(me);
+  const trouble = useStaleness()(me)?.text;
   return (
     <Touchable
       testID={playerTestId(me)}
@@ -34,7 +28,7 @@ export function MyCard({ me }: { me: TrackedPlayer }): ReactNode {
             <Txt kind="heading" tight adjustsFontSizeToFit>
               {me.name}
             </Txt>
-            <LastSynced at={me.lastSyncedAt} />
+            {!trouble && <LastSynced at={me.lastSyncedAt} />}
             {trouble ? (
               <Txt kind="small" tone="trail">
                 {trouble}

@@ -1,6 +1,6 @@
 import type { Standing } from "@rivalry/core/clan";
 import { nameKeyOf } from "@rivalry/core/game";
-import type { RowRef } from "@rivalry/core/history";
+import type { Metric } from "@rivalry/core/game";
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
@@ -61,9 +61,13 @@ export function Leaderboard({ board, scope, header, refresh, isTab = false }: Pr
   const pickRow = useCallback(() => setPicking(true), []);
   const mine = standings.find(({ player }) => player.id === meId);
 
-  function chooseRow(row: RowRef): void {
+  function chooseRow(row: Metric): void {
     setPicking(false);
-    setMeasure(board.chosen.kind === "gain" ? { ...board.chosen, key: row.key } : row);
+    setMeasure(
+      board.chosen.kind === "gain" && row.kind === "skill"
+        ? { ...board.chosen, key: row.key }
+        : row,
+    );
   }
 
   function scrollToMe(): void {

@@ -1,12 +1,11 @@
 import { GAIN_RANGES, SORTS, type Measure } from "@rivalry/core/clan";
-import { OVERALL } from "@rivalry/core/game";
-import type { RowRef } from "@rivalry/core/history";
+import { OVERALL, metricName } from "@rivalry/core/game";
+import type { Metric } from "@rivalry/core/game";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { rowName } from "@/components/game/labels";
 import { RangePicker } from "@/components/game/RangePicker";
 import { RowIcon } from "@/components/game/SkillIcon";
 import { surfaces } from "@/components/ui/Card";
@@ -27,17 +26,10 @@ const CHEVRON = <ChevronDown color={palette.quiet} size={16} />;
 const RISE = <TrendingUp color={palette.lead} size={16} />;
 const SPINNER = <ActivityIndicator aria-hidden color={palette.lead} size={16} />;
 
-export const MeasurePicker = memo(function MeasurePicker({
-  measure,
-  isLoading,
-  onChange,
-  onPickRow,
-}: Props): ReactNode {
+export function MeasurePicker({ measure, isLoading, onChange, onPickRow }: Props): ReactNode {
   const isGain = measure.kind === "gain";
-  const row: RowRef | null =
-    "key" in measure
-      ? { kind: measure.kind === "boss" ? "boss" : "skill", key: measure.key }
-      : null;
+  const plain: Measure = isGain ? { kind: "skill", key: measure.key } : measure;
+  const row: Metric | null = "key" in plain ? plain : null;
   const segments = SORTS.map((value) => ({
     value,
     label: t(`board.sorts.${value}`),
@@ -61,7 +53,7 @@ export const MeasurePicker = memo(function MeasurePicker({
       <Row style={styles.stack}>
         <Chip
           testID="sort-row"
-          label={row ? rowName(row) : t("board.skillOrBoss")}
+          label={row ? metricName(row) : t("board.skillOrBoss")}
           before={row && <RowIcon row={row} size={16} />}
           after={CHEVRON}
           onPress={onPickRow}
@@ -86,7 +78,7 @@ export const MeasurePicker = memo(function MeasurePicker({
       )}
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   stack: { gap: 6 },

@@ -1,9 +1,14 @@
-import { OVERALL, bossKeysOf, skillKeysOf, slugOf, type Stats } from "@rivalry/core/game";
-import type { RowRef } from "@rivalry/core/history";
-import { useMemo, useState, type ReactNode } from "react";
+import {
+  OVERALL_METRIC,
+  metricName,
+  metricsOf,
+  slugOf,
+  type Stats,
+  Metric,
+} from "@rivalry/core/game";
+import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { rowName } from "@/components/game/labels";
 import { RowIcon } from "@/components/game/SkillIcon";
 import { Field } from "@/components/ui/Field";
 import { ListRow } from "@/components/ui/ListRow";
@@ -16,22 +21,17 @@ type Props = {
   /** Everyone's stats, so that rows which the app does not know yet are offered too. */
   readings: readonly (Stats | null)[];
   forGains: boolean;
-  onChoose: (row: RowRef) => void;
+  onChoose: (row: Metric) => void;
   onClose: () => void;
 };
 
 export function RowPickerSheet({ readings, forGains, onChoose, onClose }: Props): ReactNode {
   const [search, setSearch] = useState("");
   const [firstReadings] = useState(readings);
-  const rows = useMemo(() => {
-    const skills = [...(forGains ? [OVERALL] : []), ...skillKeysOf(firstReadings)].map(
-      (key): RowRef => ({ kind: "skill", key }),
-    );
-    return [
-      ...skills,
-      ...(forGains ? [] : bossKeysOf(firstReadings)).map((key): RowRef => ({ kind: "boss", key })),
-    ];
-  }, [firstReadings, forGains]);
+  const skills = metricsOf("skill", firstReadings);
+  const rows = forGains
+    ? [OVERALL_METRIC, ...skills]
+    : [...skills, ...metricsOf("boss", firstReadings)];
   const letters = (text: string): string => slugOf(text).replace(/-/g, "");
 
   return (
@@ -56,7 +56,7 @@ export function RowPickerSheet({ readings, forGains, onChoose, onClose }: Props)
         renderItem={({ item }) => (
           <ListRow
             testID={`rank-by-${slugOf(item.key)}`}
-            title={rowName(item)}
+            title={metricName(item)}
             before={<RowIcon row={item} />}
             after={false}
             onPress={() => onChoose(item)}

@@ -1,18 +1,18 @@
 import type { Measure, Standing } from "@rivalry/core/clan";
 import { slugOf } from "@rivalry/core/game";
 import type { Gain } from "@rivalry/core/history";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallow } from "zustand/shallow";
 
 import { MedalMark } from "@/components/game/MedalMark";
 import { surfaces } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
-import { openPlayer, troubleOf } from "@/features/players";
+import { openPlayer } from "@/features/players";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
+import { useStaleness } from "@/features/sync";
 
 import { describeStanding, detailText, valueText } from "../utils/measureText";
 
@@ -24,15 +24,9 @@ type Props = {
   height: number;
 };
 
-export const StandingRow = memo(function StandingRow({
-  standing,
-  measure,
-  gain,
-  isMe,
-  height,
-}: Props): ReactNode {
+export function StandingRow({ standing, measure, gain, isMe, height }: Props): ReactNode {
   const { player, place, medal } = standing;
-  const trouble = troubleOf(player);
+  const trouble = useStaleness()(player)?.text;
   const label = [describeStanding(standing, measure), isMe && t("board.you"), trouble]
     .filter(Boolean)
     .join(", ");
@@ -65,14 +59,6 @@ export const StandingRow = memo(function StandingRow({
       </Txt>
     </Touchable>
   );
-}, isSameRow);
-
-/** Every reply of a sync ranks everyone anew, but changes few rows. */
-function isSameRow(
-  { standing: one, ...before }: Props,
-  { standing: other, ...after }: Props,
-): boolean {
-  return shallow(one, other) && shallow(before, after);
 }
 
 const styles = StyleSheet.create({

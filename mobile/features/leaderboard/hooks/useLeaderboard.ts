@@ -1,12 +1,14 @@
 import { rankPlayers, type Measure, type Standing } from "@rivalry/core/clan";
-import type { Gain } from "@rivalry/core/history";
+import { gainBetween, type Gain } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { shallow } from "zustand/shallow";
 
-import { useGains, type GainsResult } from "@/data/history/useGains";
+import { useHistories, useRangeWindow } from "@/data/history/useHistory";
 
-export type Board = Omit<GainsResult, "read"> & {
+export type Board = {
+  hasFailed: boolean;
+  retry: () => void;
   /** What the user has asked for. */
   chosen: Measure;
   setMeasure: (measure: Measure) => void;
@@ -33,10 +35,17 @@ export function useLeaderboard(players: readonly TrackedPlayer[]): Board {
       })),
     [],
   );
-  const { read, ...status } = useGains(players, chosen.kind === "gain" ? chosen : null);
-  const measure = read?.measure ?? lastPlain;
-  const gains = read?.gains;
-  const standings = useMemo(() => rankPlayers(players, measure, gains), [players, measure, gains]);
+  const window = useRangeWindow(chosen.kind === "gain" ? chosen.range : "7d");
+  const { histories, ...status } = useHistories(chosen.kind === "gain" ? players : [], window.from);
+  const measure = histories ? chosen : lastPlain;
+  const gains = new Map<string, Gain>();
+  for (const [id, history] of histories ?? []) {
+    const gain =
+      measure.kind === "gain" &&
+      gainBetween(history.series({ kind: "skill", key: measure.key }), window);
+    if (gain) gains.set(id, gain);
+  }
+  const standings = rankPlayers(players, measure, gains);
   const isLoading = !status.hasFailed && !shallow(chosen, measure);
   return { ...status, chosen, setMeasure, measure, isLoading, standings, gains };
 }

@@ -2,7 +2,7 @@ import type { Standing } from "@rivalry/core/clan";
 import { useMemo, useState } from "react";
 import type { ViewProps } from "react-native";
 
-import { useSyncRuns } from "@/data/sync/runStore";
+import { useIsSyncing } from "@/features/sync";
 
 type Steady = { rows: readonly Standing[]; isSyncing: boolean; touchProps: ViewProps };
 
@@ -11,9 +11,7 @@ type Steady = { rows: readonly Standing[]; isSyncing: boolean; touchProps: ViewP
  * under the thumb. They are sorted when it has ended and the finger is up, or when `board` changes.
  */
 export function useSteadyOrder(standings: readonly Standing[], board: string): Steady {
-  const isSyncing = useSyncRuns((runs) =>
-    [...runs.values()].some(({ phase }) => phase === "running"),
-  );
+  const isSyncing = useIsSyncing(standings.map(({ player }) => player.id));
   const [isTouching, setTouching] = useState(false);
   const resortKey = isSyncing || isTouching ? `${board} ${standings.length}` : standings;
   // eslint-disable-next-line react-hooks/exhaustive-deps -- The order is meant to lag behind the standings.

@@ -1,15 +1,15 @@
 import type { Measure, Standing } from "@rivalry/core/clan";
 import {
+  figuresOf,
+  metricName,
   skillName,
   totalLevel,
   totalXp,
-  visibleRank,
-  visibleBoss,
   visibleSkill,
 } from "@rivalry/core/game";
 import type { Gain } from "@rivalry/core/history";
 
-import { amountText, combatText, rankText, rowName } from "@/components/game/labels";
+import { amountText, combatText, rankText } from "@/components/game/labels";
 import { t } from "@/locales";
 import { NO_VALUE, day, exact, ordinal, short, signed } from "@/locales/format";
 
@@ -19,7 +19,7 @@ export function measureName(measure: Measure): string {
       skill: skillName(measure.key),
       range: t(`ranges.${measure.range}`),
     });
-  return "key" in measure ? rowName(measure) : t(`board.sorts.${measure.kind}`);
+  return "key" in measure ? metricName(measure) : t(`board.sorts.${measure.kind}`);
 }
 
 /** A standing's figure, without its unit. */
@@ -35,7 +35,7 @@ export function valueText(
 
 /** A second fact about the player, which the figure does not already give. */
 export function detailText(
-  { player: { stats, board } }: Standing,
+  { player: { stats, table } }: Standing,
   measure: Measure,
   gain: Gain | undefined,
 ): string {
@@ -46,7 +46,7 @@ export function detailText(
     case "skill":
       return t("game.level", { level: exact(visibleSkill(stats, measure.key)?.level) });
     case "boss":
-      return rankText(visibleRank(visibleBoss(stats, measure.key)), board);
+      return rankText(figuresOf(stats, measure).rank, table);
     case "gain":
       return gain ? t("rivalry.trend.since", { day: day(gain.from) }) : "";
     default:

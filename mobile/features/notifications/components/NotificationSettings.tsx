@@ -1,6 +1,6 @@
 import { EVENT_TYPES } from "@rivalry/core/feed";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Linking, Platform } from "react-native";
 
 import { Notice } from "@/components/states/Notice";
@@ -12,12 +12,11 @@ import { SwitchRow } from "@/components/ui/SwitchRow";
 import { setNotify } from "@/data/preferences";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
-import { subscribeToForeground } from "@/lib/foreground";
 import { push } from "@/lib/push";
 import { t } from "@/locales";
 
 export function NotificationSettings(): ReactNode {
-  const notify = useTracker((state) => state.settings.notify);
+  const mutedTypes = useTracker((state) => state.settings.mutedTypes);
   return (
     <Column space="ms">
       <SectionTitle title={t("notify.title")} />
@@ -27,7 +26,7 @@ export function NotificationSettings(): ReactNode {
           <SwitchRow
             key={type}
             label={t(`notify.kinds.${type}`)}
-            isOn={notify[type]}
+            isOn={!mutedTypes.includes(type)}
             onChange={(isOn) => setNotify(type, isOn).catch(ignoreSaveError)}
           />
         ))}
@@ -41,8 +40,6 @@ function PermissionNotice(): ReactNode {
     queryKey: ["pushPermission"],
     queryFn: () => push.permission(),
   });
-  // The user may be coming back from the phone's settings.
-  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
   if (!permission || permission === "granted") return null;
 
   const isBrowser = Platform.OS === "web";

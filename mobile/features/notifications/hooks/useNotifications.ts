@@ -1,3 +1,4 @@
+import { EVENT_TYPES } from "@rivalry/core/feed";
 import { router, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 
@@ -20,7 +21,7 @@ function usePermissionQuestion(): void {
   const path = usePathname();
   const isFitting = useTracker(
     ({ feedPages, races, settings }) =>
-      Object.values(settings.notify).includes(true) &&
+      EVENT_TYPES.some((type) => !settings.mutedTypes.includes(type)) &&
       (path === FEED_PATH ? feedPages > 0 : races.has(path.replace("/race/", ""))),
   );
   const hasAsked = useRef(false);

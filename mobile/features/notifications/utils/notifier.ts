@@ -21,7 +21,7 @@ export function notificationsRaised(): Promise<unknown> {
 
 function notify(events: readonly FeedEvent[]): void {
   const { settings } = useTracker.getState();
-  const message = messageOf(events.filter((event) => settings.notify[event.type]));
+  const message = messageOf(events.filter((event) => !settings.mutedTypes.includes(event.type)));
   // A notification that fails loses nothing: its events are in the feed.
   if (message) raising = raising.then(() => push.onEvent(message)).catch(() => undefined);
 }

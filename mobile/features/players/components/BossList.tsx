@@ -1,5 +1,5 @@
-import { bossKeysOf, slugOf, visibleBoss, visibleRank, type Stats } from "@rivalry/core/game";
-import { memo, type ReactNode } from "react";
+import { figuresOf, metricsOf, slugOf, type Stats } from "@rivalry/core/game";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { rankText } from "@/components/game/labels";
@@ -12,33 +12,30 @@ import { t } from "@/locales";
 import { exact, spoken } from "@/locales/format";
 
 /** Bosses that the player has killed come first. */
-export const BossList = memo(function BossList({
-  stats,
-  limit,
-}: {
-  stats: Stats;
-  limit: number;
-}): ReactNode {
-  const rows = bossKeysOf([stats]).map((name) => ({ name, stat: visibleBoss(stats, name) }));
-  const killed = rows.filter(({ stat }) => stat?.kills);
+export function BossList({ stats, limit }: { stats: Stats; limit: number }): ReactNode {
+  const rows = metricsOf("boss", [stats]).map((boss) => ({
+    name: boss.key,
+    stat: figuresOf(stats, boss),
+  }));
+  const killed = rows.filter(({ stat }) => stat.value);
   return (
     <View>
       <SectionTitle
         title={t("game.bosses")}
         note={t("player.bossesKilled", { killed: killed.length, total: rows.length })}
       />
-      {[...killed, ...rows.filter(({ stat }) => !stat?.kills)]
+      {[...killed, ...rows.filter(({ stat }) => !stat.value)]
         .slice(0, limit)
         .map(({ name, stat }) => (
-          <BossRow key={name} name={name} kills={stat?.kills ?? null} rank={visibleRank(stat)} />
+          <BossRow key={name} name={name} kills={stat.value} rank={stat.rank} />
         ))}
     </View>
   );
-});
+}
 
 type RowProps = { name: string; kills: number | null; rank: number | null };
 
-const BossRow = memo(function BossRow({ name, kills, rank }: RowProps): ReactNode {
+function BossRow({ name, kills, rank }: RowProps): ReactNode {
   const tone = kills ? "ink" : "quiet";
   return (
     <View
@@ -59,7 +56,7 @@ const BossRow = memo(function BossRow({ name, kills, rank }: RowProps): ReactNod
       </Txt>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: gap.sm, paddingVertical: 10 },

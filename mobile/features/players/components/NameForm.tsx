@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { findNameProblem, playerNameSchema } from "@rivalry/core/game";
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -22,8 +22,11 @@ type Props = {
   autoFocus?: boolean;
   isMain?: boolean;
   onFocusChange?: (isFocused: boolean) => void;
-  /** Gets a valid name. Gives a message to show under the field, or null to clear the field. */
-  onSubmit: (name: string) => Promise<string | null>;
+  /**
+   * Gets a valid name, and a signal that aborts when the form is closed. Gives a message to show
+   * under the field, or null to clear the field.
+   */
+  onSubmit: (name: string, signal: AbortSignal) => Promise<string | null>;
 };
 
 export function NameForm({
@@ -44,14 +47,19 @@ export function NameForm({
   const { field, fieldState } = useController({ control: form.control, name: "name" });
   const { isSubmitting } = form.formState;
 
-  const submit = form.handleSubmit(async ({ name }) => {
+  const submission = useRef<AbortController>(null);
+  useEffect(() => () => submission.current?.abort(), []);
+
+  async function submitValid({ name }: { name: string }): Promise<void> {
+    submission.current = new AbortController();
     const typed = form.getValues("name");
-    const message = await onSubmit(name).catch(ignoreSaveError);
+    const message = await onSubmit(name, submission.current.signal).catch(ignoreSaveError);
     if (message !== null)
       form.setError("name", { message: message ?? t("storage.writeFailed.title") });
     // The next name may have been typed while this one was looked up.
     else if (form.getValues("name") === typed) form.setValue("name", "");
-  });
+  }
+  const submit = (): Promise<void> => form.handleSubmit(submitValid)();
 
   const problem = fieldState.error && findNameProblem(field.value);
   return (

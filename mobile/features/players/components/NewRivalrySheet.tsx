@@ -41,8 +41,8 @@ export function NewRivalrySheet({ rival, onClose }: Props): ReactNode {
     return null;
   }
 
-  async function chooseByName(name: string): Promise<string | null> {
-    const result = await addPlayer(name);
+  async function chooseByName(name: string, signal: AbortSignal): Promise<string | null> {
+    const result = await addPlayer(name, { signal });
     return "player" in result ? choose(result.player) : describeFailure(result);
   }
 

@@ -1,71 +1,49 @@
 import type { TrackedPlayer } from "@rivalry/core/player";
 import Swords from "lucide-react-native/icons/swords";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useState, type ReactNode } from "react";
 
-import { confirmLoss } from "@/components/ui/ask";
 import { Button } from "@/components/ui/Button";
-import { Column, Row } from "@/components/ui/layout";
-import { goBack } from "@/components/ui/Screen";
+import { Row } from "@/components/ui/layout";
 import { toast } from "@/components/ui/toast";
 import { setAsMe } from "@/data/players/addPlayer";
-import { belongingsOf, removePlayer } from "@/data/players/removePlayer";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
 import { t } from "@/locales";
 
+import { NewRivalrySheet, openRivalryWith } from "./NewRivalrySheet";
 import { TakeSnapshotButton } from "./TakeSnapshotButton";
 
-type Props = {
-  player: TrackedPlayer;
-  scope: string;
-  onEditName: () => void;
-  onStartRivalry: () => void;
-};
+export function PlayerActions({ player }: { player: TrackedPlayer }): ReactNode {
+  const meId = useTracker((state) => state.settings.meId);
+  const [isChoosing, setChoosing] = useState(false);
+  const isMe = meId === player.id;
 
-export function PlayerActions({ player, scope, onEditName, onStartRivalry }: Props): ReactNode {
-  const isMe = useTracker((state) => state.settings.meId === player.id);
-  const becomeMe = (): Promise<void> =>
+  function startRivalry(): void {
+    if (meId !== null && !isMe) openRivalryWith(player.id).catch(ignoreSaveError);
+    else setChoosing(true);
+  }
+
+  function becomeMe(): void {
     setAsMe(player.id).then(
       () => toast(t("player.isNowMe", { name: player.name })),
       ignoreSaveError,
     );
-  return (
-    <Column space="xs">
-      <Row wrap>
-        <TakeSnapshotButton playerId={player.id} scope={scope} />
-        <Button
-          grow
-          testID="start-rivalry"
-          icon={Swords}
-          label={t("player.startRivalry")}
-          onPress={onStartRivalry}
-        />
-      </Row>
-      <Row wrap style={styles.lesser}>
-        {!isMe && <Button kind="quiet" label={t("player.setAsMe")} onPress={becomeMe} />}
-        <Button kind="quiet" label={t("player.editName")} onPress={onEditName} />
-        <Button kind="quiet" label={t("common.remove")} onPress={() => askToRemove(player)} />
-      </Row>
-    </Column>
-  );
-}
-
-async function askToRemove({ id, name, snapshotCount }: TrackedPlayer): Promise<void> {
-  const { rivalryIds, raceIds, clanIds } = belongingsOf(useTracker.getState(), id);
-  const counts = {
-    snapshots: snapshotCount,
-    rivalries: rivalryIds.length,
-    races: raceIds.length,
-    clans: clanIds.length,
-  };
-  const losses = (["snapshots", "rivalries", "races", "clans"] as const).map((kind) =>
-    t(`player.losses.${kind}`, { count: counts[kind] }),
-  );
-  const message = t("player.removeMessage", { losses: losses.join(", ") });
-  if (await confirmLoss(t("player.removeTitle", { name }), message, t("common.remove"))) {
-    await removePlayer(id).then(goBack, ignoreSaveError);
   }
-}
 
-const styles = StyleSheet.create({ lesser: { justifyContent: "space-evenly" } });
+  return (
+    <Row wrap>
+      <TakeSnapshotButton player={player} />
+      <Button
+        grow
+        testID="start-rivalry"
+        icon={Swords}
+        label={t("player.startRivalry")}
+        onPress={startRivalry}
+      />
+      {!isMe && <Button grow kind="quiet" label={t("player.setAsMe")} onPress={becomeMe} />}
+      {isChoosing && (
+        <NewRivalrySheet rival={isMe ? undefined : player} onClose={() => setChoosing(false)} />
+      )}
+    </Row>
+  );
+}

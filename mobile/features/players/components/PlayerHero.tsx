@@ -1,4 +1,4 @@
-import { OVERALL, visibleRank, visibleSkill } from "@rivalry/core/game";
+import { OVERALL, OVERALL_METRIC, figuresOf } from "@rivalry/core/game";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import type { ReactNode } from "react";
@@ -9,7 +9,7 @@ import { Chip } from "@/components/ui/Chip";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette } from "@/constants/theme";
-import { LastSynced } from "@/features/sync";
+import { LastSynced, StaleNote, useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
@@ -17,17 +17,18 @@ import { openProgress } from "../utils/navigation";
 import { PlayerFigures } from "./PlayerFigures";
 
 export function PlayerHero({ player }: { player: TrackedPlayer }): ReactNode {
-  const rank = exact(visibleRank(visibleSkill(player.stats, OVERALL)));
+  const rank = exact(figuresOf(player.stats, OVERALL_METRIC).rank);
+  const isStale = useStaleness()(player) !== null;
   return (
     <Hero>
       <PlayerFigures stats={player.stats} />
       <Row style={styles.foot}>
         <Column space="none" grow>
-          <Txt kind="small">{t(`player.overallRank.${player.board}`, { rank })}</Txt>
+          <Txt kind="small">{t(`player.overallRank.${player.table}`, { rank })}</Txt>
           <Txt kind="small" tone="quiet">
             {t("player.losses.snapshots", { count: player.snapshotCount })}
           </Txt>
-          <LastSynced at={player.lastSyncedAt} />
+          {isStale ? <StaleNote players={[player]} /> : <LastSynced at={player.lastSyncedAt} />}
         </Column>
         <Chip
           testID="overall-chart"

@@ -1,36 +1,40 @@
-import type { TrackedPlayer } from "@rivalry/core/player";
-import type { ReactNode } from "react";
+import { troubleOf, type TrackedPlayer } from "@rivalry/core/player";
+import { useState, type ReactNode } from "react";
 
 import { Notice } from "@/components/states/Notice";
 import { Button } from "@/components/ui/Button";
-import { acceptHeldBack } from "@/data/players/snapshots";
-import { ignoreSaveError } from "@/data/transact";
+import { Column } from "@/components/ui/layout";
 import { t } from "@/locales";
 
-export function PlayerNotice({
-  player,
-  onEditName,
-}: {
-  player: TrackedPlayer;
-  onEditName: () => void;
-}): ReactNode {
-  const editName = <Button grow label={t("player.editName")} onPress={onEditName} />;
-  if (player.syncState === "notFound") {
-    return (
-      <Notice title={t("lookup.notFound")} message={t("player.notFoundHelp")}>
-        {editName}
-      </Notice>
-    );
-  }
-  if (!player.heldBack) return null;
+import { DoubtQuestion } from "./DoubtQuestion";
+import { RenameSheet } from "./RenameSheet";
+
+/** For a player's own page: their name was not found, or their new stats are held. */
+export function PlayerNotice({ player }: { player: TrackedPlayer }): ReactNode {
+  const [isRenaming, setRenaming] = useState(false);
+  const trouble = troubleOf(player);
+  const editName = (): void => setRenaming(true);
   return (
-    <Notice title={t("player.heldBack.title")} message={t("player.heldBack.message")}>
-      {editName}
-      <Button
-        grow
-        label={t("player.heldBack.accept")}
-        onPress={() => acceptHeldBack(player.id).catch(ignoreSaveError)}
-      />
-    </Notice>
+    <>
+      {trouble === "notFound" && (
+        <Notice title={t("lookup.notFound")} message={t("player.notFoundHelp")}>
+          <Button grow label={t("player.editName")} onPress={editName} />
+        </Notice>
+      )}
+      {trouble === "held" && player.held && (
+        <Notice testID="doubt-notice" title={t("doubt.title")}>
+          <Column grow>
+            <DoubtQuestion
+              player={player}
+              name={player.name}
+              reading={player.held}
+              doubt={player.held.doubt}
+              onChangedName={editName}
+            />
+          </Column>
+        </Notice>
+      )}
+      {isRenaming && <RenameSheet player={player} onClose={() => setRenaming(false)} />}
+    </>
   );
 }

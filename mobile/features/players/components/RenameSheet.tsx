@@ -1,71 +1,72 @@
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { ErrorText } from "@/components/ui/Field";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
-import { mergePlayers } from "@/data/players/mergePlayers";
-import { planRename, renamePlayer, type RenamePlan } from "@/data/players/renamePlayer";
+import { planRename, type RenamePlan } from "@/data/players/planRename";
+import { renamePlayer } from "@/data/players/renamePlayer";
 import { describeFailure } from "@/features/sync";
 import { t } from "@/locales";
 
+import { DoubtQuestion } from "./DoubtQuestion";
+import { MergeQuestion } from "./MergeQuestion";
 import { NameForm } from "./NameForm";
+
+const TITLES = { doubtful: "doubt.title", merge: "rename.merge.title" } as const;
+
+type Question = Extract<RenamePlan, { kind: keyof typeof TITLES }> & { name: string };
 
 type Props = {
   player: TrackedPlayer;
+  /** Starts with the question about the player's held reading. */
+  reviewsHeld?: boolean;
   onClose: () => void;
-  /** A merge gives the player a new id. */
-  onMerged?: (id: string) => void;
 };
 
-type Proposal = { name: string; plan: RenamePlan };
+export function RenameSheet({ player, reviewsHeld = false, onClose }: Props): ReactNode {
+  const { held } = player;
+  const [question, setQuestion] = useState<Question | null>(
+    reviewsHeld && held
+      ? { kind: "doubtful", name: player.name, reading: held, doubt: held.doubt }
+      : null,
+  );
 
-export function RenameSheet({ player, onClose, onMerged }: Props): ReactNode {
-  const [proposal, setProposal] = useState<Proposal | null>(null);
-
-  async function carryOut({ name, plan }: Proposal): Promise<string | null> {
-    if ("other" in plan) {
-      const id = await mergePlayers(player.id, plan.other.id);
-      if (id !== null) onMerged?.(id);
-    } else if (!(await renamePlayer(player.id, name, plan.found))) {
-      return t("player.alreadyTracked", { name });
+  async function rename(name: string, signal: AbortSignal): Promise<string | null> {
+    const plan = await planRename(player, name, signal);
+    switch (plan.kind) {
+      case "doubtful":
+      case "merge":
+        setQuestion({ ...plan, name });
+        return null;
+      case "taken":
+        return t("rename.taken", { name: plan.other.name, oldName: player.name });
+      case "rename":
+        if (!(await renamePlayer(player.id, name, plan.reading)))
+          return t("player.alreadyTracked", { name });
+        onClose();
+        return null;
+      default:
+        return describeFailure(plan);
     }
-    onClose();
-    return null;
   }
 
-  async function propose(name: string): Promise<string | null> {
-    const plan = await planRename(player, name);
-    if (plan.kind === "rename") return carryOut({ name, plan });
-    if (plan.kind === "taken")
-      return t("rename.taken", { name: plan.other.name, oldName: player.name });
-    if (!("found" in plan || "other" in plan)) return describeFailure(plan);
-    setProposal({ name, plan });
-    return null;
-  }
-
-  const agree = useMutation({ mutationFn: carryOut });
-  const kind = proposal?.plan.kind === "merge" ? "merge" : "lessXp";
-  const failure = agree.isError ? t("storage.writeFailed.title") : agree.data;
   return (
-    <Sheet title={proposal ? t(`rename.${kind}.title`) : t("player.editName")} onClose={onClose}>
-      {proposal ? (
-        <>
-          <Txt tone="quiet">
-            {t(`rename.${kind}.message`, { name: proposal.name, oldName: player.name })}
-          </Txt>
-          {failure ? <ErrorText message={failure} /> : null}
-          <Button
-            kind="main"
-            label={t(`rename.${kind}.action`)}
-            busy={agree.isPending}
-            onPress={() => agree.mutate(proposal)}
+    <Sheet title={t(question ? TITLES[question.kind] : "player.editName")} onClose={onClose}>
+      {question?.kind === "merge" && (
+        <MergeQuestion {...question} keptId={player.id} onClose={onClose} />
+      )}
+      {question?.kind === "doubtful" && (
+        <View testID="doubt-notice">
+          <DoubtQuestion
+            {...question}
+            player={player}
+            onChangedName={() => setQuestion(null)}
+            onAnswered={onClose}
           />
-          <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
-        </>
-      ) : (
+        </View>
+      )}
+      {!question && (
         <>
           <Txt kind="note" tone="quiet">
             {t("rename.explanation")}
@@ -76,7 +77,7 @@ export function RenameSheet({ player, onClose, onMerged }: Props): ReactNode {
             label={t("rename.label")}
             submitLabel={t("common.save")}
             initialName={player.name}
-            onSubmit={propose}
+            onSubmit={rename}
           />
         </>
       )}

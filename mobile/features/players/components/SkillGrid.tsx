@@ -1,14 +1,13 @@
 import {
   levelProgress,
-  skillKeysOf,
+  metricsOf,
   skillName,
   slugOf,
-  visibleRank,
   visibleSkill,
   type SkillStat,
   type Stats,
 } from "@rivalry/core/game";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SkillIcon, skillTint } from "@/components/game/SkillIcon";
@@ -27,23 +26,24 @@ import { openProgress } from "../utils/navigation";
 
 type Props = { playerId: string; stats: Stats; limit?: number };
 
-export const SkillGrid = memo(function SkillGrid({ playerId, stats, limit }: Props): ReactNode {
+export function SkillGrid({ playerId, stats, limit }: Props): ReactNode {
   return (
     <Grid columns={useIsNarrow() ? 2 : 3}>
-      {skillKeysOf([stats])
+      {metricsOf("skill", [stats])
+        .map(({ key }) => key)
         .slice(0, limit)
         .map((key) => (
           <SkillTile key={key} playerId={playerId} skill={key} stat={visibleSkill(stats, key)} />
         ))}
     </Grid>
   );
-});
+}
 
 type TileProps = { playerId: string; skill: string; stat: SkillStat | null };
 
-const SkillTile = memo(function SkillTile({ playerId, skill, stat }: TileProps): ReactNode {
+function SkillTile({ playerId, skill, stat }: TileProps): ReactNode {
   const name = skillName(skill);
-  const rank = visibleRank(stat);
+  const rank = stat && stat.rank > 0 ? stat.rank : null;
   const progress = stat && levelProgress(stat.xp);
   const isMaxed = progress?.nextLevel === null;
   const label = stat
@@ -75,7 +75,7 @@ const SkillTile = memo(function SkillTile({ playerId, skill, stat }: TileProps):
       </Txt>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: { padding: 10 },

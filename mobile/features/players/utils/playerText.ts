@@ -9,13 +9,6 @@ export function describeNameProblem(problem: NameProblem): string {
   return t(`name.${problem.kind}`, { ...problem, limit: MAX_NAME_LENGTH });
 }
 
-/** What is wrong with a player's stats, in a few words. */
-export function troubleOf(player: TrackedPlayer): string | null {
-  if (player.syncState === "notFound") return t("player.trouble.notFound");
-  if (player.syncState === "error") return t("player.trouble.failed");
-  return player.heldBack ? t("player.trouble.heldBack") : null;
-}
-
 export function describePlayer({ name, stats }: TrackedPlayer): string {
   if (!stats) return name;
   return t("player.spoken", {

@@ -1,5 +1,5 @@
 import { OVERALL, skillName, type SkillKey } from "@rivalry/core/game";
-import { rangeStart } from "@rivalry/core/history";
+import { pointAt, type History, type TimeWindow } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { useMemo, type ReactNode } from "react";
 
@@ -10,11 +10,10 @@ import { Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { usePageWidth } from "@/components/ui/usePageWidth";
 import { gap } from "@/constants/theme";
-import type { LoadedHistory } from "@/data/history/useHistory";
 
 import { coveredDates, summarise, traceOf, type Scale } from "../utils/traces";
 import { FirstDay } from "./FirstDay";
-import { Headline, PaceNote } from "./Headline";
+import { Headline, ForecastNote } from "./Headline";
 import { Legend } from "./Legend";
 
 const HEIGHT_PT = { line: 220, dot: 110 };
@@ -24,11 +23,11 @@ const CARD_INSET_PT = 2 * (gap.md + 1);
 type Props = {
   player: TrackedPlayer;
   skill: SkillKey;
-  history: LoadedHistory;
+  history: History;
   rivalName: string | undefined;
-  rivalHistory: LoadedHistory | null;
+  rivalHistory: History | null;
   scale: Scale;
-  scope: string;
+  window: TimeWindow;
   onShowAll: () => void;
 };
 
@@ -39,24 +38,26 @@ export function ChartCard({
   rivalName,
   rivalHistory,
   scale,
-  scope,
+  window,
   onShowAll,
 }: Props): ReactNode {
   const width = usePageWidth() - CARD_INSET_PT;
   const traces = useMemo(() => {
-    const mine = traceOf(history, skill, { name: player.name, tone: "gold" }, scale);
+    const mine = traceOf(history, window, skill, { name: player.name, tone: "gold" }, scale);
     return rivalName && rivalHistory
-      ? ([mine, traceOf(rivalHistory, skill, { name: rivalName, tone: "rival" }, scale)] as const)
+      ? ([
+          mine,
+          traceOf(rivalHistory, window, skill, { name: rivalName, tone: "rival" }, scale),
+        ] as const)
       : ([mine] as const);
-  }, [history, skill, player.name, scale, rivalName, rivalHistory]);
+  }, [history, window, skill, player.name, scale, rivalName, rivalHistory]);
 
   const [{ line, points }] = traces;
-  const { gain, dots, previous } = line;
-  const isIdle =
-    dots.length === 0 &&
-    previous !== null &&
-    previous.confirmedAt >= rangeStart(history.range, history.now);
-  const hasOlder = history.range !== "all" && previous !== null && player.snapshotCount > 1;
+  const { gain, dots } = line;
+  const series = history.series({ kind: "skill", key: skill });
+  const previous = pointAt(series, window.from - 1);
+  const isIdle = dots.length === 0 && previous !== null && gain !== null;
+  const hasOlder = previous !== null && player.snapshotCount > 1;
   return (
     <Card>
       <Row wrap>
@@ -71,7 +72,7 @@ export function ChartCard({
         )}
       </Row>
       {gain && <Headline skill={skill} gain={gain} />}
-      {dots.length > 0 && (
+      {points.length > 0 && (
         <XpChart
           traces={traces}
           width={width}
@@ -81,13 +82,11 @@ export function ChartCard({
         />
       )}
       {traces.length > 1 && <Legend traces={traces} />}
-      {gain ? (
-        <PaceNote skill={skill} points={points} gain={gain} />
-      ) : (
+      {gain && <ForecastNote skill={skill} points={series} gain={gain} />}
+      {dots.length < 2 && (
         <FirstDay
           player={player}
           skill={skill}
-          scope={scope}
           unchangedSince={isIdle ? previous.takenAt : null}
           onShowAll={hasOlder ? onShowAll : null}
         />

@@ -10,7 +10,7 @@ import { RangePicker } from "@/components/game/RangePicker";
 import { Txt } from "@/components/ui/Txt";
 import { usePageWidth } from "@/components/ui/usePageWidth";
 import { gap } from "@/constants/theme";
-import { useHistory } from "@/data/history/useHistory";
+import { useHistory, useRangeWindow } from "@/data/history/useHistory";
 import { t } from "@/locales";
 
 import { useChartRange } from "../hooks/useChartRange";
@@ -29,22 +29,23 @@ export function DuelChart({ me, rival, skill }: Props): ReactNode {
   const width = usePageWidth();
   const [range, setRange] = useChartRange();
   const [scale, setScale] = useState<Scale>("total");
-  const mine = useHistory(me, range).history;
-  const theirs = useHistory(rival, range).history;
+  const window = useRangeWindow(range);
+  const mine = useHistory(me, window.from).history;
+  const theirs = useHistory(rival, window.from).history;
   const latestTraces = useMemo(
     () =>
-      mine && theirs && mine.range === theirs.range
+      mine && theirs
         ? ([
-            traceOf(mine, skill, { name: me.name, tone: "gold" }, scale),
-            traceOf(theirs, skill, { name: rival.name, tone: "rival" }, scale),
+            traceOf(mine, window, skill, { name: me.name, tone: "gold" }, scale),
+            traceOf(theirs, window, skill, { name: rival.name, tone: "rival" }, scale),
           ] as const)
         : null,
-    [mine, theirs, skill, scale, me.name, rival.name],
+    [mine, theirs, window, skill, scale, me.name, rival.name],
   );
   const traces = useDeferredValue(latestTraces, null);
 
   if (me.snapshotCount < 2 && rival.snapshotCount < 2) return <NoLine />;
-  const canDraw = traces?.some(({ line }) => line.gain) && traces[0].line.dots.length > 0;
+  const canDraw = traces?.some(({ line }) => line.gain) && traces[0].points.length > 0;
   return (
     // A sheet is a window of its own on Android, with no gesture root above it.
     <GestureHandlerRootView style={styles.stack}>

@@ -13,7 +13,6 @@ import { day } from "@/locales/format";
 type Props = {
   player: TrackedPlayer;
   skill: SkillKey;
-  scope: string;
   /** Given where syncs in the range have found the XP as it was before it. */
   unchangedSince: number | null;
   /** Given where older snapshots lie outside the range. */
@@ -21,7 +20,7 @@ type Props = {
 };
 
 /** What a chart with fewer than two snapshots offers in place of a line. */
-export function FirstDay({ player, skill, scope, unchangedSince, onShowAll }: Props): ReactNode {
+export function FirstDay({ player, skill, unchangedSince, onShowAll }: Props): ReactNode {
   const stat = visibleSkill(player.stats, skill);
   const reason =
     unchangedSince === null
@@ -38,7 +37,7 @@ export function FirstDay({ player, skill, scope, unchangedSince, onShowAll }: Pr
         </Txt>
       </Column>
       <Row wrap>
-        <TakeSnapshotButton playerId={player.id} scope={scope} />
+        <TakeSnapshotButton player={player} />
         {onShowAll && <Button grow label={t("chart.showAll")} onPress={onShowAll} />}
       </Row>
       {stat && skill !== OVERALL && <LevelProgress xp={stat.xp} />}

@@ -1,13 +1,13 @@
 import {
-  OVERALL,
-  skillKeysOf,
+  OVERALL_METRIC,
+  metricsOf,
   skillName,
   slugOf,
   type SkillKey,
   type Stats,
 } from "@rivalry/core/game";
-import { chartLine, rangeStart } from "@rivalry/core/history";
-import { memo, useMemo, type ReactNode } from "react";
+import { gainBetween, type History, type TimeWindow } from "@rivalry/core/history";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
@@ -17,32 +17,23 @@ import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { corner, gap } from "@/constants/theme";
-import { seriesEnds } from "@/data/history/series";
-import type { LoadedHistory } from "@/data/history/useHistory";
 import { t } from "@/locales";
 import { NO_VALUE, short, signed } from "@/locales/format";
 
 type Props = {
   stats: Stats | null;
-  history: LoadedHistory;
+  history: History;
+  window: TimeWindow;
   chosen: SkillKey;
   onChoose: (skill: SkillKey) => void;
 };
 
 /** The skill picker: every skill with the gain that its chart would show. */
-export const GainsTable = memo(function GainsTable({
-  stats,
-  history,
-  chosen,
-  onChoose,
-}: Props): ReactNode {
-  const gains = useMemo(() => {
-    const { range, now } = history;
-    return [OVERALL, ...skillKeysOf([stats])].map((key) => {
-      const points = seriesEnds(history, { kind: "skill", key }, rangeStart(range, now), now);
-      return { key, amount: chartLine(points, range, now).gain?.amount ?? null };
-    });
-  }, [stats, history]);
+export function GainsTable({ stats, history, window, chosen, onChoose }: Props): ReactNode {
+  const gains = [OVERALL_METRIC, ...metricsOf("skill", [stats])].map((metric) => ({
+    key: metric.key,
+    amount: gainBetween(history.series(metric), window)?.amount ?? null,
+  }));
 
   return (
     <Grid role="radiogroup" aria-label={t("chart.pickSkill")} columns={useIsNarrow() ? 2 : 3}>
@@ -57,7 +48,7 @@ export const GainsTable = memo(function GainsTable({
       ))}
     </Grid>
   );
-});
+}
 
 type CellProps = {
   skill: SkillKey;
@@ -66,12 +57,7 @@ type CellProps = {
   onChoose: (skill: SkillKey) => void;
 };
 
-const GainCell = memo(function GainCell({
-  skill,
-  amount,
-  isChosen,
-  onChoose,
-}: CellProps): ReactNode {
+function GainCell({ skill, amount, isChosen, onChoose }: CellProps): ReactNode {
   const name = skillName(skill);
   return (
     <Touchable
@@ -93,7 +79,7 @@ const GainCell = memo(function GainCell({
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,5 +1,5 @@
 import { OVERALL, type SkillKey } from "@rivalry/core/game";
-import { gainPerDay, paceOf, type Gain, type SeriesPoint } from "@rivalry/core/history";
+import { gainPerDay, forecastOf, type Gain, type SeriesPoint } from "@rivalry/core/history";
 import Gauge from "lucide-react-native/icons/gauge";
 import type { ReactNode } from "react";
 
@@ -41,7 +41,7 @@ export function Headline({ skill, gain }: { skill: SkillKey; gain: Gain }): Reac
   );
 }
 
-export function PaceNote({
+export function ForecastNote({
   skill,
   points,
   gain,
@@ -50,7 +50,7 @@ export function PaceNote({
   points: readonly SeriesPoint[];
   gain: Gain;
 }): ReactNode {
-  const pace = paceOf(skill, points, gain);
+  const pace = forecastOf(skill, points, gain);
   if (!pace) return null;
   const goal = pace.level
     ? t("chart.levelGoal", { level: pace.level })

@@ -1,6 +1,6 @@
 import { slugOf } from "@rivalry/core/game";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { Chip } from "@/components/ui/Chip";
@@ -22,13 +22,7 @@ type Props = {
 };
 
 /** Puts one of the player's rivals on the chart. */
-export const RivalPicker = memo(function RivalPicker({
-  playerId,
-  rivalId,
-  scale,
-  onRival,
-  onScale,
-}: Props): ReactNode {
+export function RivalPicker({ playerId, rivalId, scale, onRival, onScale }: Props): ReactNode {
   const rivals = useTracker(useShallow((state) => rivalsOf(state, playerId)));
   if (rivals.length === 0) return null;
   return (
@@ -48,7 +42,7 @@ export const RivalPicker = memo(function RivalPicker({
       {rivalId !== null && <ScalePicker scale={scale} onScale={onScale} />}
     </Column>
   );
-});
+}
 
 export function ScalePicker({ scale, onScale }: Pick<Props, "scale" | "onScale">): ReactNode {
   const segments = (["total", "gain"] as const).map((value) => ({

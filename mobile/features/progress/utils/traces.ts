@@ -1,26 +1,24 @@
 import type { SkillKey } from "@rivalry/core/game";
-import { chartLine, type SeriesPoint } from "@rivalry/core/history";
+import { chartLine, type History, type TimeWindow } from "@rivalry/core/history";
 
 import type { Trace } from "@/components/game/chart/geometry";
-import { seriesOf } from "@/data/history/series";
-import type { LoadedHistory } from "@/data/history/useHistory";
 import { t } from "@/locales";
 import { day, dayAndTime, exact } from "@/locales/format";
 import { DAY_MS } from "@rivalry/core/time";
 
 export type Scale = "total" | "gain";
-export type PlayerTrace = Trace & { points: SeriesPoint[] };
 
 export function traceOf(
-  history: LoadedHistory,
+  history: History,
+  window: TimeWindow,
   skill: SkillKey,
   look: Pick<Trace, "name" | "tone">,
   scale: Scale,
-): PlayerTrace {
-  const points = seriesOf(history, { kind: "skill", key: skill }, history.now);
-  const line = chartLine(points, history.range, history.now);
-  const start = line.gain?.first ?? line.dots[0];
-  return { ...look, points, line, baseline: scale === "gain" ? (start?.value ?? 0) : 0 };
+): Trace {
+  const series = history.series({ kind: "skill", key: skill });
+  const line = chartLine(series, window);
+  const points = line.gain ? series.slice(series.indexOf(line.gain.first)) : line.dots;
+  return { ...look, points, line, baseline: scale === "gain" ? (points[0]?.value ?? 0) : 0 };
 }
 
 /** "30 Dec – 6 Jan", with the times where the days alone would say too little. */

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { KNOWN_SKILLS, skillKeysOf } from "@rivalry/core/game";
+import { KNOWN_SKILLS, metricsOf } from "@rivalry/core/game";
 import {
   MAX_OPEN_RACES,
   MAX_RACE_DAYS,
@@ -36,7 +36,9 @@ export function RaceForm({ rivalry, skill }: { rivalry: Rivalry; skill?: string 
   const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard();
   const me = usePlayer(rivalry.meId);
   const rival = usePlayer(rivalry.rivalId);
-  const listed = skillKeysOf([me?.stats ?? null, rival?.stats ?? null]);
+  const listed = metricsOf("skill", [me?.stats ?? null, rival?.stats ?? null]).map(
+    ({ key }) => key,
+  );
   const skills = listed.length > 0 ? listed : KNOWN_SKILLS;
 
   const { control, formState, handleSubmit, setError } = useForm({

@@ -5,8 +5,7 @@ import { Bar } from "@/components/ui/Bar";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { usePlayer } from "@/data/store";
-import { troubleOf } from "@/features/players";
-import { LastSynced } from "@/features/sync";
+import { useStaleness, LastSynced } from "@/features/sync";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
@@ -18,7 +17,8 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
   const gain = racerGain(racer);
   const words = { name: racer.playerName, gain: exact(gain), target: exact(race.targetXp) };
   const isHidden = race.status === "active" && racer.startXp === null;
-  const trouble = (player && troubleOf(player)) ?? (isHidden ? t("races.hidden") : null);
+  const stalenessOf = useStaleness();
+  const trouble = (player && stalenessOf(player)?.text) ?? (isHidden ? t("races.hidden") : null);
   return (
     <Column>
       <Row wrap style={{ justifyContent: "space-between" }}>

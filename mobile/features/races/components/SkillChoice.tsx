@@ -1,5 +1,5 @@
 import { skillName, slugOf, type SkillKey } from "@rivalry/core/game";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
@@ -32,7 +32,7 @@ export function SkillChoice({ skills, value, onChange }: Props): ReactNode {
 
 type TileProps = { skill: SkillKey; isChosen: boolean; onChoose: Choose };
 
-const Tile = memo(function Tile({ skill, isChosen, onChoose }: TileProps): ReactNode {
+function Tile({ skill, isChosen, onChoose }: TileProps): ReactNode {
   return (
     <Touchable
       testID={`race-skill-${slugOf(skill)}`}
@@ -48,7 +48,7 @@ const Tile = memo(function Tile({ skill, isChosen, onChoose }: TileProps): React
       </Txt>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", gap: 2, paddingVertical: 5, borderRadius: corner.small },

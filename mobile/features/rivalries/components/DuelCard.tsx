@@ -1,27 +1,19 @@
 import { outcomeOf, type Comparison } from "@rivalry/core/rivalry";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Hero } from "@/components/ui/Card";
 import { FigureStrip, type StripFigure } from "@/components/ui/FigureStrip";
-import { Column, Row } from "@/components/ui/layout";
-import { Txt } from "@/components/ui/Txt";
+import { Column } from "@/components/ui/layout";
 import { gap, palette } from "@/constants/theme";
-import { troubleOf } from "@/features/players";
-import { LastSynced } from "@/features/sync";
+import { StaleNote } from "@/features/sync";
 import { t } from "@/locales";
 import { exact, short, signed } from "@/locales/format";
 
-import { OUTCOME_TONES, SIDES, levelGap, marked, type Duel } from "../utils/rivalryText";
+import { OUTCOME_TONES, levelGap, marked, type Duel } from "../utils/rivalryText";
 import { Scoreboard } from "./Scoreboard";
 
-export const DuelCard = memo(function DuelCard({
-  duel,
-  comparison,
-}: {
-  duel: Duel;
-  comparison: Comparison;
-}): ReactNode {
+export function DuelCard({ duel, comparison }: { duel: Duel; comparison: Comparison }): ReactNode {
   const { overall, skillTally, bossTally } = comparison;
   const gapFigure = (
     label: string,
@@ -58,28 +50,12 @@ export const DuelCard = memo(function DuelCard({
             ]}
           />
         )}
-        <Row style={styles.ages}>
-          {SIDES.map((side) => {
-            const align = side === "me" ? "left" : "right";
-            const trouble = troubleOf(duel[side]);
-            return (
-              <Column key={side} space="none" grow>
-                <LastSynced kind="tiny" align={align} at={duel[side].lastSyncedAt} />
-                {trouble ? (
-                  <Txt kind="tiny" tone="trail" align={align}>
-                    {trouble}
-                  </Txt>
-                ) : null}
-              </Column>
-            );
-          })}
-        </Row>
+        <StaleNote players={[duel.me, duel.rival]} />
       </Column>
     </Hero>
   );
-});
+}
 
 const styles = StyleSheet.create({
   foot: { paddingTop: gap.ms, borderTopWidth: 1, borderTopColor: palette.hairline },
-  ages: { alignItems: "flex-start" },
 });

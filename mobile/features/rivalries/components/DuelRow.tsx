@@ -1,16 +1,10 @@
-import { slugOf } from "@rivalry/core/game";
-import {
-  isUntouched,
-  type ComparedRow,
-  type GapTrend,
-  type RowFigures,
-} from "@rivalry/core/rivalry";
+import { metricName, slugOf, type Figures } from "@rivalry/core/game";
+import { isUntouched, type ComparedRow, type GapTrend } from "@rivalry/core/rivalry";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { rowName } from "@/components/game/labels";
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { Bar } from "@/components/ui/Bar";
 import { Icon } from "@/components/ui/Icon";
@@ -36,14 +30,7 @@ type Props = {
   onPress: (row: ComparedRow) => void;
 };
 
-export const DuelRow = memo(function DuelRow({
-  height,
-  row,
-  names,
-  trend,
-  isNewLead,
-  onPress,
-}: Props): ReactNode {
+export function DuelRow({ height, row, names, trend, isNewLead, onPress }: Props): ReactNode {
   const { me, rival, gap: difference, outcome } = row;
   const isSkill = row.kind === "skill";
   const moving = trend && trend.movement !== "steady" ? trendText(trend) : "";
@@ -56,7 +43,7 @@ export const DuelRow = memo(function DuelRow({
   const xpKind = useIsNarrow() ? "tiny" : "small";
   const Arrow = difference > 0 ? ArrowUp : ArrowDown;
 
-  const amount = ({ value }: RowFigures, align: "left" | "right"): ReactNode => (
+  const amount = ({ value }: Figures, align: "left" | "right"): ReactNode => (
     <Txt
       kind={isSkill ? xpKind : "figure"}
       adjustsFontSizeToFit
@@ -83,7 +70,7 @@ export const DuelRow = memo(function DuelRow({
         )}
         {isSkill && <SkillIcon skill={row.key} size={16} />}
         <Txt kind="label" tone={isUntouched(row) ? "quiet" : "ink"} tight style={styles.name}>
-          {rowName(row)}
+          {metricName(row)}
         </Txt>
         {isNewLead && (
           <Txt kind="tiny" tone="page" tight style={styles.badge}>
@@ -120,7 +107,7 @@ export const DuelRow = memo(function DuelRow({
       ) : null}
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

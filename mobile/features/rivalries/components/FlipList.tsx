@@ -1,4 +1,4 @@
-import { skillName } from "@rivalry/core/game";
+import { skillName, type SkillMetric } from "@rivalry/core/game";
 import { amountToOvertake, type ComparedRow } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -12,7 +12,7 @@ import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
 type Props = {
-  closest: Record<"take" | "defend", readonly ComparedRow[]>;
+  closest: Record<"take" | "defend", readonly ComparedRow<SkillMetric>[]>;
   onOpenRow: (row: ComparedRow) => void;
 };
 

@@ -1,5 +1,5 @@
 import type { Comparison, Rivalry } from "@rivalry/core/rivalry";
-import { memo, startTransition, useEffect } from "react";
+import { startTransition, useEffect } from "react";
 
 import { useLiveSync } from "../hooks/useLiveSync";
 import { useRememberLeads, type SeenLeaders } from "../hooks/useNewLeads";
@@ -15,16 +15,10 @@ type Props = {
 };
 
 /** All that an open rivalry reads, syncs and stores. It is mounted once the rows are on the screen. */
-export const LiveWork = memo(function LiveWork({
-  rivalry,
-  duel,
-  comparison,
-  seen,
-  onTrends,
-}: Props): null {
+export function LiveWork({ rivalry, duel, comparison, seen, onTrends }: Props): null {
   useLiveSync(rivalry);
   useRememberLeads(rivalry.id, seen, comparison);
   const trendOf = useTrends(duel);
   useEffect(() => startTransition(() => onTrends({ trendOf })), [trendOf, onTrends]);
   return null;
-});
+}

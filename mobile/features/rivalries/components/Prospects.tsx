@@ -1,4 +1,4 @@
-import { skillName } from "@rivalry/core/game";
+import { skillName, type SkillMetric } from "@rivalry/core/game";
 import {
   amountToOvertake,
   closestToFlipping,
@@ -12,7 +12,7 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Crown from "lucide-react-native/icons/crown";
 import Flag from "lucide-react-native/icons/flag";
 import Target from "lucide-react-native/icons/target";
-import { memo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { surfaces } from "@/components/ui/Card";
@@ -26,19 +26,14 @@ import { FlipList } from "./FlipList";
 import { RaceToMax, xpLeftText } from "./RaceToMax";
 
 type Props = {
-  skills: readonly ComparedRow[];
+  skills: readonly ComparedRow<SkillMetric>[];
   names: Names;
   onOpenRow: (row: ComparedRow) => void;
   onRace: () => void;
 };
 
 /** What to do about it. Each part says its main point in a line, and unfolds for the rest. */
-export const Prospects = memo(function Prospects({
-  skills,
-  names,
-  onOpenRow,
-  onRace,
-}: Props): ReactNode {
+export function Prospects({ skills, names, onOpenRow, onRace }: Props): ReactNode {
   const closest = closestToFlipping(skills);
   const left = (side: Side): string => xpLeftText(progressToMax(skills, side), short);
   return (
@@ -68,7 +63,7 @@ export const Prospects = memo(function Prospects({
       />
     </View>
   );
-});
+}
 
 function flipTeaser({
   take: [take],

@@ -1,7 +1,7 @@
 import { slugOf } from "@rivalry/core/game";
 import type { Rivalry } from "@rivalry/core/rivalry";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -13,7 +13,7 @@ import { useDuel } from "../hooks/useDuel";
 import { summaryText } from "../utils/rivalryText";
 import { Scoreboard } from "./Scoreboard";
 
-export const RivalryCard = memo(function RivalryCard({ rivalry }: { rivalry: Rivalry }): ReactNode {
+export function RivalryCard({ rivalry }: { rivalry: Rivalry }): ReactNode {
   const { duel, comparison } = useDuel(rivalry);
   if (!duel) return null;
   return (
@@ -32,6 +32,6 @@ export const RivalryCard = memo(function RivalryCard({ rivalry }: { rivalry: Riv
       </Card>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({ spaced: { marginBottom: gap.ms } });

@@ -6,7 +6,7 @@ import {
   type RowOrder,
 } from "@rivalry/core/rivalry";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/components/ui/layout";
@@ -29,7 +29,7 @@ type Props = {
 };
 
 /** Stays at the top while the rows scroll, with each player's name over their column. */
-export const RowControls = memo(function RowControls({
+export function RowControls({
   height,
   names,
   comparison,
@@ -77,7 +77,7 @@ export const RowControls = memo(function RowControls({
       </Row>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   controls: { justifyContent: "flex-end", backgroundColor: palette.page },

@@ -1,9 +1,10 @@
+import { metricName } from "@rivalry/core/game";
 import type { ComparedRow, GapTrend } from "@rivalry/core/rivalry";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { amountText, rankText, rowName } from "@/components/game/labels";
+import { amountText, rankText } from "@/components/game/labels";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
@@ -34,7 +35,7 @@ type Props = {
 export function RowSheet({ row, duel, names, trend, onRace, onClose }: Props): ReactNode {
   const isSkill = row.kind === "skill";
   return (
-    <Sheet title={rowName(row)} onClose={onClose}>
+    <Sheet title={metricName(row)} onClose={onClose}>
       <Row style={styles.sides}>
         {SIDES.map((side) => {
           const { value, level, rank } = row[side];
@@ -53,7 +54,7 @@ export function RowSheet({ row, duel, names, trend, onRace, onClose }: Props): R
                 {value === null ? NO_VALUE : amountText(row.kind, value)}
               </Txt>
               <Txt kind="small" tone="quiet" align={align}>
-                {rankText(rank, duel[side].board)}
+                {rankText(rank, duel[side].table)}
               </Txt>
             </Column>
           );

@@ -1,3 +1,4 @@
+import { metricName, type Figures } from "@rivalry/core/game";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import {
   amountToOvertake,
@@ -5,12 +6,11 @@ import {
   type Comparison,
   type GapTrend,
   type Outcome,
-  type RowFigures,
   type Side,
   type Tally,
 } from "@rivalry/core/rivalry";
 
-import { amountText, rowName } from "@/components/game/labels";
+import { amountText } from "@/components/game/labels";
 import type { Tone } from "@/constants/theme";
 import { t } from "@/locales";
 import { day, exact, signed } from "@/locales/format";
@@ -63,7 +63,7 @@ export function overtakeText(row: ComparedRow, names: Names): string {
 
 /** A row as one sentence. */
 export function describeRow(row: ComparedRow, names: Names, notes: readonly string[]): string {
-  const figures = ({ value, level }: RowFigures): string => {
+  const figures = ({ value, level }: Figures): string => {
     if (value === null) return t("common.unranked");
     const amount = amountText(row.kind, value);
     return level === null ? amount : t("rivalry.spokenLevel", { level, amount });
@@ -73,7 +73,7 @@ export function describeRow(row: ComparedRow, names: Names, notes: readonly stri
     amount: row.isApproximate ? t("rivalry.about", { amount: gap }) : gap,
   });
   const sides = SIDES.map((side) => `${names[side]} ${figures(row[side])}`);
-  return `${rowName(row)}: ${[verdict, ...sides, ...notes].join("; ")}`;
+  return `${metricName(row)}: ${[verdict, ...sides, ...notes].join("; ")}`;
 }
 
 export function scoreline({ skillTally, bossTally, overall }: Comparison, names: Names): string {

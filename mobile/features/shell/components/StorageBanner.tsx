@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Notice } from "@/components/states/Notice";
 import { Button } from "@/components/ui/Button";
 import { gap } from "@/constants/theme";
-import { reportProblem, useTracker } from "@/data/store";
+import { showProblem, useTracker } from "@/data/store";
 import { t } from "@/locales";
 
 export function StorageBanner(): ReactNode {
@@ -15,7 +15,7 @@ export function StorageBanner(): ReactNode {
   return (
     <View style={[styles.banner, { top: top + gap.sm }]}>
       <Notice title={t(`storage.${problem}.title`)} message={t(`storage.${problem}.message`)}>
-        <Button grow label={t("common.dismiss")} onPress={() => reportProblem(null)} />
+        <Button grow label={t("common.dismiss")} onPress={() => showProblem(null)} />
       </Notice>
     </View>
   );

@@ -1,20 +1,10 @@
-import { HOUR_MS, SECOND_MS } from "@rivalry/core/time";
-import { useEffect } from "react";
+import { SECOND_MS } from "@rivalry/core/time";
 
-import { doDueWork, syncDayOldPlayers, syncOnOpen } from "@/data/sync/automatic";
-import { isInFront, subscribeToForeground } from "@/lib/foreground";
+import { doDueWork, syncOnOpen } from "@/data/sync/automatic";
+import { usePolling } from "@/data/usePolling";
 
 export function useAutomaticSync(): void {
-  useEffect(() => {
-    if (isInFront()) void syncOnOpen();
-    const unsubscribe = subscribeToForeground(() => void syncOnOpen());
-    const timers = [
-      setInterval(() => isInFront() && void doDueWork(), SECOND_MS),
-      setInterval(() => isInFront() && void syncDayOldPlayers(), HOUR_MS),
-    ];
-    return () => {
-      unsubscribe();
-      timers.forEach(clearInterval);
-    };
-  }, []);
+  // Not awaited, so that a return to the app during a long sync still reads me and my rivals.
+  usePolling("syncOnOpen", async () => void syncOnOpen(), false);
+  usePolling("dueWork", doDueWork, SECOND_MS);
 }

@@ -1,19 +1,21 @@
-import { SECOND_MS } from "@rivalry/core/time";
-import type { ReactNode } from "react";
+import { coolsDownAt, type TrackedPlayer } from "@rivalry/core/player";
+import { useState, type ReactNode } from "react";
 
 import { Notice } from "@/components/states/Notice";
 import { Bar } from "@/components/ui/Bar";
 import { Button } from "@/components/ui/Button";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
-import { useNow } from "@/components/ui/useNow";
+import type { Records } from "@/data/storage/records";
 import { useTracker } from "@/data/store";
-import { countFinished, useSyncRuns, type SyncRun } from "@/data/sync/runStore";
+import { priorityPlayerIds } from "@/data/sync/priorities";
+import { pauseEnd } from "@/data/sync/syncState";
 import { t } from "@/locales";
-import { waitUntil } from "@/locales/format";
 
 import type { Sync } from "../hooks/useSync";
-import { describeProblems, hasFailed } from "../utils/outcome";
+import { useIsOffline, useIsSyncing, useUnreadPlayers } from "../hooks/useSyncProgress";
+import { useWait } from "../hooks/useWait";
+import { describeProblems } from "../utils/outcome";
 
 /** A run of up to this many is over in a moment or two, and a bar would only make the page jump. */
 const MAX_UNSHOWN_PLAYERS = 5;
@@ -24,24 +26,40 @@ type Props = {
   keepsCount?: boolean;
 };
 
-/** A run's progress, its countdown, and what went wrong, with Retry. */
+/** How far the sync of a screen's players has come and, where it has to wait, why and for how long. */
 export function SyncStatus({ sync, keepsCount = false }: Props): ReactNode {
-  const run = useSyncRuns((runs) => runs.get(sync.scope));
-  const isFailing = useTracker((state) => hasFailed(run, state.players));
-  if (!run) return null;
+  const { playerIds } = sync;
+  const unread = useUnreadPlayers(playerIds);
+  const isSyncing = useIsSyncing(playerIds);
+  const isOffline = useIsOffline();
+  const isPaused = useTracker((state) => pauseEnd(state.sync.pause, Date.now()) !== null);
+  const isGroupSync = useTracker((state) => keepsCount && isSyncOfGroup(state, playerIds));
 
-  const isLong = run.phase === "running" && run.playerIds.length > MAX_UNSHOWN_PLAYERS;
-  const showsCount = run.phase !== "offline" && (keepsCount || isLong);
-  if (!showsCount && !isFailing && run.resumesAt === null) return null;
+  const [wasCounting, setCounting] = useState(false);
+  const isCounting = keepsCount
+    ? wasCounting || isGroupSync || sync.wasAsked
+    : !isOffline && unread.length > (wasCounting ? 0 : MAX_UNSHOWN_PLAYERS);
+  if (isCounting !== wasCounting) setCounting(isCounting);
+
+  const isWaiting = unread.length > 0 && !isSyncing;
+  const isFailing = isPaused || unread.some(({ syncState }) => syncState === "error");
+  const isRetrying = isFailing || unread.some(({ syncState }) => syncState === "notFound");
+  const showsWait = isWaiting && !isOffline && isRetrying;
+  if (!isCounting && !showsWait) return null;
 
   return (
     <Column>
-      {showsCount && <Progress run={run} />}
-      {run.resumesAt !== null && <Countdown until={run.resumesAt} />}
-      {isFailing && (
+      {isCounting && <Progress playerIds={playerIds} unreadCount={unread.length} />}
+      {isWaiting && isOffline && (
+        <Txt kind="small" tone="quiet">
+          {t("sync.awaitsNetwork")}
+        </Txt>
+      )}
+      {showsWait && <Countdown players={unread} />}
+      {showsWait && isFailing && (
         <Notice
           title={t("sync.notAnswering")}
-          message={t(run.phase === "stopped" ? "sync.stopped" : "sync.savedStay")}
+          message={t(isPaused ? "sync.stopped" : "sync.savedStay")}
         >
           <Button grow label={t("common.retry")} onPress={sync.retry} />
         </Notice>
@@ -50,9 +68,22 @@ export function SyncStatus({ sync, keepsCount = false }: Props): ReactNode {
   );
 }
 
-function Progress({ run }: { run: SyncRun }): ReactNode {
-  const [finished, total] = [countFinished(run), run.playerIds.length];
-  const problems = useTracker((state) => describeProblems(run, state.players));
+/** A sync of just me and my rivals must not read as one of the whole group. */
+function isSyncOfGroup(records: Records, playerIds: readonly string[]): boolean {
+  const priorityIds = priorityPlayerIds(records);
+  const players = playerIds.flatMap((id) => records.players.get(id) ?? []);
+  return (
+    records.sync.unreadIds.some((id) => !priorityIds.has(id) && playerIds.includes(id)) ||
+    players.every((player) => coolsDownAt(player, Date.now()) !== null)
+  );
+}
+
+type ProgressProps = { playerIds: readonly string[]; unreadCount: number };
+
+function Progress({ playerIds, unreadCount }: ProgressProps): ReactNode {
+  const total = playerIds.length;
+  const finished = total - unreadCount;
+  const problems = useTracker((state) => describeProblems(playerIds, state.players));
   const count = t("sync.progress", { finished, total });
   return (
     <Column space="xs">
@@ -60,7 +91,7 @@ function Progress({ run }: { run: SyncRun }): ReactNode {
         <Txt kind="small" testID="sync-progress">
           {count}
         </Txt>
-        <Txt kind="small" tone="trail" align="right" grow tight={run.phase === "running"}>
+        <Txt kind="small" tone="trail" align="right" grow tight={unreadCount > 0}>
           {problems}
         </Txt>
       </Row>
@@ -69,11 +100,11 @@ function Progress({ run }: { run: SyncRun }): ReactNode {
   );
 }
 
-function Countdown({ until }: { until: number }): ReactNode {
-  const now = useNow(SECOND_MS);
+function Countdown({ players }: { players: readonly TrackedPlayer[] }): ReactNode {
+  const wait = useWait(players);
   return (
     <Txt kind="small" tone="quiet" role="timer">
-      {t("sync.countdown", { wait: waitUntil(until, now) })}
+      {t("sync.countdown", { wait })}
     </Txt>
   );
 }

@@ -2,40 +2,38 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import type { Pull } from "@/components/ui/Page";
-import { retryRun, syncPlayers } from "@/data/sync/syncRun";
+import { useTracker } from "@/data/store";
+import { syncPlayers } from "@/data/sync/syncPlayers";
 
 import { toastOutcome } from "../utils/outcome";
 
 export type Sync = Pull & {
-  scope: string;
+  playerIds: readonly string[];
+  /** The user has asked for a sync on this screen. */
+  wasAsked: boolean;
   /** The pull's twin, for the header's button. */
   syncNow: () => void;
+  /** Asks again for those who are unread or were not found. */
   retry: () => void;
 };
 
 /** Long enough to acknowledge the gesture. A longer run shows its progress in `SyncStatus`. */
 const MAX_SPINNER_MS = 1_200;
 
-/** Pull-to-refresh for a screen that shows these players. They are listed when the sync starts. */
-export function useSync(
-  scope: string,
-  listPlayerIds: () => readonly string[],
-  onPull?: () => void,
-): Sync {
+/** Pull-to-refresh for a screen that shows these players. */
+export function useSync(playerIds: readonly string[], onPull?: () => void): Sync {
   const [isPulling, setPulling] = useState(false);
-  const { mutateAsync: sync } = useMutation({
-    mutationFn: (isRetry: boolean) =>
-      isRetry
-        ? retryRun(scope, listPlayerIds())
-        : syncPlayers(scope, listPlayerIds(), { asked: true }),
+  const { mutateAsync: sync, isIdle } = useMutation({
+    mutationFn: (ids: readonly string[]) => syncPlayers(ids, { asked: true }),
     onSuccess: toastOutcome,
   });
   const start = (): Promise<unknown> => {
     onPull?.();
-    return sync(false);
+    return sync(playerIds);
   };
   return {
-    scope,
+    playerIds,
+    wasAsked: !isIdle,
     isPulling,
     pull() {
       setPulling(true);
@@ -46,6 +44,11 @@ export function useSync(
       });
     },
     syncNow: () => void start(),
-    retry: () => void sync(true),
+    retry: () => void sync(playerIds.filter(needsRetry)),
   };
+}
+
+function needsRetry(id: string): boolean {
+  const { players, sync } = useTracker.getState();
+  return sync.unreadIds.includes(id) || players.get(id)?.syncState !== "ok";
 }

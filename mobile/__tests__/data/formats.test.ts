@@ -14,10 +14,10 @@ test("what release 1.0.0 stored on a phone opens whole", async () => {
   const me = player("Moss Otter");
   const fishing = (await snapshotsOf("Moss Otter")).map(({ skills }) => skills.fishing.xp);
   expect(fishing).toEqual([700_000, 710_000, ...Array.from({ length: 34 }, (_, i) => 750_000 + i)]);
-  expect(me.stats.bosses["Tallow Wyrm"].kills).toBe(33);
+  expect(me.stats.bosses["Tallow Wyrm"].count).toBe(33);
   expect(me.stats.skills.fishing.rank - me.latest.skills.fishing.rank).toBe(5);
   expect(Object.keys(me.lastReal)).toEqual(["mining"]);
-  expect(player("Tin Heron").heldBack.skills.fishing.xp).toBe(0);
+  expect(player("Tin Heron").held.stats.skills.fishing.xp).toBe(0);
   expect([settings.meId, rivalries.size, races.size]).toEqual([me.id, 1, 1]);
   expect([...clans.values()].map(({ name }) => name)).toEqual(["Bog Lanterns", "Fen Lights"]);
   expect((await storedEvents()).map(({ type }) => type)).toEqual([

@@ -1,9 +1,5 @@
-/**
- * Short codes for the names of rows, which would otherwise be half of every player's record. A code is
- * a position in this list, so it is part of the stored format: add to its end, and never reorder it.
- * A row that is not here is stored by name.
- */
-const CODED_ROWS = [
+/** Format 1 named the rows in a player's record by their position in this list, which is final. */
+export const CODED_ROWS = [
   "overall|attack|defence|strength|hitpoints|ranged|prayer|magic|cooking|woodcutting|fletching|",
   "fishing|firemaking|crafting|smithing|mining|herblore|agility|thieving|slayer|farming|",
   "runecraft|hunter|construction|sailing|Abyssal Sire|Alchemical Hydra|Amoxliatl|Araxxor|Artio|",
@@ -21,18 +17,3 @@ const CODED_ROWS = [
 ]
   .join("")
   .split("|");
-
-const codes = new Map(CODED_ROWS.map((name, code) => [name, code]));
-
-export type RowCode = number | string;
-
-export function codeOfRow(name: string): RowCode {
-  return codes.get(name) ?? name;
-}
-
-/** Throws for anything that is not a row's code or name. */
-export function rowOfCode(code: unknown): string {
-  const name = typeof code === "number" ? CODED_ROWS[code] : code;
-  if (typeof name !== "string" || name === "__proto__") throw new Error("Not the code of a row");
-  return name;
-}
