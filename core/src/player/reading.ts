@@ -1,6 +1,7 @@
 import { achievementsBetween, type EventDraft } from "../feed/index.ts";
 import {
   METRIC_KINDS,
+  OVERALL_METRIC,
   figuresOf,
   metricsOf,
   ownValue,
@@ -73,7 +74,8 @@ export function addSnapshot(player: TrackedPlayer, snapshot: Snapshot): PlayerUp
 
 /** Ranks drift without play, and a boss that arrives with no kills is no news. */
 function isUnchanged(before: Stats, after: Stats): boolean {
-  return METRIC_KINDS.flatMap((kind) => metricsOf(kind, [before, after])).every((metric) => {
+  const metrics = METRIC_KINDS.flatMap((kind) => metricsOf(kind, [before, after]));
+  return [OVERALL_METRIC, ...metrics].every((metric) => {
     const [from, to] = [figuresOf(before, metric), figuresOf(after, metric)];
     return (from.value ?? 0) === (to.value ?? 0) && from.level === to.level;
   });
