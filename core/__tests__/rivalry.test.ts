@@ -110,7 +110,7 @@ describe("prospects", () => {
 
   test("XP past 99 does not shorten the way to max", () => {
     const me = buildStats({ baseLevel: 99, xp: { attack: 200_000_000, mining: 13_000_000 } });
-    expect(progressToMax(compareStats(me, RIVAL).skills, "me")).toMatchObject({
+    expect(progressToMax(me)).toMatchObject({
       xpLeft: 34_431,
       maxedCount: 23,
       isUpperBound: false,

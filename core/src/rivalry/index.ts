@@ -1,3 +1,4 @@
+export * from "../game/max.ts";
 export * from "./arrange.ts";
 export * from "./compare.ts";
 export * from "./leads.ts";

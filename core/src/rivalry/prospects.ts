@@ -1,4 +1,4 @@
-import { MAX_LEVEL, MAX_SKILL_XP, xpForLevel, type SkillMetric } from "../game/index.ts";
+import { MAX_SKILL_XP, type SkillMetric } from "../game/index.ts";
 import { arrangeRows } from "./arrange.ts";
 import type { ComparedRow } from "./compare.ts";
 import type { Side } from "./rivalry.ts";
@@ -20,26 +20,5 @@ export function closestToFlipping(
   return {
     take: arrangeRows(open, "losing", "closest").slice(0, CLOSEST_COUNT),
     defend: arrangeRows(open, "winning", "closest").slice(0, CLOSEST_COUNT),
-  };
-}
-
-export type MaxProgress = {
-  /** To 99 in every skill. XP past 99 makes up for nothing. */
-  xpLeft: number;
-  fraction: number;
-  maxedCount: number;
-  /** A hidden skill was counted as 0, so less may be left. */
-  isUpperBound: boolean;
-};
-
-export function progressToMax(skills: readonly ComparedRow[], side: Side): MaxProgress {
-  const goal = xpForLevel(MAX_LEVEL);
-  const shortfalls = skills.map((row) => Math.max(0, goal - (row[side].value ?? 0)));
-  const xpLeft = shortfalls.reduce((sum, shortfall) => sum + shortfall, 0);
-  return {
-    xpLeft,
-    fraction: skills.length === 0 ? 0 : 1 - xpLeft / (goal * skills.length),
-    maxedCount: shortfalls.filter((shortfall) => shortfall === 0).length,
-    isUpperBound: skills.some((row) => row[side].value === null),
   };
 }

@@ -5,18 +5,27 @@ import { corner, gap } from "@/constants/theme";
 
 import { surfaces } from "./Card";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { Txt } from "./Txt";
+import { Txt, type TextKind } from "./Txt";
 
 type Props = Omit<TouchableProps, "children"> & {
   /** Given where the chip is one of a set of choices. Without it, the chip is a button. */
   chosen?: boolean;
   /** Shown in place of the label. */
   text?: string;
+  textKind?: TextKind;
   before?: ReactNode;
   after?: ReactNode;
 };
 
-export function Chip({ chosen, text, before, after, style, ...rest }: Props): ReactNode {
+export function Chip({
+  chosen,
+  text,
+  textKind = "label",
+  before,
+  after,
+  style,
+  ...rest
+}: Props): ReactNode {
   return (
     <Touchable
       role={chosen === undefined ? "button" : "radio"}
@@ -25,7 +34,7 @@ export function Chip({ chosen, text, before, after, style, ...rest }: Props): Re
       {...rest}
     >
       {before}
-      <Txt kind="label" tone={chosen === false ? "quiet" : "ink"} tight style={styles.text}>
+      <Txt kind={textKind} tone={chosen === false ? "quiet" : "ink"} tight style={styles.text}>
         {text ?? rest.label}
       </Txt>
       {after}

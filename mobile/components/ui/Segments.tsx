@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { gap } from "@/constants/theme";
-
 import { Chip } from "./Chip";
 import { Row } from "./layout";
+import { useIsNarrow } from "./Screen";
 import { Txt } from "./Txt";
 
 export type Segment<Value> = { value: Value; label: string; count?: number; testID?: string };
@@ -16,13 +15,14 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** A row of pills of which one is chosen. */
+/** A row of equal pills of which one is chosen. */
 export function Segments<Value extends string>({
   label,
   segments,
   value,
   onChange,
 }: Props<Value>): ReactNode {
+  const isCrowded = useIsNarrow() && segments.length > 3;
   return (
     <Row role="radiogroup" aria-label={label} style={styles.row}>
       {segments.map(({ value: own, label: text, count, testID }) => (
@@ -31,6 +31,7 @@ export function Segments<Value extends string>({
           testID={testID}
           label={count === undefined ? text : `${text}, ${count}`}
           text={text}
+          textKind={isCrowded ? "tiny" : "label"}
           chosen={own === value}
           onPress={() => onChange(own)}
           style={styles.segment}
@@ -49,5 +50,5 @@ export function Segments<Value extends string>({
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: gap.sm },
+  segment: { flex: 1, paddingHorizontal: 2 },
 });

@@ -100,7 +100,7 @@ function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
             {hasRows && (
               <Prospects
                 skills={comparison.skills}
-                names={names}
+                duel={duel}
                 onOpenRow={setOpened}
                 onRace={raceAnySkill}
               />

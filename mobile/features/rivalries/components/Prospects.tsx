@@ -21,21 +21,22 @@ import { gap, palette } from "@/constants/theme";
 import { t } from "@/locales";
 import { exact, short } from "@/locales/format";
 
-import type { Names } from "../utils/rivalryText";
+import type { Duel } from "../utils/rivalryText";
 import { FlipList } from "./FlipList";
 import { RaceToMax, xpLeftText } from "./RaceToMax";
 
 type Props = {
   skills: readonly ComparedRow<SkillMetric>[];
-  names: Names;
+  duel: Duel;
   onOpenRow: (row: ComparedRow) => void;
   onRace: () => void;
 };
 
 /** What to do about it. Each part says its main point in a line, and unfolds for the rest. */
-export function Prospects({ skills, names, onOpenRow, onRace }: Props): ReactNode {
+export function Prospects({ skills, duel, onOpenRow, onRace }: Props): ReactNode {
   const closest = closestToFlipping(skills);
-  const left = (side: Side): string => xpLeftText(progressToMax(skills, side), short);
+  const left = (side: Side): string =>
+    duel[side].stats ? xpLeftText(progressToMax(duel[side].stats), short) : "";
   return (
     <View style={[surfaces.card, styles.card]}>
       <Fold
@@ -52,7 +53,7 @@ export function Prospects({ skills, names, onOpenRow, onRace }: Props): ReactNod
         title={t("rivalry.max.title")}
         detail={t("rivalry.max.teaser", { mine: left("me"), theirs: left("rival") })}
       >
-        <RaceToMax skills={skills} names={names} />
+        <RaceToMax duel={duel} />
       </Fold>
       <ListRow
         testID="new-race"

@@ -1,4 +1,4 @@
-import { progressToMax, type ComparedRow, type MaxProgress } from "@rivalry/core/rivalry";
+import { progressToMax, type MaxProgress } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 
 import { Bar } from "@/components/ui/Bar";
@@ -7,7 +7,7 @@ import { Txt } from "@/components/ui/Txt";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
-import { SIDES, SIDE_TONES, type Names } from "../utils/rivalryText";
+import { SIDES, SIDE_TONES, type Duel } from "../utils/rivalryText";
 
 export function xpLeftText(
   { xpLeft, isUpperBound }: MaxProgress,
@@ -16,27 +16,26 @@ export function xpLeftText(
   return isUpperBound ? t("rivalry.max.upTo", { amount: show(xpLeft) }) : show(xpLeft);
 }
 
-export function RaceToMax({
-  skills,
-  names,
-}: {
-  skills: readonly ComparedRow[];
-  names: Names;
-}): ReactNode {
+export function RaceToMax({ duel }: { duel: Duel }): ReactNode {
   return (
     <Column space="ms">
       {SIDES.map((side) => {
-        const progress = progressToMax(skills, side);
-        const held = t("rivalry.max.held", { held: progress.maxedCount, total: skills.length });
+        const { name, stats } = duel[side];
+        if (!stats) return null;
+        const progress = progressToMax(stats);
+        const held = t("rivalry.max.held", {
+          held: progress.maxedCount,
+          total: progress.skillCount,
+        });
         const left =
           progress.xpLeft === 0
             ? t("rivalry.max.done")
             : t("rivalry.max.left", { amount: xpLeftText(progress, exact) });
         return (
-          <Column key={side} space="xs" {...spokenAs(`${names[side]}: ${held}, ${left}`)}>
+          <Column key={side} space="xs" {...spokenAs(`${name}: ${held}, ${left}`)}>
             <Row>
               <Txt kind="label" tone={SIDE_TONES[side]} tight grow>
-                {names[side]}
+                {name}
               </Txt>
               <Txt kind="small" tight>
                 {held}
