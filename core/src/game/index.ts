@@ -2,6 +2,7 @@ export * from "./activities.ts";
 export * from "./bosses.ts";
 export * from "./combat.ts";
 export * from "./experience.ts";
+export * from "./max.ts";
 export * from "./metric.ts";
 export * from "./names.ts";
 export * from "./skills.ts";

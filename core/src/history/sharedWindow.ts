@@ -20,7 +20,9 @@ export function sharedWindow(one: Series, other: Series, window: TimeWindow): Ti
   const reach = { from: window.from - GAIN_REACH_MS, to: window.to + GAIN_REACH_MS };
   const isKnownFor = (series: Series, at: number): boolean =>
     Math.abs((nearestKnown(series, at, reach)?.at ?? Infinity) - at) <= toleranceMs;
-  const readings = [...one, ...other].flatMap(({ takenAt, confirmedAt }) => [takenAt, confirmedAt]);
+  const readings = [...one, ...other]
+    .flatMap(({ takenAt, confirmedAt }) => [takenAt, confirmedAt])
+    .sort((a, b) => a - b);
   const nearestShared = (moment: number): number | undefined => {
     const isShared = (at: number): boolean => isKnownFor(one, at) && isKnownFor(other, at);
     if (isShared(moment)) return moment;
