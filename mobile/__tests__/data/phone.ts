@@ -76,8 +76,8 @@ export async function openPhone(saved = undefined) {
     },
 
     /** Opens whatever is stored now. Work left over from before can no longer reach the storage. */
-    async restart(entries = phone.storage.values) {
-      phone.storage = new MemoryStore(entries);
+    async restart(entries = phone.storage.values, limits = {}) {
+      phone.storage = Object.assign(new MemoryStore(entries), limits);
       const get = (url) => Promise.race([hiscores.get(url), timeout()]);
       await openInNode(
         phone.storage,

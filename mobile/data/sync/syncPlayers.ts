@@ -6,7 +6,7 @@ import { ignoreSaveError, transact } from "../transact";
 import { priorityPlayerIds, withFellowRacers } from "./priorities";
 import { queueOf, type Priority } from "./queue";
 import { saveSoon } from "./saveReplies";
-import { setListed, useSyncState, waitEnd, whenSyncState } from "./syncState";
+import { setListed, useSyncState, waitEnd, whenSyncState, type SyncState } from "./syncState";
 
 export type SyncOptions = {
   /** The user asked: our own back-off ends, and a name that was not found is tried again. */
@@ -19,9 +19,10 @@ export type SyncOptions = {
 
 /**
  * - fresh: everyone had been read within the last minute.
- * - unfinished: some have to wait, and are read by themselves when their time comes.
+ * - unfinished: some are still unread, and are read by themselves when their time comes.
+ * - waiting: the same, where nobody could be asked yet.
  */
-export type SyncOutcome = "changed" | "unchanged" | "fresh" | "unfinished" | "offline";
+export type SyncOutcome = "changed" | "unchanged" | "fresh" | "unfinished" | "waiting" | "offline";
 
 /** Marks players as unread, and reads those who can be read now. It ends when that pass does. */
 export async function syncPlayers(
@@ -49,13 +50,16 @@ export async function syncPlayers(
 
   if (asked) endBackOff(db, wanted);
   startDueLookups(db, urgent ? wanted : []);
-  await whenSyncState(({ busyIds }) => !wanted.some((id) => busyIds.has(id)));
+  const isBusy = ({ busyIds }: SyncState): boolean => wanted.some((id) => busyIds.has(id));
+  const isAsking = isBusy(useSyncState.getState());
+  await whenSyncState((state) => !isBusy(state));
   // The verdicts of this pass are next in line.
   await db.writes.add(async () => undefined);
 
   const { players, sync } = useTracker.getState();
   if (playerIds.some((id) => sync.unreadIds.includes(id))) {
-    return (await queue.checkOffline()) ? "offline" : "unfinished";
+    if (await queue.checkOffline()) return "offline";
+    return isAsking ? "unfinished" : "waiting";
   }
   if (!playerIds.some((id) => wanted.includes(id))) return "fresh";
   const hasChanged = (id: string): boolean =>

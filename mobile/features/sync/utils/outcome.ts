@@ -11,6 +11,7 @@ import { waitUntil } from "@/locales/format";
 /** Says how a sync that the user asked for went. An unfinished one stays on the screen, in `SyncStatus`. */
 export function toastOutcome(outcome: SyncOutcome, playerIds: readonly string[]): void {
   if (outcome === "offline") return toast(t("sync.offline"));
+  if (outcome === "waiting") return toast(t("sync.tooSoon"), t("sync.goesOn"));
   if (outcome === "unfinished" || playerIds.length === 0) return;
 
   const problems = describeProblems(playerIds, useTracker.getState().players);
