@@ -1,13 +1,5 @@
 import buildProperties from "expo-build-properties/plugin";
 import type { ExpoConfig } from "expo/config";
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withEntitlementsPlist,
-  withGradleProperties,
-  withInfoPlist,
-  type ConfigPlugin,
-} from "expo/config-plugins.js";
 
 import { FIREBASE_FILES, HAS_FIREBASE } from "./firebaseFiles.cjs";
 
@@ -15,48 +7,27 @@ const PAGE_COLOR = "#0A0A0A";
 const GOLD = "#F2B830";
 const APP_ID = process.env.APP_ID ?? "app.rivalrytracker";
 
+/** The stores want a higher one with each upload. */
+const BUILD_NUMBER = process.env.BUILD_NUMBER || "1";
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
+  throw new Error("BUILD_NUMBER must be a whole number from 1 to 999999999");
+
 /** Both systems verify a link's domain over HTTPS, so any other server gets no app links. */
 const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "";
 const LINK_HOST = API_URL.startsWith("https://") ? new URL(API_URL).hostname : null;
 
-/** Android's default is 6 MB. A full history can take 75 MB, and a restore holds two copies. */
-const ANDROID_STORAGE_MB = 512;
-
-const withRoomForHistory: ConfigPlugin = (config) =>
-  withGradleProperties(config, (gradle) => {
-    const key = "AsyncStorage_db_size_in_MB";
-    gradle.modResults = [
-      ...gradle.modResults.filter((item) => item.type !== "property" || item.key !== key),
-      { type: "property", key, value: String(ANDROID_STORAGE_MB) },
-    ];
-    return gradle;
-  });
-
-/** expo-notifications and expo-task-manager prepare for remote push and fetches. We use neither. */
-const withLocalNotificationsOnly: ConfigPlugin = (config) => {
-  config = withEntitlementsPlist(config, (entitlements) => {
-    delete entitlements.modResults["aps-environment"];
-    return entitlements;
-  });
-  config = withInfoPlist(config, (plist) => {
-    plist.modResults.UIBackgroundModes = ["processing"];
-    return plist;
-  });
-  return withAndroidManifest(config, (manifest) => {
-    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
-    const application = getMainApplicationOrThrow(manifest.modResults);
-    addMetaDataItemToMainApplication(application, "firebase_messaging_auto_init_enabled", "false");
-    return manifest;
-  });
-};
+const OPENS_LINKS = { action: "VIEW", category: ["BROWSABLE", "DEFAULT"] };
+const appLinksOn = (host: string): Record<string, string>[] =>
+  ["/challenge/", "/provider-return"].map((pathPrefix) => ({ scheme: "https", host, pathPrefix }));
 
 const FIREBASE_PLUGINS: ExpoConfig["plugins"] = [
   ["@react-native-firebase/app", { ios: { disableSPM: true } }],
   "@react-native-firebase/crashlytics",
-  buildProperties({
-    ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] },
-  }),
 ];
+const FIREBASE_LINKING = {
+  useFrameworks: "static" as const,
+  forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"],
+};
 
 const config: ExpoConfig = {
   name: "Rivalry Tracker",
@@ -68,15 +39,15 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     googleServicesFile: FIREBASE_FILES.ios,
     associatedDomains: LINK_HOST ? [`applinks:${LINK_HOST}`] : undefined,
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: PAGE_COLOR },
     googleServicesFile: FIREBASE_FILES.android,
-    // Or Android would copy the history to the user's Google account.
-    allowBackup: false,
     // Expo's template and libraries ask for these. Backups go through the picker and share sheet.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -84,21 +55,23 @@ const config: ExpoConfig = {
       "android.permission.SYSTEM_ALERT_WINDOW",
       "com.google.android.c2dm.permission.RECEIVE",
     ],
-    intentFilters: LINK_HOST
-      ? [
-          {
-            action: "VIEW",
-            autoVerify: true,
-            category: ["BROWSABLE", "DEFAULT"],
-            data: { scheme: "https", host: LINK_HOST, pathPrefix: "/challenge/" },
-          },
-        ]
-      : undefined,
+    intentFilters: [
+      // A sign-in provider's native client replies to the app's id. iOS has that scheme by default.
+      { ...OPENS_LINKS, data: { scheme: APP_ID } },
+      ...(LINK_HOST ? [{ ...OPENS_LINKS, autoVerify: true, data: appLinksOn(LINK_HOST) }] : []),
+    ],
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
   experiments: { reactCompiler: true },
   extra: { hasFirebase: HAS_FIREBASE },
   plugins: [
+    // The first in this list has the last word.
+    "./plugins/withLocalNotificationsOnly.ts",
+    "./plugins/withRoomForHistory.ts",
+    "./plugins/withSystemBackup.ts",
+    "./plugins/withIosSourceMap.ts",
+    // A build made with the iOS 27 SDK stops at launch without scenes.
+    buildProperties({ ios: { enableSceneSupport: true, ...(HAS_FIREBASE && FIREBASE_LINKING) } }),
     "expo-router",
     "expo-background-task",
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: GOLD }],
@@ -111,4 +84,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLocalNotificationsOnly(withRoomForHistory(config));
+export default config;
