@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { networkInterfaces, tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { checkNativeProjects } from "./nativeProjects.js";
 import { MOBILE, runExpo, runTool } from "./processes.js";
 
 /**
@@ -41,9 +42,9 @@ function lanAddress() {
   return address;
 }
 
-/** The native config and both bundles. They catch what only the browser would accept. */
+/** The native projects and both bundles. They catch what only the browser would accept. */
 export async function checkPhoneBuilds() {
-  await runExpo(["config", "--type", "introspect", "--json"]);
+  await checkNativeProjects();
   const folder = mkdtempSync(join(tmpdir(), "rivalry-bundles-"));
   // The Hermes compiler ships as an x86 program.
   const bytecode = process.arch.startsWith("arm") ? ["--no-bytecode"] : [];
