@@ -1,4 +1,6 @@
-import Constants, { ExecutionEnvironment } from "expo-constants";
+import Constants from "expo-constants";
+
+import { isExpoGo } from "./expoGo";
 
 type Firebase = typeof import("@react-native-firebase/crashlytics");
 
@@ -29,8 +31,7 @@ export function reportCrash(error: unknown): void {
 
 /** Null unless this is a build that was made with Firebase's files; any other lacks the module. */
 function loadFirebase(): Firebase | null {
-  const isExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
-  if (isExpoGo || Constants.expoConfig?.extra?.hasFirebase !== true) return null;
+  if (isExpoGo() || Constants.expoConfig?.extra?.hasFirebase !== true) return null;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw without it
   return require("@react-native-firebase/crashlytics");
 }

@@ -1,7 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
+import { isExpoGo } from "./expoGo";
 import type { FileFiller, PickedFile } from "./fileAccess";
 
 /** Writes a file and offers it in the share sheet. */
@@ -25,10 +27,9 @@ export function forgetOfferedFiles(): void {
 
 /** Null where the user cancels. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const [picked] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-  if (!picked) return null;
+  const copy = await pickCopy();
+  if (!copy) return null;
 
-  const copy = new File(picked.uri);
   const handle = copy.open(FileMode.ReadOnly);
   return {
     size: copy.size,
@@ -41,6 +42,19 @@ export async function pickFile(): Promise<PickedFile | null> {
       copy.delete();
     },
   };
+}
+
+/** A copy of our own can be read in any order, which a file in a cloud drive cannot. */
+async function pickCopy(): Promise<File | null> {
+  // Expo Go on Android does not let a project read the folder that the picker copies to.
+  const copyToCacheDirectory = !(Platform.OS === "android" && isExpoGo());
+  const [picked] = (await getDocumentAsync({ copyToCacheDirectory })).assets ?? [];
+  if (!picked) return null;
+  if (copyToCacheDirectory) return new File(picked.uri);
+
+  const copy = new File(Paths.cache, "picked");
+  await new File(picked.uri).copy(copy, { overwrite: true });
+  return copy;
 }
 
 /** Where files wait for the app that they are shared with. "Delete all my data" empties it. */
