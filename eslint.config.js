@@ -4,6 +4,21 @@ import typescript from "typescript-eslint";
 
 const TESTS = ["**/__tests__/**", "e2e/**"];
 
+const ITERATOR_HELPERS = "map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find";
+/** Node and Chromium have these, so no test would notice that the phone's engine does not. */
+const MISSING_FROM_HERMES = {
+  toSorted: "MemberExpression[property.name='toSorted']",
+  groupBy: "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+  "Array.fromAsync": "MemberExpression[object.name='Array'][property.name='fromAsync']",
+  "iterator helpers": [
+    "MemberExpression[object.name='Iterator']",
+    `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/]` +
+      "[object.callee.property.name=/^(keys|values|entries|matchAll)$/]" +
+      "[object.callee.object.name!='Object']",
+  ].join(),
+  "the regex v flag": "Literal[regex.flags=/v/], [callee.name='RegExp'][arguments.1.value=/v/]",
+};
+
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "**/.data/", "test-results/", "mobile/{ios,android}/"]),
   expo,
@@ -37,6 +52,19 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   { files: ["mobile/*.cjs"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["core/src/**", "mobile/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...Object.entries(MISSING_FROM_HERMES).map(([name, selector]) => ({
+          selector,
+          message: `Hermes, the phone's engine, lacks ${name}.`,
+        })),
+      ],
+    },
+  },
   {
     files: ["core/src/**"],
     rules: {
