@@ -1,6 +1,4 @@
 // The app against the real server, which runs in a child process. Import it in place of "./app".
-import { Agent } from "node:http";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { API_TIMEOUT_MS } from "@rivalry/core/api";
 import { DAY_MS } from "@rivalry/core/time";
@@ -22,14 +20,7 @@ import { finishRealWork, holdClock } from "./clock";
 export { axios };
 export * from "./app";
 
-jest.mock("axios", () => {
-  // The presets have no XMLHttpRequest, so calls go through Node's own HTTP.
-  const build = require("node:path").join(
-    require.resolve("axios/package.json"),
-    "../dist/node/axios.cjs",
-  );
-  return jest.requireActual(build);
-});
+jest.mock("axios", () => require("./nodeAxios").axios);
 jest.mock("expo-secure-store", () => {
   const keychain = new Map();
   return {
@@ -62,9 +53,7 @@ beforeAll(async () => {
     signIn: (email) => shareClock().then(() => backend.signIn(email)),
     advanceClock: async (ms) => void (serverAheadMs += ms),
   });
-  // A connection that was kept alive would be closed by a real timer.
-  const httpAgent = new Agent({ keepAlive: false });
-  Object.assign(axios.defaults, { adapter: sendInTurn, proxy: false, httpAgent });
+  axios.defaults.adapter = sendInTurn;
 });
 
 afterAll(() => server.close());
