@@ -1,38 +1,41 @@
 import { API_TIMEOUT_MS, type ProviderOffer } from "@rivalry/core/api";
 import {
   AuthRequest,
+  ResponseType,
   exchangeCodeAsync,
   fetchDiscoveryAsync,
-  makeRedirectUri,
+  type DiscoveryDocument,
 } from "expo-auth-session";
 
-import { PROVIDER_RETURN_PATH } from "@/constants/api";
+import { providerRequest } from "./providerRequest";
 
-/** Runs the code flow with PKCE in the system's browser. Null where the user backs out. */
+/** Signs in on the provider's page, in the system's browser. Null where the user backs out. */
 export async function askProviderForIdToken(offer: ProviderOffer): Promise<string | null> {
-  const { issuer, clientId, nonce } = offer;
-  const redirectUri = makeRedirectUri({ path: PROVIDER_RETURN_PATH });
-  const discovery = await inTime(fetchDiscoveryAsync(issuer.replace(/\/$/, "")));
-  // "openid" alone, so that the provider hands over no name and no address.
-  const request = new AuthRequest({
-    clientId,
-    redirectUri,
-    scopes: ["openid"],
-    extraParams: { nonce },
-  });
+  const config = providerRequest(offer);
+  if (!config) throw new Error("The provider has no client for this build");
+  const discovery = await inTime(fetchDiscoveryAsync(offer.issuer.replace(/\/$/, "")));
+  const request = new AuthRequest(config);
 
   const result = await request.promptAsync(discovery);
   if (result.type === "error" && result.params.error !== "access_denied")
     throw new Error("The provider refused");
   if (result.type !== "success") return null;
 
-  const extraParams = { code_verifier: request.codeVerifier ?? "" };
-  const code = result.params.code ?? "";
-  const { idToken } = await inTime(
-    exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, discovery),
-  );
+  const idToken =
+    request.responseType === ResponseType.IdToken
+      ? result.params.id_token
+      : await inTime(redeemCode(result.params.code ?? "", request, discovery));
   if (!idToken) throw new Error("The provider gave no ID token");
   return idToken;
+}
+
+async function redeemCode(
+  code: string,
+  { clientId, redirectUri, codeVerifier = "" }: AuthRequest,
+  discovery: DiscoveryDocument,
+): Promise<string | undefined> {
+  const extraParams = { code_verifier: codeVerifier };
+  return (await exchangeCodeAsync({ clientId, redirectUri, code, extraParams }, discovery)).idToken;
 }
 
 /** The library's own calls have no time-out. */

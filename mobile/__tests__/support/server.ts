@@ -9,15 +9,13 @@ import Constants from "expo-constants";
 import { act } from "expo-router/testing-library";
 import { Share } from "react-native";
 
-import { storageKeys } from "@/constants/storageKeys";
-import { currentDatabase } from "@/data/database";
-import { decodeFeedPage } from "@/data/storage/feedPages";
 import { useTracker } from "@/data/store";
 
 import * as app from "./app";
 import { finishRealWork, holdClock } from "./clock";
 
 export { axios };
+export { storedEvents } from "@rivalry/testing/nodePhone";
 export * from "./app";
 
 jest.mock("axios", () => require("./nodeAxios").axios);
@@ -115,11 +113,6 @@ export const timeOutCalls = () => app.settle(API_TIMEOUT_MS);
 export async function reinstall(path) {
   await AsyncStorage.clear();
   await app.restart(path);
-}
-
-export async function storedEvents() {
-  const keys = Array.from({ length: stored().feedPages }, (_, page) => storageKeys.feed(page));
-  return (await currentDatabase().disk.read(keys, decodeFeedPage)).flat();
 }
 
 /** Moves the phone's clock and the server's on together. */

@@ -8,6 +8,7 @@ import { Txt } from "@/components/ui/Txt";
 import { signIn } from "@/data/sharing/account";
 import { calls } from "@/data/sharing/calls";
 import { askProviderForIdToken } from "@/lib/provider";
+import { providerRequest } from "@/lib/providerRequest";
 import { ServerError, failedWith, send } from "@/lib/server";
 import { t } from "@/locales";
 
@@ -22,7 +23,7 @@ export function ProviderOption(): ReactNode {
   });
   const attempt = useMutation({ mutationFn: signInWithProvider });
 
-  if (offer.data) {
+  if (offer.data && providerRequest(offer.data)) {
     const name = offer.data.issuer.replace(/^https?:\/\/|[:/].*$/g, "");
     return (
       <>
