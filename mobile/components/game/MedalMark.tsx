@@ -1,4 +1,4 @@
-import type { Medal } from "@rivalry/core/clan";
+import type { Medal } from "@rivalry/core/leaderboard";
 import type { ReactNode } from "react";
 import Svg, { Circle, Path, Text } from "react-native-svg";
 

@@ -1,0 +1,3 @@
+export * from "./measure.ts";
+export * from "./standings.ts";
+export * from "./totals.ts";
