@@ -9,92 +9,84 @@ import {
   type Race,
   type RaceTerms,
 } from "@rivalry/core/race";
+import { isBetween } from "@rivalry/core/rivalry";
 
-import { currentDatabase } from "./database";
 import type { Records } from "./storage/records";
 import { useTracker } from "./store";
 import { syncPlayers } from "./sync/syncPlayers";
-import { transact, type Draft } from "./transact";
+import { transact } from "./transact";
 
 export type RaceRefusal =
   { kind: "rivalryGone" } | { kind: "tooMany" } | { kind: "pastCap"; name: string; roomXp: number };
 
-type Creation = { kind: "created"; race: Race } | RaceRefusal;
-
-/** Schedules a race between a rivalry's players, and looks both up so that it can start. */
-export async function createRace(
-  rivalryId: string,
-  terms: RaceTerms,
-  { isShared = true } = {},
-): Promise<Creation> {
-  const db = currentDatabase();
-  const id = db.deps.newId();
-  const lookUp = (playerIds: readonly string[], asked: boolean): Promise<unknown> =>
-    syncPlayers(playerIds, { urgent: true, asked, again: asked });
+/** Null where the rivalry's players can have this race. */
+export async function checkRace(rivalryId: string, terms: RaceTerms): Promise<RaceRefusal | null> {
+  const findCapped = (targetXp: number): TrackedPlayer[] =>
+    racersOf(useTracker.getState(), rivalryId).filter((racer) =>
+      passesXpCap(targetXp, xpOf(racer, terms)),
+    );
 
   // Near the cap, saved XP may be too old to tell whether the target can still be reached.
-  const racers = racersOf(useTracker.getState(), rivalryId) ?? [];
-  if (racers.some((racer) => passesXpCap(terms.targetXp + MAX_TARGET_XP, xpOf(racer, terms)))) {
-    await lookUp(
-      racers.map((racer) => racer.id),
-      false,
-    );
+  const nearIds = findCapped(terms.targetXp + MAX_TARGET_XP).map(({ id }) => id);
+  if (nearIds.length > 0) await syncPlayers(nearIds, { urgent: true });
+  const [capped] = findCapped(terms.targetXp);
+  if (capped) {
+    return { kind: "pastCap", name: capped.name, roomXp: MAX_SKILL_XP - xpOf(capped, terms) };
   }
-
-  const creation = await transact((draft) => schedule(draft, id, rivalryId, terms, isShared), db);
-  if (creation.kind === "created") void lookUp(creation.race.playerIds, true);
-  return creation;
+  const races = [...useTracker.getState().races.values()];
+  const openCount = races.filter((race) => race.isMine && isRaceOpen(race)).length;
+  return openCount >= MAX_OPEN_RACES ? { kind: "tooMany" } : null;
 }
 
-/** An open shared race belongs to both parties, and would come back from the server. */
-export function canDeleteRace(race: Race): boolean {
-  return race.remoteId === null || !isRaceOpen(race);
+/** Schedules a race that this phone judges, and has both players read so that it can start. */
+export async function createLocalRace(
+  id: string,
+  rivalryId: string,
+  terms: RaceTerms,
+): Promise<RaceRefusal | null> {
+  const playerIds = await transact((draft) => {
+    const [first, second] = racersOf(draft, rivalryId);
+    if (!first || !second) return null;
+    const race: Race = {
+      ...scheduleRace(terms, [first.name, second.name]),
+      id,
+      createdAt: Date.now(),
+      playerIds: [first.id, second.id],
+      remoteId: null,
+      isMine: true,
+    };
+    if (!draft.races.has(id)) draft.races.set(id, race);
+    return race.playerIds;
+  });
+  if (!playerIds) return { kind: "rivalryGone" };
+  void syncPlayers(playerIds, { urgent: true, asked: true, again: true });
+  return null;
+}
+
+/** False where the race's rivalry is local, or is shared by another account than the last one used. */
+export function isRivalryShared({ rivalries }: Records, race: Race): boolean {
+  return [...rivalries.values()].some(
+    (rivalry) => rivalry.remoteId !== null && isBetween(rivalry, ...race.playerIds),
+  );
+}
+
+/** An open shared race belongs to both parties. */
+export function canDeleteRace(records: Records, race: Race): boolean {
+  return race.remoteId === null || !isRaceOpen(race) || !isRivalryShared(records, race);
 }
 
 export function deleteRace(id: string): Promise<void> {
   return transact((draft) => {
     const race = draft.races.get(id);
-    if (race && canDeleteRace(race)) draft.races.delete(id);
+    if (!race || !canDeleteRace(draft, race)) return;
+    if (race.remoteId !== null) draft.sharing.deletedRaceIds.push(race.remoteId);
+    draft.races.delete(id);
   });
 }
 
-function schedule(
-  draft: Draft,
-  id: string,
-  rivalryId: string,
-  terms: RaceTerms,
-  isShared: boolean,
-): Creation {
-  const racers = racersOf(draft, rivalryId);
-  if (!racers) return { kind: "rivalryGone" };
-  const open = [...draft.races.values()].filter((race) => race.isMine && isRaceOpen(race));
-  if (open.length >= MAX_OPEN_RACES) return { kind: "tooMany" };
-  const capped = racers.find((racer) => passesXpCap(terms.targetXp, xpOf(racer, terms)));
-  if (capped) {
-    return { kind: "pastCap", name: capped.name, roomXp: MAX_SKILL_XP - xpOf(capped, terms) };
-  }
-
-  const [me, rival] = racers;
-  const race: Race = {
-    ...scheduleRace(terms, [me.name, rival.name]),
-    id,
-    createdAt: Date.now(),
-    playerIds: [me.id, rival.id],
-    // A shared race goes by its own id until the server has given it one.
-    remoteId: isShared && draft.rivalries.get(rivalryId)?.remoteId ? id : null,
-    isMine: true,
-  };
-  draft.races.set(id, race);
-  return { kind: "created", race };
-}
-
-function racersOf(
-  { rivalries, players }: Pick<Records, "rivalries" | "players">,
-  rivalryId: string,
-): [TrackedPlayer, TrackedPlayer] | null {
+function racersOf({ rivalries, players }: Records, rivalryId: string): TrackedPlayer[] {
   const rivalry = rivalries.get(rivalryId);
-  const [me, rival] = [players.get(rivalry?.meId ?? ""), players.get(rivalry?.rivalId ?? "")];
-  return me && rival ? [me, rival] : null;
+  return rivalry ? [rivalry.meId, rivalry.rivalId].flatMap((id) => players.get(id) ?? []) : [];
 }
 
 function xpOf(player: TrackedPlayer, { skillKey }: RaceTerms): number {

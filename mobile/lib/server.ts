@@ -1,4 +1,4 @@
-import { API_TIMEOUT_MS, errorReplySchema } from "@rivalry/core/api";
+import { API_TIMEOUT_MS, errorReplySchema, type ErrorCode } from "@rivalry/core/api";
 import axios from "axios";
 import type { z } from "zod";
 
@@ -20,8 +20,16 @@ export function failedWith(error: unknown, ...codes: string[]): error is ServerE
   return error instanceof ServerError && codes.includes(error.code);
 }
 
+/** For `.catch`, where this refusal is an answer and no failure. */
+export function nullOn(code: ErrorCode): (error: unknown) => null {
+  return (error) => {
+    if (failedWith(error, code)) return null;
+    throw error;
+  };
+}
+
 export type Call<Reply> = {
-  method: "GET" | "POST" | "DELETE";
+  method: "GET" | "POST" | "PUT" | "DELETE";
   path: string;
   query?: Record<string, string | undefined>;
   body?: object;
@@ -40,8 +48,7 @@ export async function send<Reply>(call: Call<Reply>, token: string | null = null
       method: call.method,
       url: call.path,
       params: call.query,
-      // Android's HTTP client gives an empty POST a content type that the server refuses.
-      data: call.method === "POST" ? (call.body ?? {}) : undefined,
+      data: call.body,
       headers: token === null ? {} : { Authorization: `Bearer ${token}` },
       timeout: API_TIMEOUT_MS,
       validateStatus: () => true,

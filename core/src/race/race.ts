@@ -28,7 +28,7 @@ const racerSchema = z.object({
 });
 export type Racer = z.infer<typeof racerSchema>;
 
-const callOffCauseSchema = z.enum(["notStarted", "pastCap", "rivalryEnded"]);
+const callOffCauseSchema = z.enum(["notStarted", "pastCap", "rivalryEnded", "unknown"]);
 export type CallOffCause = z.infer<typeof callOffCauseSchema>;
 
 /** All that the judge reads and writes. The phone and the server each add their own ids. */
@@ -40,8 +40,8 @@ export const raceStateSchema = raceTermsSchema.extend({
   participants: z.tuple([racerSchema, racerSchema]),
   /** Null in a finished race means a dead heat. */
   winnerName: z.string().nullable(),
-  /** Why an expired race did not run its course. A cause from a later release reads as none. */
-  calledOff: callOffCauseSchema.nullable().default(null).catch(null),
+  /** Why an expired race did not run its course. A cause from a later release is "unknown". */
+  calledOff: callOffCauseSchema.nullable().default(null).catch("unknown"),
 });
 export type RaceState = z.infer<typeof raceStateSchema>;
 

@@ -74,6 +74,7 @@ describe("signing in", () => {
 
   test.each([
     ["unavailable", /The server is not answering/],
+    ["mailDown", /The code could not be mailed/],
     ["rateLimited", /too many tries/],
   ])("keeps the address and offers Retry after %s", async (refuse, message) => {
     await openSignIn();
@@ -83,6 +84,15 @@ describe("signing in", () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
     await tap("Retry");
     expect(screen.getByTestId("code-input")).toBeOnTheScreen();
+  });
+
+  test("blames the address, not the server, where the mail server refuses it", async () => {
+    await openSignIn();
+    await server.setFault({ route: "POST /auth/otp/request", refuse: "mailRefused" });
+    await type("email-input", newAddress());
+    await tap("email-submit");
+    expect(screen.getByText(/The mail server refused that address/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Retry")).toBeNull();
   });
 
   test("is unavailable offline, with Retry", async () => {
@@ -168,19 +178,52 @@ describe("Delete all my data", () => {
     expect(await pike.call(`GET /challenges/${id}`)).toMatchObject({ acceptedPlayerName: null });
   });
 
-  test.each([
-    ["Retry", null],
-    ["Delete on this phone only", "Moss Otter"],
-  ])("deletes nothing when the server fails, until “%s”", async (answer, acceptedPlayerName) => {
-    const { pike, id } = await becomeRivals();
-    await server.setFault({ route: "DELETE /me", refuse: "internal", times: 1 });
-    await confirmDeletion();
-    expect(await screen.findByText(SERVER_FAILED)).toBeOnTheScreen();
-    expect(rivalries()).toHaveLength(1);
+  describe("after signing in with another address", () => {
+    async function reachWarning() {
+      const rivals = await becomeRivals();
+      await restart("/settings");
+      await tap("Sign out");
+      await confirmDeletion();
+      await enterCode();
+      expect(screen.getByText("This is not the account that this phone used")).toBeOnTheScreen();
+      expect(await server.takeCalls()).not.toContain("DELETE /me");
+      return rivals;
+    }
 
-    await tap(answer);
-    await restart();
-    await expectEmptyPhone();
-    expect(await pike.call(`GET /challenges/${id}`)).toMatchObject({ acceptedPlayerName });
+    test("stops, and deletes the real account once its address is given", async () => {
+      const { pike, id, email } = await reachWarning();
+      await tap("Use another address");
+      await enterCode(email);
+      await expectEmptyPhone();
+      expect(screen.getByText(/has been deleted from the server/)).toBeOnTheScreen();
+      expect(await pike.call(`GET /challenges/${id}`)).toMatchObject({ acceptedPlayerName: null });
+    });
+
+    test("says that the real account stays, where the user goes on", async () => {
+      await reachWarning();
+      await tap("Delete anyway");
+      await expectEmptyPhone();
+      expect(screen.getByText(/this phone used is still on the server/)).toBeOnTheScreen();
+    });
   });
+
+  test.each([
+    ["Retry", null, /has been deleted from the server/],
+    ["Delete on this phone only", "Moss Otter", /Your account is still on the server/],
+  ])(
+    "deletes nothing when the server fails, until “%s”",
+    async (answer, acceptedPlayerName, report) => {
+      const { pike, id } = await becomeRivals();
+      await server.setFault({ route: "DELETE /me", refuse: "internal", times: 1 });
+      await confirmDeletion();
+      expect(await screen.findByText(SERVER_FAILED)).toBeOnTheScreen();
+      expect(rivalries()).toHaveLength(1);
+
+      await tap(answer);
+      expect(screen.getByText(report)).toBeOnTheScreen();
+      await restart();
+      await expectEmptyPhone();
+      expect(await pike.call(`GET /challenges/${id}`)).toMatchObject({ acceptedPlayerName });
+    },
+  );
 });

@@ -7,12 +7,10 @@ import { Share } from "react-native";
 import { spacePrefix } from "@/constants/storageKeys";
 import { replaceAllData } from "@/data/open";
 import { removePlayer } from "@/data/players/removePlayer";
-import { renamePlayer } from "@/data/players/renamePlayer";
 import { deleteRivalry } from "@/data/rivalries";
 
 import {
   becomeRivals,
-  calm,
   change,
   enterCode,
   fisher,
@@ -20,6 +18,7 @@ import {
   friend,
   launch,
   otterOnly,
+  pull,
   reinstall,
   restart,
   rivalries,
@@ -33,6 +32,7 @@ import {
   type,
   world,
 } from "../support/server";
+import { editName } from "../support/sharedRace";
 
 const SHARED = ["Moss Otter v Reed Pike (shared)"];
 const LOCAL = ["Moss Otter v Reed Pike"];
@@ -45,22 +45,17 @@ async function makeLink(saved = otterOnly()) {
   return { url, id: url.split("/").at(-1) };
 }
 
-async function waitFor(ms) {
-  await settle(ms);
-  await calm();
-}
-
 describe("challenging a friend", () => {
   test("opens the share sheet, and shows the accept while the QR code is up", async () => {
     const { url, id } = await makeLink();
-    await waitFor(SECOND_MS);
+    await settle(SECOND_MS);
     expect(url).toMatch(new RegExp(`^${server.url}/challenge/[\\w-]{22}$`));
     expect(Share.share.mock.calls).toEqual([[{ message: url }]]);
     await tap("Show QR code");
     expect(screen.getByLabelText("QR code of the challenge link")).toBeOnTheScreen();
 
     await (await friend("Reed Pike")).accept(id);
-    await waitFor(5 * SECOND_MS);
+    await settle(5 * SECOND_MS);
     expect(rivalries()).toEqual(SHARED);
     expect(screen.queryByTestId("waiting-challenge")).toBeNull();
     await tap("Open rivalry");
@@ -109,11 +104,24 @@ describe("challenging a friend", () => {
     expect((await (await friend("Reed Pike")).accept(id)).error.code).toBe("challengeRevoked");
   });
 
+  test("Revoke ends nothing where the link has been accepted meanwhile", async () => {
+    const { id } = await makeLink();
+    await restart("/rivalries");
+    await tap("Revoke");
+    const pike = await friend("Reed Pike");
+    await pike.accept(id);
+    await tap("answer-yes");
+    expect(screen.getByText("Reed Pike accepted your challenge")).toBeOnTheScreen();
+    expect(rivalries()).toEqual(SHARED);
+    expect((await pike.call(`GET /challenges/${id}`)).endedAt).toBeNull();
+  });
+
   test("its creator cannot accept it", async () => {
     const { id } = await makeLink();
     await restart(`/challenge/${id}`);
-    expect(screen.getByText("This challenge is no longer available")).toBeOnTheScreen();
-    expect(screen.getByText(/It is your own link/)).toBeOnTheScreen();
+    expect(screen.getByText("This is your own challenge")).toBeOnTheScreen();
+    expect(screen.queryByText(/no longer available/)).toBeNull();
+    expect(screen.queryByTestId("accept-submit")).toBeNull();
   });
 
   test("an accept waits for room on a full phone", async () => {
@@ -126,11 +134,12 @@ describe("challenging a friend", () => {
     expect(screen.getByText(/Remove one, and the rivalry appears/)).toBeOnTheScreen();
 
     await change(() => removePlayer(idOf(names[1])));
+    await pull();
     expect(rivalries()).toEqual([`${names[0]} v Reed Pike (shared)`]);
   });
 });
 
-describe("a partnership", () => {
+describe("an accepted challenge", () => {
   const pikeId = () => [...stored().rivalries.values()][0].rivalId;
 
   test.each([
@@ -146,7 +155,7 @@ describe("a partnership", () => {
     expect(rivalries()).toEqual([]);
     expect((await pike.call(`GET /challenges/${id}`)).endedAt).toBeNull();
 
-    await waitFor(20 * SECOND_MS);
+    await settle(20 * SECOND_MS);
     expect((await pike.call(`GET /challenges/${id}`)).endedAt).not.toBeNull();
     await restart();
     expect(rivalries()).toEqual([]);
@@ -175,7 +184,7 @@ describe("a partnership", () => {
 
   test("follows a renamed player, and does not bring the old name back", async () => {
     await becomeRivals();
-    await change(() => renamePlayer(pikeId(), "Tin Heron", null));
+    await editName(pikeId(), "Tin Heron");
     await restart();
     expect(rivalries()).toEqual(["Moss Otter v Tin Heron (shared)"]);
   });

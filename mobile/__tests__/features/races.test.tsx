@@ -1,11 +1,9 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@rivalry/core/time";
 import { router } from "expo-router";
 import { act } from "expo-router/testing-library";
 
 import { closeTracker } from "@/data/open";
-import { useAccount } from "@/data/sharing/account";
 import { useTracker } from "@/data/store";
-import { transact } from "@/data/transact";
 
 import { launch, pull, restart, screen, settle, skip, tap, type, world } from "../support/app";
 import { NEW_RACE_PAGE, miner, savedRace, savedRivals } from "../support/rivals";
@@ -16,11 +14,23 @@ const expectStatus = (pattern) =>
   expect(screen.getByTestId("race-status")).toHaveTextContent(pattern);
 const storedRaces = () => [...useTracker.getState().races.values()];
 
-async function startRace(target, days = "1") {
+async function submitRace(target, days = "1") {
   await tap("race-skill-mining");
   await type("race-target-input", target);
   await type("race-days-input", days);
   await tap("race-submit");
+}
+
+/** The app stays open, and nobody taps anything. */
+async function wait(ms) {
+  skip(ms);
+  await settle(2 * SECOND_MS);
+}
+
+/** Both racers were read at launch, so the race starts a minute later. */
+async function startRace(target, days = "1") {
+  await submitRace(target, days);
+  await wait(MINUTE_MS);
 }
 
 async function syncWith(statsByName) {
@@ -56,7 +66,7 @@ describe("a race", () => {
     await launch("/race/r", racing());
     await syncWith({ "Moss Otter": miner(1_104_000) });
     await settle(MINUTE_MS);
-    expectStatus("Active22 hours 59 min left");
+    expectStatus("Active22 hours 59 minutes left");
     world.isOffline = true;
     skip(DAY_MS);
     await settle(2_000);
@@ -79,16 +89,71 @@ describe("a race", () => {
     world.hiscores.fail("Moss Otter", { status: 503 });
     await launch(NEW_RACE_PAGE, savedRivals(miner(4_900_000), miner(100), Date.now() - 3 * DAY_MS));
     await startRace("10000");
-    expectStatus("ScheduledWaiting to start");
+    expectStatus("ScheduledWaiting for Moss Otter to be read");
 
     world.hiscores.set("Moss Otter", miner(5_000_000)).fail("Moss Otter", null);
-    await settle(MINUTE_MS + 5_000);
+    await wait(2 * MINUTE_MS);
     expect(screen.getByLabelText("Moss Otter: 0 of 10,000 XP")).toBeOnTheScreen();
     expectStatus(/^Active/);
     await syncWith({ "Moss Otter": miner(5_012_000) });
     expectStatus(/Moss Otter wins/);
     await syncWith({ "Moss Otter": miner(5_024_000) });
     expect(await resultsInFeed()).toHaveLength(1);
+  });
+
+  test("counts down to new readings, so that XP from just before it wins nothing", async () => {
+    await launch(NEW_RACE_PAGE, savedRivals(miner(100), miner(2_000_000), Date.now() - HOUR_MS));
+    await wait(20 * SECOND_MS);
+    world.hiscores.set("Tin Heron", miner(2_050_000));
+    await submitRace("10,000");
+    expectStatus(/^ScheduledStarts in 3\d s$/);
+
+    await wait(40 * SECOND_MS);
+    expectStatus(/^Active/);
+    await syncWith({});
+    expect(screen.getAllByText("0 / 10,000 XP")).toHaveLength(2);
+  });
+
+  test("has no verdict while one racer cannot be read, and tries again by itself", async () => {
+    await launch("/race/r", racing());
+    world.hiscores.fail("Tin Heron", { status: 503 });
+    await syncWith({ "Moss Otter": miner(1_110_000), "Tin Heron": miner(2_500_000) });
+    expectStatus("ActiveWaiting for Tin Heron to be read");
+
+    world.hiscores.fail("Tin Heron", null);
+    await wait(MINUTE_MS);
+    expectStatus("FinishedTin Heron wins");
+  });
+
+  test("is not given away by one failed look-up and a night with the app closed", async () => {
+    await launch("/race/r", racing());
+    world.hiscores.fail("Tin Heron", { status: 503 });
+    await syncWith({ "Moss Otter": miner(1_110_000), "Tin Heron": miner(2_500_000) });
+    world.hiscores.fail("Tin Heron", null);
+    skip(9 * HOUR_MS);
+    await restart("/race/r");
+    expectStatus("FinishedTin Heron wins");
+  });
+
+  test("goes to the racer who was read, once the other has been missing for an hour", async () => {
+    await launch("/race/r", racing());
+    world.hiscores.fail("Tin Heron", { status: 404 });
+    await syncWith({ "Moss Otter": miner(1_110_000) });
+    await wait(HOUR_MS - MINUTE_MS);
+    expectStatus(/^Active/);
+    await wait(2 * MINUTE_MS);
+    expectStatus("FinishedMoss Otter wins");
+  });
+
+  test("is called off, with the cause, where the rival is not found for two days", async () => {
+    await launch(NEW_RACE_PAGE, rivals());
+    world.hiscores.fail("Tin Heron", { status: 404 });
+    await startRace("10,000", "7");
+    skip(2 * DAY_MS);
+    await restart(`/race/${storedRaces()[0].id}`);
+    expectStatus(/Called off/);
+    expect(screen.getByText(/within a day, because Tin Heron could not be read/)).toBeOnTheScreen();
+    expect(await resultsInFeed()).toEqual([expect.stringMatching(/called off/i)]);
   });
 
   test("goes to the greater gain of one sync, whichever reply comes first", async () => {
@@ -108,9 +173,11 @@ describe("a race", () => {
 
   test("can be deleted, after a question", async () => {
     await launch("/race/r", racing());
+    await tap("menu");
     await tap("Delete race");
     await tap("Cancel");
     expect(storedRaces()).toHaveLength(1);
+    await tap("menu");
     await tap("Delete race");
     await tap("answer-yes");
     await restart("/race/r");
@@ -119,43 +186,14 @@ describe("a race", () => {
 });
 
 describe("a shared race", () => {
-  async function openSharedSetup() {
-    await launch(NEW_RACE_PAGE, rivals());
-    await act(() =>
-      transact(({ rivalries }) =>
-        rivalries.forEach((rivalry, id) =>
-          rivalries.set(id, { ...rivalry, remoteId: "challenge" }),
-        ),
-      ),
-    );
-  }
-
-  test("asks for a sign-in first, and stays on this phone without one", async () => {
-    await openSharedSetup();
-    await startRace("1.5m");
-    expect(screen).toHavePathname("/sign-in");
-    await tap("Back");
-    expect(await screen.findByText("On this phone only")).toBeOnTheScreen();
-    expect(storedRaces()).toMatchObject([{ remoteId: null, status: "active" }]);
-  });
-
-  test("is left for the server to start", async () => {
-    await openSharedSetup();
-    await act(async () => useAccount.setState({ token: "signed-in" }));
-    await startRace("1.5m");
-    const [race] = storedRaces();
-    expect(race).toMatchObject({ remoteId: race.id, status: "scheduled", targetXp: 1_500_000 });
-    expect(screen.queryByText("On this phone only")).toBeNull();
-  });
-
   test.each([
     ["its target is passed", () => syncWith({ "Tin Heron": miner(2_012_000) })],
     ["its time is up", () => (skip(DAY_MS), settle(MINUTE_MS))],
-  ])("waits for the result once %s, and cannot be deleted", async (_, end) => {
+  ])("waits for the result once %s, and says that it needs a sign-in", async (_, end) => {
     await launch("/race/r", racing({ remoteId: "r" }));
     await end();
     expectStatus("ActiveWaiting for the result");
-    expect(screen.queryByLabelText("Delete race")).toBeNull();
+    expect(screen.getByText(/gets no results until you sign in/)).toBeOnTheScreen();
   });
 });
 
@@ -163,17 +201,17 @@ describe("Race Setup", () => {
   test("says what is wrong beside each field", async () => {
     await launch(`${NEW_RACE_PAGE}&skill=fishing`, rivals());
     expect(screen.getByTestId("race-skill-fishing")).toBeChecked();
-    await startRace("999", "31");
+    await submitRace("999", "31");
     expect(screen.getByText(/Type a whole amount from 1,000 to 50,000,000/)).toBeOnTheScreen();
     expect(screen.getByText("Choose 1 to 30 days")).toBeOnTheScreen();
     expect(storedRaces()).toEqual([]);
   });
 
   test("refuses a target past 200M, by the XP that the racer has now", async () => {
-    await launch(NEW_RACE_PAGE, savedRivals(miner(100), miner(190_000_000)));
+    await launch(NEW_RACE_PAGE, savedRivals(miner(100), miner(197_500_000)));
     world.hiscores.set("Tin Heron", miner(199_000_000));
     skip(HOUR_MS);
-    await startRace("2m");
+    await submitRace("2m");
     expect(screen.getByText(/Tin Heron can gain only 1,000,000 more XP/)).toBeOnTheScreen();
     await startRace("1m");
     expectStatus(/^Active/);
@@ -187,9 +225,9 @@ describe("Race Setup", () => {
       race("over", { status: "expired" }),
     ];
     await launch(NEW_RACE_PAGE, { ...rivals(), races });
-    await startRace("5k");
+    await submitRace("5k");
     await restart(NEW_RACE_PAGE);
-    await startRace("5k");
+    await submitRace("5k");
     expect(screen.getByText(/at most 50 races open/)).toBeOnTheScreen();
     expect(storedRaces()).toHaveLength(52);
   });

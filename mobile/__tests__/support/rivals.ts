@@ -22,12 +22,11 @@ export function savedRace(id, startXps, more = {}) {
   const scheduled = scheduleRace({ skillKey: "mining", targetXp: 10_000, durationDays: 1 }, NAMES);
   return {
     ...judgeRace(
-      scheduled,
-      startXps.map((xp) => ({ xp, readAt: now })),
+      { ...scheduled, createdAt: now },
+      startXps.map((xp) => ({ xp, askedAt: now, readAt: now })),
       now,
     ),
     id,
-    createdAt: now,
     playerIds: NAMES.map((name) => idOf(name)),
     remoteId: null,
     isMine: true,

@@ -1,17 +1,15 @@
+import type { Session } from "@rivalry/core/api";
 import { create } from "zustand";
 
 import { ServerError, failedWith, send, type Call } from "@/lib/server";
 import { loadToken, storeToken } from "@/lib/tokenStorage";
 
 import { useTracker } from "../store";
-import { SaveError, transact } from "../transact";
+import { SaveError, transact, type Draft } from "../transact";
 import { calls } from "./calls";
-import { changeSharing } from "./document";
 
 /** `token` is undefined until secure storage has been read. */
-export const useAccount = create<{ token: string | null | undefined }>(() => ({
-  token: undefined,
-}));
+export const useAccount = create<{ token?: string | null }>(() => ({}));
 
 export function isSignedIn({ token } = useAccount.getState()): boolean {
   return typeof token === "string";
@@ -21,21 +19,20 @@ export function useIsSignedIn(): boolean {
   return useAccount(isSignedIn);
 }
 
+/** False until the stored token has been read, so that no notice flashes at launch. */
+export function useIsSignedOut(): boolean {
+  return useAccount(({ token }) => token === null);
+}
+
 /** Waits for the stored token, which is read on first use. */
 export async function currentToken(): Promise<string | null> {
   if (useAccount.getState().token === undefined) {
     const stored = await loadToken().catch(() => null);
     // The iOS keychain outlives the app, and a fresh install must start signed out.
-    const isOurs = useTracker.getState().sharing.account === "signedIn";
-    const token = isOurs ? stored : null;
+    const token = useTracker.getState().sharing.account === "signedIn" ? stored : null;
     useAccount.setState((state) => (state.token === undefined ? { token } : state));
   }
   return useAccount.getState().token ?? null;
-}
-
-/** Has the token read again when the data is next opened, as another tab may change it. */
-export function releaseToken(): void {
-  useAccount.setState({ token: undefined });
 }
 
 export type Sender = <Reply>(call: Call<Reply>) => Promise<Reply>;
@@ -46,27 +43,29 @@ export async function accountSender(): Promise<Sender> {
   const isCurrent = (): boolean => token !== null && useAccount.getState().token === token;
   return async (call) => {
     if (!isCurrent()) throw new ServerError("signedOut");
-    try {
-      const reply = await send(call, token);
-      if (!isCurrent()) throw new ServerError("signedOut");
-      return reply;
-    } catch (error) {
+    const reply = await send(call, token).catch(async (error: unknown) => {
       if (failedWith(error, "signedOut") && isCurrent()) await dropToken();
       throw error;
-    }
+    });
+    if (!isCurrent()) throw new ServerError("signedOut");
+    return reply;
   };
 }
 
 export const sendSignedIn: Sender = async (call) => (await accountSender())(call);
 
-/** Takes a call that ends in a session. */
-export async function signIn(call: Call<{ token: string }>): Promise<void> {
-  const { token } = await send(call);
+export async function signIn(call: Call<Session>): Promise<void> {
+  const { token, userId } = await send(call);
   await storeToken(token).catch((cause: unknown) => {
     throw new SaveError("The token could not be stored", { cause });
   });
-  await transact((draft) => changeSharing(draft, { account: "signedIn" }));
+  await transact((draft) => markSignedIn(draft, userId));
   useAccount.setState({ token });
+}
+
+export function markSignedIn({ sharing }: Draft, userId: string): void {
+  sharing.account = "signedIn";
+  if (!sharing.userIds.includes(userId)) sharing.userIds.push(userId);
 }
 
 /** Local data stays. It works offline too, and the forgotten session then expires by itself. */
@@ -74,7 +73,10 @@ export async function signOut(): Promise<void> {
   // Together, so that no poll marks the phone as signed in between the two.
   await Promise.all([
     revokeToken(),
-    transact((draft) => changeSharing(draft, { account: "signedOut", waiting: [] })),
+    transact(({ sharing }) => {
+      sharing.account = "signedOut";
+      sharing.challenges = sharing.challenges.filter((one) => "rivalryId" in one && one.rivalryId);
+    }),
   ]);
 }
 
@@ -84,7 +86,7 @@ export async function revokeToken(): Promise<void> {
   if (token) send(calls.signOut(), token).catch(() => undefined);
 }
 
-export async function dropToken(): Promise<void> {
+async function dropToken(): Promise<void> {
   useAccount.setState({ token: null });
   // A token that stays behind has ended on the server, or is ignored at the next launch.
   await storeToken(null).catch(() => undefined);

@@ -23,12 +23,17 @@ function get<Reply>(path: string, reply: z.ZodType<Reply>, query = {}): Call<Rep
   return { method: "GET", path, query, reply };
 }
 
+/** It always has a body: Android gives an empty POST a content type that the server refuses. */
 function post<Reply>(path: string, reply: z.ZodType<Reply>, body = {}): Call<Reply> {
   return { method: "POST", path, body, reply };
 }
 
-function remove(path: string): Call<unknown> {
-  return { method: "DELETE", path, reply: anyReply };
+function put<Reply>(path: string, reply: z.ZodType<Reply>, body: object): Call<Reply> {
+  return { method: "PUT", path, body, reply };
+}
+
+function remove(path: string, query = {}): Call<unknown> {
+  return { method: "DELETE", path, query, reply: anyReply };
 }
 
 /** Every call that the app makes to its server. */
@@ -47,7 +52,9 @@ export const calls = {
   newChallenge: (challenge: NewChallenge) => post("/challenges", challengeSchema, challenge),
   accept: (id: string, playerName: string) =>
     post(`/challenges/${id}/accept`, challengeSchema, { playerName }),
-  endChallenge: (id: string) => remove(`/challenges/${id}`),
+  rename: (id: string, playerName: string) =>
+    put(`/challenges/${id}/name`, challengeSchema, { playerName }),
+  endChallenge: (id: string, onlyIfOpen = false) => remove(`/challenges/${id}`, { onlyIfOpen }),
 
   races: (cursor: string) => get("/races", sharedRacePageSchema, { cursor }),
   race: (id: string) => get(`/races/${id}`, sharedRaceSchema),

@@ -1,7 +1,6 @@
 import type { SharedEvent } from "@rivalry/core/api";
 import { expandAchievement, type FeedEvent } from "@rivalry/core/feed";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useCallback, useMemo } from "react";
 
 import { queryClient } from "../queryClient";
 import { useTracker } from "../store";
@@ -10,7 +9,7 @@ import { calls } from "./calls";
 
 const QUERY_NAME = "partnerEvents";
 
-export type PartnerEvents = {
+type PartnerEvents = {
   /** Newest first. */
   events: FeedEvent[];
   hasMore: boolean;
@@ -20,28 +19,26 @@ export type PartnerEvents = {
 
 /** What partners have shared. With no account or no partner it is empty, and asks for nothing. */
 export function usePartnerEvents(): PartnerEvents {
-  const partnershipIds = useTracker(({ rivalries }) =>
+  const challengeIds = useTracker(({ rivalries }) =>
     [...rivalries.values()].flatMap(({ remoteId }) => remoteId ?? []).join(),
   );
-  const isEnabled = useIsSignedIn() && partnershipIds !== "";
+  const isEnabled = useIsSignedIn() && challengeIds !== "";
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [QUERY_NAME, partnershipIds],
+    queryKey: [QUERY_NAME, challengeIds],
     queryFn: ({ pageParam }) => sendSignedIn(calls.events(pageParam)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     enabled: isEnabled,
   });
 
-  const pages = isEnabled ? data?.pages : undefined;
-  const events = useMemo(
-    () => (pages ?? []).flatMap(({ items }) => items.filter(({ isMine }) => !isMine).map(inFeed)),
-    [pages],
-  );
+  const items = isEnabled && data ? data.pages.flatMap((page) => page.items) : [];
   const hasMore = isEnabled && hasNextPage;
-  const loadMore = useCallback(() => {
-    if (hasMore) void fetchNextPage({ cancelRefetch: false });
-  }, [hasMore, fetchNextPage]);
-  return { events, hasMore, loadMore, refresh: refreshPartnerEvents };
+  return {
+    events: items.filter(({ isMine }) => !isMine).map(inFeed),
+    hasMore,
+    loadMore: () => void (hasMore && fetchNextPage({ cancelRefetch: false })),
+    refresh: refreshPartnerEvents,
+  };
 }
 
 export function refreshPartnerEvents(): void {

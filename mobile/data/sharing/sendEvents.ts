@@ -1,76 +1,66 @@
-import {
-  MAX_EVENTS_PER_UPLOAD,
-  uploadedEventSchema,
-  wouldPartnerSee,
-  type Partnership,
-  type UploadedEvent,
-} from "@rivalry/core/api";
-import { compactAchievement, isAchievement } from "@rivalry/core/feed";
+import { MAX_EVENTS_PER_UPLOAD, uploadedEventSchema, wouldPartnerSee } from "@rivalry/core/api";
+import { compactAchievement, isAchievement, type FeedEvent } from "@rivalry/core/feed";
 
-import { failedWith } from "@/lib/server";
+import { nullOn } from "@/lib/server";
 
-import type { Disk } from "../storage/disk";
+import type { Database } from "../database";
 import { readFeedPages } from "../storage/feedPages";
 import { useTracker } from "../store";
 import { transact } from "../transact";
+import type { Sender } from "./account";
 import { calls } from "./calls";
-import { changeSharing, type Sharing } from "./document";
-import type { Visit } from "./visit";
-
-type Cursor = Sharing["feedCursor"];
+import type { Sharing } from "./schema";
+import { acceptedChallenges } from "./selectors";
 
 /**
- * Uploads what the stored feed has gained that a partner would see. The cursor moves last, and the
- * server drops repeats, so being stopped at any point neither loses nor doubles an event.
+ * Uploads the new events that a partner would see. The cursor moves last, and the server drops
+ * repeats, so being stopped at any point neither loses nor doubles an event.
  */
-export async function sendEvents({ db, send, userId }: Visit): Promise<void> {
-  const { sharing, feedPages } = useTracker.getState();
-  const partnerships = sharing.partnerships.filter((one) => one.userId === userId);
-  if (partnerships.length === 0) return;
+export async function sendEvents(db: Database, send: Sender, userId: string): Promise<void> {
+  const state = useTracker.getState();
+  const challenges = acceptedChallenges(state, userId);
+  if (challenges.length === 0) return;
 
-  const { unseen, end } = await readBack(db.disk, feedPages, sharing.feedCursor, partnerships);
-  const events = unseen.flatMap((event) => uploadedEventSchema.safeParse(event).data ?? []);
-  for (let start = 0; start < events.length; start += MAX_EVENTS_PER_UPLOAD) {
-    const batch = events.slice(start, start + MAX_EVENTS_PER_UPLOAD);
-    await send(calls.uploadEvents(batch)).catch((error: unknown) => {
-      // The account is full for good, so waiting would not help.
-      if (!failedWith(error, "tooManyEvents")) throw error;
-    });
+  const { events, end } = await readNewEvents(db, Math.min(...challenges.map((one) => one.since)));
+  const uploads = events
+    .filter(isAchievement)
+    .flatMap(
+      (event) =>
+        uploadedEventSchema.safeParse({ ...event, ...compactAchievement(event) }).data ?? [],
+    )
+    .filter((event) => wouldPartnerSee(event, challenges));
+  while (uploads.length > 0) {
+    // An account with too many events stays so, and trying again would not help.
+    await send(calls.uploadEvents(uploads.splice(0, MAX_EVENTS_PER_UPLOAD))).catch(
+      nullOn("tooManyEvents"),
+    );
   }
-  await transact((draft) => {
-    // A partnership adopted meanwhile needs its own look at these events.
-    const isSame = draft.sharing.partnerships === sharing.partnerships;
-    if (end && isSame) changeSharing(draft, { feedCursor: end });
+  await transact(({ sharing }) => {
+    // A challenge that was accepted meanwhile needs its own look at these events.
+    const isSame = useTracker.getState().sharing.challenges === state.sharing.challenges;
+    if (events.length > 0 && isSame) sharing.feedCursor = end;
   }, db);
 }
 
-/** Reads from the newest page back to the cursor, or to before the oldest partnership began. */
-async function readBack(
-  disk: Disk,
-  pageCount: number,
-  cursor: Cursor,
-  partnerships: readonly Partnership[],
-): Promise<{ unseen: UploadedEvent[]; end: Cursor }> {
-  const earliest = Math.min(...partnerships.map(({ since }) => since));
-  const unseen: UploadedEvent[] = [];
-  let end: Cursor = null;
-  for (let page = pageCount - 1; page >= (cursor?.page ?? 0); page--) {
-    const events = (await readFeedPages(disk, [page]))[0]?.events ?? [];
-    const newest = events.at(-1);
+/** Reads from the newest page back to the cursor, or to a page that is all older than `since`. */
+async function readNewEvents(
+  { disk }: Database,
+  since: number,
+): Promise<{ events: FeedEvent[]; end: Sharing["feedCursor"] }> {
+  const { feedPages, sharing } = useTracker.getState();
+  const events: FeedEvent[] = [];
+  let end: Sharing["feedCursor"] = null;
+  for (let page = feedPages - 1; page >= (sharing.feedCursor?.page ?? 0); page--) {
+    const inPage = (await readFeedPages(disk, [page]))[0]?.events ?? [];
+    const newest = inPage.at(-1);
     if (!newest) continue;
 
     end ??= { page, eventId: newest.id };
     // Where the cursor's event has gone with its player, this takes the whole page.
-    const fresh = events.slice(events.findIndex(({ id }) => id === cursor?.eventId) + 1);
-    unseen.unshift(
-      ...fresh
-        .filter(isAchievement)
-        .map((event) => ({ ...event, ...compactAchievement(event) }))
-        .filter((event) => wouldPartnerSee(event, partnerships)),
-    );
-    // A race's result is dated by its end, however late the phone hears of it.
-    if (events.every(({ type, occurredAt }) => type !== "raceResult" && occurredAt < earliest))
-      break;
+    const cursorAt = inPage.findIndex(({ id }) => id === sharing.feedCursor?.eventId);
+    events.unshift(...inPage.slice(cursorAt + 1));
+    // Only achievements are stored in the order of their dates.
+    if (isAchievement(newest) && inPage.every(({ occurredAt }) => occurredAt < since)) break;
   }
-  return { unseen, end };
+  return { events, end };
 }

@@ -1,4 +1,5 @@
 import { raceResultEvent } from "@rivalry/core/feed";
+import { nameKeyOf } from "@rivalry/core/game";
 import { coolsDownAt, type TrackedPlayer } from "@rivalry/core/player";
 import {
   START_WITHIN_MS,
@@ -16,18 +17,28 @@ import type { Draft } from "../transact";
 
 /** `idle` gives a player unless a look-up of them is under way. */
 export function judgeRaces(draft: Draft, idle: (id: string) => TrackedPlayer | undefined): void {
-  for (const race of draft.races.values()) {
+  for (const race of openLocalRaces(draft)) {
     const [first, second] = race.playerIds.map(idle);
-    if (!first || !second || !isRaceOpen(race)) continue;
-
-    const now = Date.now();
-    const readings = [readingOf(first, race), readingOf(second, race)] as const;
-    // A shared race's bars move here, but its start and its verdict come from the server.
-    const judged =
-      race.remoteId === null ? judgeRace(race, readings, now) : withProgress(race, readings);
-    draft.races.set(race.id, judged);
-    if (!isRaceOpen(judged)) draft.events.push(raceResultEvent(judged, now));
+    if (!first || !second) continue;
+    putRace(draft, judgeRace(race, [readingOf(first, race), readingOf(second, race)], Date.now()));
   }
+}
+
+/** Stores a race that is new or was open, and its result if it has ended. */
+export function putRace(draft: Draft, race: Race): void {
+  draft.races.set(race.id, race);
+  if (!isRaceOpen(race)) draft.events.push(raceResultEvent(race, Date.now()));
+}
+
+/** The phone reads more often than the server, so a shared race's bars run ahead of its copy. */
+export function withOwnReadings({ players }: Pick<Records, "players">, race: Race): Race {
+  if (race.remoteId === null) return race;
+  const readingAt = (place: 0 | 1): RacerReading | null => {
+    const player = players.get(race.playerIds[place]);
+    const isRacer = player?.nameKey === nameKeyOf(race.participants[place].playerName);
+    return player && isRacer ? readingOf(player, race) : null;
+  };
+  return withProgress(race, [readingAt(0), readingAt(1)], Infinity);
 }
 
 export function isAnyRaceOverdue(records: Records, now: number): boolean {

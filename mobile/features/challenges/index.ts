@@ -1,4 +1,5 @@
+export { AcceptScreen } from "./AcceptScreen";
 export { ChallengeButton } from "./components/ChallengeButton";
 export { WaitingChallenges } from "./components/WaitingChallenges";
 export { useSharing, useSharingRefresh } from "./hooks/useSharing";
-export { InvitationScreen } from "./InvitationScreen";
+export { shareInBackground } from "./utils/backgroundSharing";

@@ -1,36 +1,43 @@
 import { skillName } from "@rivalry/core/game";
-import type { Race } from "@rivalry/core/race";
+import { isRaceOpen, type Race } from "@rivalry/core/race";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { confirmLoss } from "@/components/ui/ask";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Menu } from "@/components/ui/Menu";
 import { Page } from "@/components/ui/Page";
 import { Screen, goBack } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
 import { canDeleteRace, deleteRace } from "@/data/races";
+import { refreshFromServer } from "@/data/sharing/serverQuery";
 import { useTracker } from "@/data/store";
+import { withOwnReadings } from "@/data/sync/judgeRaces";
 import { ignoreSaveError } from "@/data/transact";
-import { useSharingRefresh } from "@/features/challenges";
+import { FixList } from "@/features/players";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { RacerBar } from "./components/RacerBar";
 import { RaceStatus } from "./components/RaceStatus";
+import { SharingNotice } from "./components/SharingNotice";
 
 export function RaceScreen({ id }: { id: string }): ReactNode {
   const race = useTracker((state) => state.races.get(id));
-  return race ? <RaceDetail race={race} /> : <MissingScreen message={t("races.missing")} />;
+  return race ? <RaceDetail stored={race} /> : <MissingScreen message={t("races.missing")} />;
 }
 
-function RaceDetail({ race }: { race: Race }): ReactNode {
-  const refreshSharing = useSharingRefresh();
+function RaceDetail({ stored }: { stored: Race }): ReactNode {
+  const players = useTracker((state) => state.players);
+  const meId = useTracker((state) => state.settings.meId);
+  const canDelete = useTracker((state) => canDeleteRace(state, stored));
+  const race = withOwnReadings({ players }, stored);
   const isShared = race.remoteId !== null;
-  const sync = useSync(race.playerIds, isShared ? refreshSharing : undefined);
-  // A race lists its creator first.
-  const [mine, theirs] = race.isMine ? ([0, 1] as const) : ([1, 0] as const);
+  const sync = useSync(race.playerIds, isShared ? refreshFromServer : undefined);
+  const places = race.playerIds[1] === meId ? ([1, 0] as const) : ([0, 1] as const);
+  const title = t("races.one", { skill: skillName(race.skillKey) });
 
   async function remove(): Promise<void> {
     if (!(await confirmLoss(t("races.deleteTitle"), t("races.deleteMessage"), t("common.delete"))))
@@ -39,22 +46,37 @@ function RaceDetail({ race }: { race: Race }): ReactNode {
     await deleteRace(race.id).catch(ignoreSaveError);
   }
 
+  const deletion = { label: t("races.delete"), icon: Trash, isDestructive: true, onPress: remove };
   return (
     <Screen
-      title={t("races.one", { skill: skillName(race.skillKey) })}
-      actions={<SyncButton sync={sync} />}
+      title={title}
+      actions={
+        <>
+          <SyncButton sync={sync} />
+          {canDelete && <Menu title={title} items={[deletion]} />}
+        </>
+      }
     >
       <Page refresh={sync}>
         <RaceStatus race={race} />
+        {isShared && isRaceOpen(race) && <SharingNotice race={race} />}
         <SyncStatus sync={sync} />
         <Card style={{ gap: gap.lg }}>
-          <RacerBar race={race} place={mine} tone="gold" />
-          <RacerBar race={race} place={theirs} tone="rival" />
+          {places.map((place) => (
+            <RacerBar
+              key={place}
+              race={race}
+              place={place}
+              tone={race.playerIds[place] === meId ? "gold" : "rival"}
+            />
+          ))}
         </Card>
+        {isRaceOpen(race) && (
+          <FixList players={race.playerIds.flatMap((id) => players.get(id) ?? [])} />
+        )}
         <Txt kind="small" tone="quiet" align="center">
           {t(isShared ? "races.shared" : "races.local")}
         </Txt>
-        {canDeleteRace(race) && <Button kind="danger" label={t("races.delete")} onPress={remove} />}
       </Page>
     </Screen>
   );

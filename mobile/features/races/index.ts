@@ -1,3 +1,4 @@
-export { RaceList } from "./components/RaceList";
+export { RaceList, RaceRow } from "./components/RaceList";
 export { NewRaceScreen } from "./NewRaceScreen";
 export { RaceScreen } from "./RaceScreen";
+export { raceHeadline } from "./utils/raceText";

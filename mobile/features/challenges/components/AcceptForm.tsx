@@ -8,7 +8,7 @@ import { Monogram } from "@/components/game/Monogram";
 import { Button } from "@/components/ui/Button";
 import { Hero } from "@/components/ui/Card";
 import { Txt } from "@/components/ui/Txt";
-import { acceptInvitation, checkAcceptor, rememberInvitation } from "@/data/sharing/invitation";
+import { acceptChallenge, checkAcceptor, setPendingAccept } from "@/data/sharing/challenges";
 import { useMe, useTracker } from "@/data/store";
 import { describeServerFailure, isWorthRetrying, withSignIn } from "@/features/account";
 import { NameForm } from "@/features/players";
@@ -17,28 +17,29 @@ import { appLinkTo } from "@/lib/links";
 import { t } from "@/locales";
 import { dayAndTime } from "@/locales/format";
 
-import { whyRefused } from "../utils/closedLinks";
+import { rivalryIdOf } from "../hooks/useChallenge";
+import { whyRefused } from "../utils/whyClosed";
 
 type Props = {
   id: string;
   challenge: ChallengePreview;
-  /** The server says that the link cannot be accepted. */
+  /** The server says that the challenge cannot be accepted. */
   onRefused: (error: unknown) => void;
 };
 
 export function AcceptForm({ id, challenge, onRefused }: Props): ReactNode {
   const navigation = useNavigation();
   const me = useMe();
-  const invitation = useTracker(({ sharing }) => sharing.invitation);
+  const pending = useTracker(({ sharing }) => sharing.pendingAccept);
   const [isRetry, setRetry] = useState(false);
   const challenger = { name: challenge.challengerPlayerName };
   const offersApp = Platform.OS === "web" && /Android|iPhone|iPad/.test(navigator.userAgent);
 
   async function accept(name: string): Promise<string | null> {
     setRetry(false);
-    await rememberInvitation({ id, name });
+    await setPendingAccept({ id, name });
     const acceptor = await checkAcceptor(name, challenger.name);
-    if (acceptor.kind === "samePlayer") return t("invitation.samePlayer");
+    if (acceptor.kind === "samePlayer") return t("accept.samePlayer");
     if (acceptor.kind !== "ready") {
       setRetry(acceptor.kind !== "notFound" && acceptor.kind !== "full");
       return describeFailure(acceptor);
@@ -47,9 +48,9 @@ export function AcceptForm({ id, challenge, onRefused }: Props): ReactNode {
     if (!navigation.isFocused()) return null;
 
     try {
-      const accepted = await withSignIn(() => acceptInvitation(id, acceptor));
-      if (!accepted) return t("invitation.needsSignIn");
-      const { rivalryId } = accepted;
+      const accepted = await withSignIn(() => acceptChallenge(id, acceptor));
+      if (accepted === null) return t("accept.needsSignIn");
+      const rivalryId = rivalryIdOf(id);
       if (navigation.isFocused())
         router.replace(rivalryId ? `/rivalry/${rivalryId}` : "/rivalries");
       return null;
@@ -64,28 +65,24 @@ export function AcceptForm({ id, challenge, onRefused }: Props): ReactNode {
     <>
       <Hero>
         <Monogram name={challenger.name} tone="rival" />
-        <Txt kind="heading">{t("invitation.from", challenger)}</Txt>
+        <Txt kind="heading">{t("accept.from", challenger)}</Txt>
         <Txt kind="note" tone="quiet">
-          {t("invitation.explanation", { when: dayAndTime(challenge.expiresAt) })}
+          {t("accept.explanation", { when: dayAndTime(challenge.expiresAt) })}
         </Txt>
       </Hero>
       {offersApp && (
-        <Button
-          kind="main"
-          label={t("invitation.openInApp")}
-          onPress={() => openURL(appLinkTo(id))}
-        />
+        <Button kind="main" label={t("accept.openInApp")} onPress={() => openURL(appLinkTo(id))} />
       )}
       <NameForm
         testID="accept"
-        label={t("invitation.me")}
-        submitLabel={t(isRetry ? "common.retry" : "invitation.accept")}
-        initialName={(invitation?.id === id ? invitation.name : null) ?? me?.name}
+        label={t("accept.me")}
+        submitLabel={t(isRetry ? "common.retry" : "accept.accept")}
+        initialName={(pending?.id === id ? pending.name : null) ?? me?.name}
         isMain={!offersApp}
         onSubmit={accept}
       />
       <Txt kind="small" tone="quiet">
-        {t("invitation.shared", challenger)}
+        {t("accept.shared", challenger)}
       </Txt>
     </>
   );

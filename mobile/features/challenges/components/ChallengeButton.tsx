@@ -6,8 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { addPlayer } from "@/data/players/addPlayer";
-import type { WaitingLink } from "@/data/sharing/document";
-import { createLink } from "@/data/sharing/links";
+import { makeChallenge } from "@/data/sharing/challenges";
 import { useMe } from "@/data/store";
 import { describeServerFailure, isWorthRetrying, withSignIn } from "@/features/account";
 import { NameForm } from "@/features/players";
@@ -15,26 +14,26 @@ import { describeFailure } from "@/features/sync";
 import { newId } from "@/lib/ids";
 import { t } from "@/locales";
 
-import { LinkPanel } from "./LinkPanel";
+import { ChallengePanel } from "./ChallengePanel";
 
-// The sheet is shut while the link is made, since it would cover Sign In.
+// The sheet is closed while the challenge is made, since it would cover Sign In.
 type Step =
-  | { kind: "shut" | "making" | "askingName" }
+  | { kind: "closed" | "making" | "askingName" }
   | { kind: "failed"; error: unknown; retry: () => void }
-  | { kind: "made"; link: WaitingLink };
+  | { kind: "made"; id: string };
 
-const SHUT: Step = { kind: "shut" };
+const CLOSED: Step = { kind: "closed" };
 
 export function ChallengeButton({ grow = true }: { grow?: boolean }): ReactNode {
   const me = useMe();
-  const [step, setStep] = useState(SHUT);
-  const shut = (): void => setStep(SHUT);
+  const [step, setStep] = useState(CLOSED);
+  const close = (): void => setStep(CLOSED);
 
   async function make(name: string, clientId = newId()): Promise<void> {
     setStep({ kind: "making" });
     try {
-      const link = await withSignIn(() => createLink(name, clientId));
-      setStep(link ? { kind: "made", link } : SHUT);
+      const id = await withSignIn(() => makeChallenge(name, clientId));
+      setStep(id ? { kind: "made", id } : CLOSED);
     } catch (error) {
       setStep({ kind: "failed", error, retry: () => void make(name, clientId) });
     }
@@ -57,8 +56,8 @@ export function ChallengeButton({ grow = true }: { grow?: boolean }): ReactNode 
         busy={step.kind === "making"}
         onPress={() => (me ? void make(me.name) : setStep({ kind: "askingName" }))}
       />
-      {step.kind !== "shut" && step.kind !== "making" && (
-        <Sheet title={t("challenge.start")} onClose={shut}>
+      {step.kind !== "closed" && step.kind !== "making" && (
+        <Sheet title={t("challenge.start")} onClose={close}>
           {step.kind === "askingName" && (
             <>
               <Txt tone="quiet">{t("challenge.whoAreYou")}</Txt>
@@ -77,7 +76,7 @@ export function ChallengeButton({ grow = true }: { grow?: boolean }): ReactNode 
               onRetry={isWorthRetrying(step.error) ? step.retry : undefined}
             />
           )}
-          {step.kind === "made" && <LinkPanel link={step.link} sharesAtOnce onLeave={shut} />}
+          {step.kind === "made" && <ChallengePanel id={step.id} sharesAtOnce onLeave={close} />}
         </Sheet>
       )}
     </>

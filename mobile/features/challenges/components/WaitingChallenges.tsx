@@ -1,49 +1,45 @@
 import { MINUTE_MS } from "@rivalry/core/time";
 import { useState, type ReactNode } from "react";
 
-import { Notice } from "@/components/states/Notice";
-import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { useNow } from "@/components/ui/useNow";
-import { useAccount } from "@/data/sharing/account";
-import type { WaitingLink } from "@/data/sharing/document";
-import { openSharedRaces } from "@/data/sharing/raceCopies";
+import { useIsSignedOut } from "@/data/sharing/account";
+import { openSharedRaces } from "@/data/sharing/selectors";
 import { useTracker } from "@/data/store";
-import { askToSignIn } from "@/features/account";
+import { SignedOutNotice } from "@/features/account";
 import { t } from "@/locales";
 
-import { LinkPanel } from "./LinkPanel";
+import { ChallengePanel } from "./ChallengePanel";
 import { WaitingRow } from "./WaitingRow";
 
-/** Links that have yet to make a rivalry, and a word where sharing has stopped for want of a session. */
+/** Challenges that have yet to make a rivalry, under a notice if sharing needs a sign-in. */
 export function WaitingChallenges(): ReactNode {
   const now = useNow(MINUTE_MS);
-  const waiting = useTracker(({ sharing }) => sharing.waiting).filter(
-    ({ expiresAt, partnerName }) => partnerName !== null || expiresAt > now,
+  const waiting = useTracker(({ sharing }) => sharing.challenges).filter((challenge) =>
+    challenge.status === "open" ? challenge.expiresAt > now : challenge.rivalryId === null,
   );
-  const hasNoToken = useAccount(({ token }) => token === null);
-  const needsToken = useTracker(
+  const isSharing = useTracker(
     (state) => state.sharing.account === "signedIn" || openSharedRaces(state).length > 0,
   );
-  const [shown, setShown] = useState<WaitingLink | null>(null);
-  const shut = (): void => setShown(null);
+  const needsSignIn = useIsSignedOut() && isSharing;
+  const [shownId, setShownId] = useState<string | null>(null);
+  const close = (): void => setShownId(null);
 
-  const isStalled = hasNoToken && needsToken;
-  if (!isStalled && waiting.length === 0 && !shown) return null;
+  if (!needsSignIn && waiting.length === 0 && !shownId) return null;
   return (
     <Column>
-      {isStalled && (
-        <Notice title={t("challenge.signInAgain")} message={t("challenge.signInAgainMessage")}>
-          <Button grow label={t("signIn.title")} onPress={askToSignIn} />
-        </Notice>
-      )}
-      {waiting.map((link) => (
-        <WaitingRow key={link.id} link={link} onPress={() => setShown(link)} />
+      {needsSignIn && <SignedOutNotice message={t("challenge.signInAgain")} />}
+      {waiting.map((challenge) => (
+        <WaitingRow
+          key={challenge.id}
+          challenge={challenge}
+          onPress={() => setShownId(challenge.id)}
+        />
       ))}
-      {shown && (
-        <Sheet title={t("challenge.start")} onClose={shut}>
-          <LinkPanel link={shown} onLeave={shut} />
+      {shownId && (
+        <Sheet title={t("challenge.start")} onClose={close}>
+          <ChallengePanel id={shownId} onLeave={close} />
         </Sheet>
       )}
     </Column>

@@ -11,22 +11,31 @@ import { ErrorText } from "@/components/ui/Field";
 import { Column, Row } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { gap, palette } from "@/constants/theme";
-import type { WaitingLink } from "@/data/sharing/document";
-import { revokeLink } from "@/data/sharing/links";
+import { revokeChallenge } from "@/data/sharing/challenges";
+import type { StoredChallenge } from "@/data/sharing/schema";
 import { describeServerFailure, withSignIn } from "@/features/account";
+import { nullOn } from "@/lib/server";
 import { t } from "@/locales";
 import { day } from "@/locales/format";
 
-type Props = { link: WaitingLink; onPress: () => void };
+type Props = { challenge: StoredChallenge; onPress: () => void };
 
-export function WaitingRow({ link: { id, expiresAt, partnerName }, onPress }: Props): ReactNode {
+/** An open challenge, or an accepted one whose rivalry waits for room on the phone. */
+export function WaitingRow({ challenge, onPress }: Props): ReactNode {
+  const isOpen = challenge.status === "open";
   const { mutate, error, isPending } = useMutation({
-    mutationFn: () => withSignIn(() => revokeLink(id)),
+    // One that has been accepted meanwhile is left alone, and the user is told who accepted it.
+    mutationFn: (wasOpen: boolean) =>
+      withSignIn(() => revokeChallenge(challenge.id, wasOpen)).catch(nullOn("challengeUsed")),
   });
 
   async function revoke(): Promise<void> {
-    const question = [t("challenge.revokeTitle"), t("challenge.revokeMessage")] as const;
-    if (error || (await confirmLoss(...question, t("challenge.revoke")))) mutate();
+    const message = isOpen
+      ? t("challenge.revokeMessage")
+      : t("challenge.revokeAcceptedMessage", { name: challenge.partnerName });
+    const isRetry = error && isOpen;
+    if (isRetry || (await confirmLoss(t("challenge.revokeTitle"), message, t("challenge.revoke"))))
+      mutate(isOpen);
   }
 
   return (
@@ -36,14 +45,14 @@ export function WaitingRow({ link: { id, expiresAt, partnerName }, onPress }: Pr
           testID="waiting-challenge"
           before={<Hourglass color={palette.gold} size={20} />}
           title={
-            partnerName
-              ? t("challenge.notice.accepted", { name: partnerName })
-              : t("challenge.waiting")
+            isOpen
+              ? t("challenge.waiting")
+              : t("challenge.update.accepted", { name: challenge.partnerName })
           }
           detail={
-            partnerName
-              ? t("challenge.noRoom", { limit: MAX_TRACKED_PLAYERS })
-              : t("challenge.expires", { when: day(expiresAt) })
+            isOpen
+              ? t("challenge.expires", { when: day(challenge.expiresAt) })
+              : t("challenge.noRoom", { limit: MAX_TRACKED_PLAYERS })
           }
           after={false}
           onPress={onPress}

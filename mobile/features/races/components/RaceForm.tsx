@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { KNOWN_SKILLS, metricsOf } from "@rivalry/core/game";
 import {
-  MAX_OPEN_RACES,
   MAX_RACE_DAYS,
   MAX_TARGET_XP,
   MIN_RACE_DAYS,
@@ -19,13 +18,13 @@ import { Column, Row } from "@/components/ui/layout";
 import { Page } from "@/components/ui/Page";
 import { Txt } from "@/components/ui/Txt";
 import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
-import { createRace, type RaceRefusal } from "@/data/races";
-import { usePlayer } from "@/data/store";
+import { acceptedChallenges } from "@/data/sharing/selectors";
+import { usePlayer, useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
-import { withSignIn } from "@/features/account";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
+import { startRace } from "../utils/startRace";
 import { SkillChoice } from "./SkillChoice";
 
 const DAY_LIMITS = { min: MIN_RACE_DAYS, max: MAX_RACE_DAYS };
@@ -34,12 +33,15 @@ const TARGET_LIMITS = { min: exact(MIN_TARGET_XP), max: exact(MAX_TARGET_XP) };
 export function RaceForm({ rivalry, skill }: { rivalry: Rivalry; skill?: string }): ReactNode {
   const navigation = useNavigation();
   const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard();
-  const me = usePlayer(rivalry.meId);
-  const rival = usePlayer(rivalry.rivalId);
-  const listed = metricsOf("skill", [me?.stats ?? null, rival?.stats ?? null]).map(
-    ({ key }) => key,
-  );
-  const skills = listed.length > 0 ? listed : KNOWN_SKILLS;
+  const first = usePlayer(rivalry.meId);
+  const second = usePlayer(rivalry.rivalId);
+  const isMeSecond = useTracker((state) => {
+    const challenge = acceptedChallenges(state).find(({ id }) => id === rivalry.remoteId);
+    return challenge ? challenge.mySide === "rival" : state.settings.meId === rivalry.rivalId;
+  });
+  const rivalName = (isMeSecond ? first : second)?.name ?? "";
+  const listed = metricsOf("skill", [first?.stats ?? null, second?.stats ?? null]);
+  const skills = listed.length > 0 ? listed.map(({ key }) => key) : KNOWN_SKILLS;
 
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: {
@@ -55,12 +57,10 @@ export function RaceForm({ rivalry, skill }: { rivalry: Rivalry; skill?: string 
   const { errors, isSubmitting } = formState;
 
   const submit = handleSubmit(async (terms) => {
-    // Someone who will not sign in still gets their race, on this phone.
-    const isShared = rivalry.remoteId !== null && (await withSignIn(async () => true)) !== null;
-    const result = await createRace(rivalry.id, terms, { isShared }).catch(ignoreSaveError);
+    const result = await startRace({ rivalry, rivalName, terms }).catch(ignoreSaveError);
     if (!result || !navigation.isFocused()) return;
-    if (result.kind === "created") router.replace(`/race/${result.race.id}`);
-    else setError("root", { message: describeRefusal(result) });
+    if ("raceId" in result) router.replace(`/race/${result.raceId}`);
+    else setError("root", { message: result.problem });
   });
 
   return (
@@ -96,11 +96,11 @@ export function RaceForm({ rivalry, skill }: { rivalry: Rivalry; skill?: string 
       <Column>
         <Txt kind="small">
           {t(rivalry.remoteId ? "raceSetup.goesToRival" : "raceSetup.staysHere", {
-            name: rival?.name,
+            name: rivalName,
           })}
         </Txt>
         <Txt kind="small" tone="quiet">
-          {t("raceSetup.rules")}
+          {t(rivalry.remoteId ? "raceSetup.sharedRules" : "raceSetup.rules")}
         </Txt>
       </Column>
       {errors.root?.message && <ErrorText message={errors.root.message} />}
@@ -113,10 +113,4 @@ export function RaceForm({ rivalry, skill }: { rivalry: Rivalry; skill?: string 
       />
     </Page>
   );
-}
-
-function describeRefusal(refusal: RaceRefusal): string {
-  if (refusal.kind === "rivalryGone") return t("missing.rivalry");
-  if (refusal.kind === "tooMany") return t("raceSetup.tooMany", { limit: MAX_OPEN_RACES });
-  return t("raceSetup.pastCap", { name: refusal.name, room: exact(refusal.roomXp) });
 }

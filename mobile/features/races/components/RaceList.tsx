@@ -2,7 +2,7 @@ import { skillName } from "@rivalry/core/game";
 import { inListOrder, isRaceOpen, type Race } from "@rivalry/core/race";
 import { isBetween, type Rivalry } from "@rivalry/core/rivalry";
 import { router } from "expo-router";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { Button } from "@/components/ui/Button";
@@ -10,7 +10,10 @@ import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useNow } from "@/components/ui/useNow";
+import { useIsSignedOut } from "@/data/sharing/account";
 import { useTracker } from "@/data/store";
+import { withOwnReadings } from "@/data/sync/judgeRaces";
+import { SignedOutNotice } from "@/features/account";
 import { AGE_REFRESH_MS } from "@/features/sync";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
@@ -24,14 +27,15 @@ const SHOWN_PER_TAP = 10;
 export function RaceList({ rivalry }: { rivalry?: Rivalry }): ReactNode {
   const all = useTracker((state) => state.races);
   const [unfolded, setUnfolded] = useState(0);
-  const races = useMemo(
-    () =>
-      inListOrder(
-        [...all.values()].filter((race) => !rivalry || isBetween(rivalry, ...race.playerIds)),
-      ),
-    [all, rivalry],
+  const races = inListOrder(
+    [...all.values()].filter((race) => !rivalry || isBetween(rivalry, ...race.playerIds)),
   );
-  if (races.length === 0) return null;
+  const isSignedOut = useIsSignedOut();
+  const notice =
+    isSignedOut && rivalry?.remoteId ? (
+      <SignedOutNotice message={t("races.signedOutOfRivalry")} />
+    ) : null;
+  if (races.length === 0) return notice;
 
   // With none open, the latest result stays in view.
   const openCount = races.filter(isRaceOpen).length;
@@ -41,6 +45,7 @@ export function RaceList({ rivalry }: { rivalry?: Rivalry }): ReactNode {
   return (
     <Column space="none">
       <SectionTitle title={t("races.title")} />
+      {notice}
       {shown.map((race) => (
         <RaceRow key={race.id} race={race} namesPair={!rivalry} />
       ))}
@@ -55,8 +60,9 @@ export function RaceList({ rivalry }: { rivalry?: Rivalry }): ReactNode {
   );
 }
 
-function RaceRow({ race, namesPair }: { race: Race; namesPair: boolean }): ReactNode {
-  const headline = raceHeadline(race, useNow(AGE_REFRESH_MS));
+export function RaceRow({ race, namesPair }: { race: Race; namesPair: boolean }): ReactNode {
+  const now = useNow(AGE_REFRESH_MS);
+  const headline = useTracker((state) => raceHeadline(withOwnReadings(state, race), now));
   const [first, second] = race.participants.map((racer) => racer.playerName);
   return (
     <ListRow

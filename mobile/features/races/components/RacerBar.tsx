@@ -1,3 +1,4 @@
+import type { TrackedPlayer } from "@rivalry/core/player";
 import { isRaceOpen, racerGain, type Race } from "@rivalry/core/race";
 import type { ReactNode } from "react";
 
@@ -5,9 +6,9 @@ import { Bar } from "@/components/ui/Bar";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { usePlayer } from "@/data/store";
-import { useStaleness, LastSynced } from "@/features/sync";
+import { LastSynced, useStaleness } from "@/features/sync";
 import { t } from "@/locales";
-import { exact } from "@/locales/format";
+import { dayAndTime, exact } from "@/locales/format";
 
 type Props = { race: Race; place: 0 | 1; tone: "gold" | "rival" };
 
@@ -16,9 +17,6 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
   const player = usePlayer(race.playerIds[place]);
   const gain = racerGain(racer);
   const words = { name: racer.playerName, gain: exact(gain), target: exact(race.targetXp) };
-  const isHidden = race.status === "active" && racer.startXp === null;
-  const stalenessOf = useStaleness();
-  const trouble = (player && stalenessOf(player)?.text) ?? (isHidden ? t("races.hidden") : null);
   return (
     <Column>
       <Row wrap style={{ justifyContent: "space-between" }}>
@@ -31,12 +29,28 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
         label={t("races.progressSpoken", words)}
         parts={[{ fraction: gain / race.targetXp, tone }]}
       />
-      {isRaceOpen(race) && <LastSynced at={player?.lastSyncedAt ?? null} />}
-      {isRaceOpen(race) && trouble && (
+      {isRaceOpen(race) && player && <Freshness player={player} />}
+      {race.status === "active" && racer.startXp === null && (
         <Txt kind="small" tone="trail">
-          {trouble}
+          {t("races.hidden")}
+        </Txt>
+      )}
+      {!isRaceOpen(race) && racer.readAt !== null && (
+        <Txt kind="small" tone="quiet">
+          {t("races.lastRead", { when: dayAndTime(racer.readAt) })}
         </Txt>
       )}
     </Column>
+  );
+}
+
+function Freshness({ player }: { player: TrackedPlayer }): ReactNode {
+  const stalenessOf = useStaleness();
+  const staleness = stalenessOf(player);
+  if (!staleness) return <LastSynced at={player.lastSyncedAt} />;
+  return (
+    <Txt kind="small" tone={staleness.tone}>
+      {staleness.text}
+    </Txt>
   );
 }

@@ -11,7 +11,8 @@ import { toast } from "@/components/ui/toast";
 import { Txt } from "@/components/ui/Txt";
 import { serverUrl } from "@/constants/api";
 import { signOut, useIsSignedIn } from "@/data/sharing/account";
-import { useMe } from "@/data/store";
+import { openSharedRaces } from "@/data/sharing/selectors";
+import { useMe, useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
 import { askToSignIn } from "@/features/account";
 import { openPlayer } from "@/features/players";
@@ -40,8 +41,6 @@ function SessionSetting(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const hasServer = serverUrl() !== null;
   const state = isSignedIn ? "settings.signedIn" : "settings.signedOut";
-  const leave = (): Promise<void> =>
-    signOut().then(() => toast(t("signIn.signedOut")), ignoreSaveError);
   return (
     <>
       <Txt kind="note" tone="quiet">
@@ -55,6 +54,12 @@ function SessionSetting(): ReactNode {
       )}
     </>
   );
+}
+
+async function leave(): Promise<void> {
+  const isRacing = openSharedRaces(useTracker.getState()).length > 0;
+  const warning = isRacing ? t("races.signedOut") : undefined;
+  await signOut().then(() => toast(t("signIn.signedOut"), warning), ignoreSaveError);
 }
 
 const styles = StyleSheet.create({ first: { paddingTop: 0 } });

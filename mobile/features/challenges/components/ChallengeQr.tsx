@@ -12,7 +12,7 @@ const SIZE_PT = 224;
 /** A scanner needs a light margin about four modules wide. */
 const MARGIN_PT = 24;
 
-export function LinkCode({ url, onFailure }: { url: string; onFailure: () => void }): ReactNode {
+export function ChallengeQr({ url, onFailure }: { url: string; onFailure: () => void }): ReactNode {
   const picture = useRef<Svg | null>(null);
   const share = (): void =>
     picture.current?.toDataURL((png) => sharePicture("challenge.png", png).catch(onFailure));

@@ -2,15 +2,16 @@ import type { ChallengeView } from "@rivalry/core/api";
 
 import { ServerError } from "@/lib/server";
 
-export type Closed = "gone" | "expired";
+/** Why this user cannot accept a challenge. Their own is still open to a friend. */
+export type Closed = "gone" | "expired" | "own";
 
 /** Null where this reader can accept it. */
 export function whyClosed(view: ChallengeView | null): Closed | null {
-  if (view?.status === "expired") return "expired";
-  return view?.status === "open" && !("role" in view) ? null : "gone";
+  if (view?.status === "open") return "role" in view ? "own" : null;
+  return view?.status === "expired" ? "expired" : "gone";
 }
 
-/** Null where the failure is not about the link. */
+/** Null where the failure is not about the challenge. */
 export function whyRefused(error: unknown): Closed | null {
   if (!(error instanceof ServerError) || error.code === "tooManyChallenges") return null;
   if (error.code === "challengeExpired") return "expired";

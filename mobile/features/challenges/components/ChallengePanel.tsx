@@ -1,52 +1,55 @@
-import { focusManager } from "@tanstack/react-query";
 import { SECOND_MS } from "@rivalry/core/time";
 import { router } from "expo-router";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import Share2 from "lucide-react-native/icons/share-2";
 import Swords from "lucide-react-native/icons/swords";
+import Unlink from "lucide-react-native/icons/unlink";
 import { useEffect, useState, type ReactNode } from "react";
 
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
 import { Txt } from "@/components/ui/Txt";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import type { WaitingLink } from "@/data/sharing/document";
-import { exchange } from "@/data/sharing/exchange";
-import { useTracker } from "@/data/store";
+import type { OpenChallenge } from "@/data/sharing/schema";
+import { useServerSync } from "@/data/sharing/serverQuery";
 import { shareText } from "@/lib/shareText";
 import { t } from "@/locales";
 import { dayAndTime } from "@/locales/format";
 
-import { useRivalryOf } from "../hooks/useRivalryOf";
-import { LinkCode } from "./LinkCode";
+import { useChallenge } from "../hooks/useChallenge";
+import { ChallengeQr } from "./ChallengeQr";
 
 const POLL_MS = 5 * SECOND_MS;
 /** iOS drops a share sheet that is opened while ours is still fading in. */
 const SHEET_FADE_MS = 500;
 
-type Props = { link: WaitingLink; sharesAtOnce?: boolean; onLeave: () => void };
+type Props = { id: string; sharesAtOnce?: boolean; onLeave: () => void };
 
-/** A sheet's content: the ways to pass a link on, and then who accepted it. */
-export function LinkPanel({ link, sharesAtOnce = false, onLeave }: Props): ReactNode {
-  const rivalryId = useRivalryOf(link.id);
-  const name = useTracker(
-    ({ sharing }) =>
-      [...sharing.partnerships, ...sharing.waiting].find(({ id }) => id === link.id)?.partnerName,
-  );
-  if (!name) return <OpenLink link={link} sharesAtOnce={sharesAtOnce} />;
+/** A sheet's content: the ways to pass a challenge on, and then who accepted it. */
+export function ChallengePanel({ id, sharesAtOnce = false, onLeave }: Props): ReactNode {
+  const challenge = useChallenge(id);
+  if (!challenge) return <EmptyCard icon={Unlink} title={t("accept.gone")} />;
+  if (challenge.status === "open")
+    return <ShareOptions {...challenge} sharesAtOnce={sharesAtOnce} />;
 
+  const { rivalryId, partnerName: name } = challenge;
   const open = (): void => {
     onLeave();
     if (rivalryId) router.navigate(`/rivalry/${rivalryId}`);
   };
   return (
-    <EmptyCard icon={Swords} title={t("challenge.notice.accepted", { name })}>
+    <EmptyCard icon={Swords} title={t("challenge.update.accepted", { name })}>
       {rivalryId && <Button kind="main" label={t("challenge.openRivalry")} onPress={open} />}
     </EmptyCard>
   );
 }
 
-function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLeave">): ReactNode {
+function ShareOptions({
+  url,
+  expiresAt,
+  sharesAtOnce,
+}: OpenChallenge & { sharesAtOnce: boolean }): ReactNode {
+  useServerSync(POLL_MS);
   const [showsCode, setShowsCode] = useState(false);
   // A toast would be behind the sheet.
   const [remark, setRemark] = useState("");
@@ -57,11 +60,6 @@ function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLea
     const timer = setTimeout(() => void shareLink(url, "").then(setRemark), SHEET_FADE_MS);
     return () => clearTimeout(timer);
   }, [url, sharesAtOnce]);
-  useEffect(() => {
-    const poll = (): unknown => focusManager.isFocused() && exchange();
-    const timer = setInterval(poll, POLL_MS);
-    return () => clearInterval(timer);
-  }, []);
 
   const failed = t("common.shareFailed");
   return (
@@ -77,7 +75,7 @@ function OpenLink({ link: { url, expiresAt }, sharesAtOnce }: Omit<Props, "onLea
         onPress={() => shareLink(url, failed).then(setRemark)}
       />
       {showsCode ? (
-        <LinkCode url={url} onFailure={() => setRemark(failed)} />
+        <ChallengeQr url={url} onFailure={() => setRemark(failed)} />
       ) : (
         <Button
           icon={QrCodeIcon}
