@@ -10,8 +10,7 @@ export type Excess = { kind: "members" | "tracked"; limit: number; by: number };
 /** By how many these new members would pass the tighter limit. */
 export function findExcess(
   newNames: readonly string[],
-  memberCount: number,
-  trackedKeys: ReadonlySet<string>,
+  { memberCount, trackedKeys }: Occupancy,
 ): Excess | null {
   const untracked = newNames.filter((name) => !trackedKeys.has(nameKeyOf(name)));
   const members = memberCount + newNames.length - MAX_CLAN_MEMBERS;

@@ -1,4 +1,12 @@
 import { clanSchema, type Clan } from "@rivalry/core/clan";
+import {
+  competitionSchema,
+  mergeEntrants,
+  mergeScores,
+  recountResult,
+  withScoreChanged,
+  type Competition,
+} from "@rivalry/core/competition";
 import type { History, Series, TimeWindow } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { raceSchema, recountRace, type Race } from "@rivalry/core/race";
@@ -7,7 +15,12 @@ import { isBetween, rivalrySchema, type Rivalry } from "@rivalry/core/rivalry";
 import type { Decode } from "./disk";
 
 /** The records that refer to players, by the name that each kind is stored under. */
-export type LinkedRecords = { rivalries: Rivalry; clans: Clan; races: Race };
+export type LinkedRecords = {
+  rivalries: Rivalry;
+  clans: Clan;
+  races: Race;
+  competitions: Competition;
+};
 
 /** A player's snapshots in `span` were deleted. `histories` has what is left, and their racers'. */
 export type Deletion = {
@@ -80,6 +93,27 @@ export const RECORD_KINDS: { [Kind in keyof LinkedRecords]: RecordKind<LinkedRec
         [seriesOf(race.playerIds[0]), seriesOf(race.playerIds[1])],
         Date.now(),
       );
+    },
+  },
+
+  competitions: {
+    decode: competitionSchema.parse,
+    playerIds: ({ entrants, result }) =>
+      (result?.scores ?? entrants).flatMap(({ playerId }) => playerId ?? []),
+    onRemove: (competition, id) => ({
+      ...withScoreChanged(competition, id, (score) => ({ ...score, playerId: null })),
+      entrants: competition.entrants.filter(({ playerId }) => playerId !== id),
+    }),
+    onMerge: ({ entrants, result, ...rest }, follow) => ({
+      ...rest,
+      entrants: mergeEntrants(entrants, follow),
+      result: result && { ...result, scores: mergeScores(result.scores, follow) },
+    }),
+    onRename: (competition, { id, name }) =>
+      withScoreChanged(competition, id, (score) => ({ ...score, name })),
+    onSnapshotsDeleted(competition, { player, histories }) {
+      const history = histories.get(player.id);
+      return history ? recountResult(competition, player.id, history) : competition;
     },
   },
 };

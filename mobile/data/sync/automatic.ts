@@ -4,6 +4,7 @@ import { onlineManager } from "@tanstack/react-query";
 
 import { findDatabase } from "../database";
 import { useTracker } from "../store";
+import { competitorsDueReading } from "./judgeCompetitions";
 import { judgeContests } from "./judgeContests";
 import { isAnyRaceOverdue, racersDueReading } from "./judgeRaces";
 import { priorityPlayerIds } from "./priorities";
@@ -16,7 +17,7 @@ export async function syncOnOpen(): Promise<SyncOutcome | null> {
   // First, so that a reading from before a race's end counts before a newer one replaces it.
   if (db) await judgeContests(db);
   if (!db?.isOpen) return null;
-  return syncPlayers([...priorityPlayerIds(useTracker.getState()), ...dayOldPlayerIds()]);
+  return syncPlayers([...priorityPlayerIds(useTracker.getState()), ...duePlayerIds()]);
 }
 
 /** Call it about once a second while the app is open. It does nothing until something falls due. */
@@ -29,12 +30,14 @@ export async function doDueWork(): Promise<void> {
   if (!db.isOpen) return;
   if (!onlineManager.isOnline()) return setListed("manualIds", state.sync.unreadIds, false);
 
-  const due = [...racersDueReading(state, Date.now()), ...dayOldPlayerIds()];
+  const due = [...racersDueReading(state, Date.now()), ...duePlayerIds()];
   if (due.some((id) => !state.sync.unreadIds.includes(id))) void syncPlayers(due);
   else startDueLookups(db);
 }
 
-function dayOldPlayerIds(): string[] {
-  const players = [...useTracker.getState().players.values()];
-  return players.filter((player) => isDueDailySync(player, Date.now())).map((player) => player.id);
+/** Those whose reading is a day old, and those whom a competition is waiting for. */
+function duePlayerIds(): string[] {
+  const [state, now] = [useTracker.getState(), Date.now()];
+  const dayOld = [...state.players.values()].filter((player) => isDueDailySync(player, now));
+  return [...competitorsDueReading(state, now), ...dayOld.map(({ id }) => id)];
 }

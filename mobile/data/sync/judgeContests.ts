@@ -5,6 +5,7 @@ import { judgeLeads, type Rivalry, type Side } from "@rivalry/core/rivalry";
 import type { Database } from "../database";
 import { useTracker } from "../store";
 import { ignoreSaveError, transact, type Draft } from "../transact";
+import { judgeCompetitions } from "./judgeCompetitions";
 import { judgeRaces } from "./judgeRaces";
 import { announceNews } from "./news";
 import { useSyncState } from "./syncState";
@@ -13,11 +14,11 @@ import { useSyncState } from "./syncState";
 export const MAX_READING_GAP_MS = 2 * LOOKUP_INTERVAL_MS;
 
 /**
- * Judges every race and rivalry whose players have no look-up under way. It goes only by what is
- * stored, so a judgement that a kill prevented is made the next time, and none is made twice.
+ * Judges every competition, and every race and rivalry whose players have no look-up under way. It goes
+ * only by what is stored, so a judgement that a kill prevented is made the next time, and none twice.
  */
 export async function judgeContests(db: Database): Promise<void> {
-  const wasBusy = await transact((draft) => {
+  const wasBusy = await transact(async (draft) => {
     const [{ players }, { busyIds }] = [useTracker.getState(), useSyncState.getState()];
     const idle = (id: string): TrackedPlayer | undefined =>
       busyIds.has(id) ? undefined : players.get(id);
@@ -26,6 +27,7 @@ export async function judgeContests(db: Database): Promise<void> {
       const [me, rival] = [idle(rivalry.meId), idle(rivalry.rivalId)];
       if (me && rival) judgeRivalry(draft, rivalry, { me, rival });
     }
+    await judgeCompetitions(draft);
     return busyIds.size > 0;
   }, db).catch(ignoreSaveError);
   // A look-up that is under way has yet to be judged, and its sync is announced as one.

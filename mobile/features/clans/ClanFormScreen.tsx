@@ -5,10 +5,10 @@ import type { ReactNode } from "react";
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { Field } from "@/components/ui/Field";
 import { Screen } from "@/components/ui/Screen";
+import { toast } from "@/components/ui/toast";
 import { addMembers } from "@/data/clans";
 import { useTracker } from "@/data/store";
 import { t } from "@/locales";
-import { toast } from "@/components/ui/toast";
 
 import { RosterForm } from "./components/RosterForm";
 import { useClanNameField } from "./hooks/useClanNameField";

@@ -23,7 +23,7 @@ export function JoinerPicker({ draft, onClose }: Props): ReactNode {
   // The form hears of the ticks on closing, so that each one redraws this sheet alone.
   const [ticked, tick] = useState(draft.joiners);
   const fitting = namesThatFit(newcomers, occupancy);
-  const excess = findExcess(ticked, occupancy.memberCount, occupancy.trackedKeys);
+  const excess = findExcess(ticked, occupancy);
   const searchKey = nameKeyOf(search);
 
   function close(): void {

@@ -20,7 +20,7 @@ import { ignoreSaveError } from "@/data/transact";
 import { t } from "@/locales";
 
 import { useClanNameField } from "../hooks/useClanNameField";
-import { DeleteChoices } from "./DeleteChoices";
+import { DeleteClanSheet } from "./DeleteClanSheet";
 
 type Props = { clan: Clan; members: readonly TrackedPlayer[]; onClose: () => void };
 
@@ -38,14 +38,7 @@ export function ManageSheet({ clan, members, onClose }: Props): ReactNode {
     router.navigate({ pathname: "/clan/new", params: { clan: clan.id } });
   }
 
-  // The same sheet stays up, because iOS cannot present one while another is leaving.
-  if (isDeleting) {
-    return (
-      <Sheet title={t("clans.deleteTitle", { name: clan.name })} onClose={onClose}>
-        <DeleteChoices clan={clan} onClose={onClose} />
-      </Sheet>
-    );
-  }
+  if (isDeleting) return <DeleteClanSheet clan={clan} onClose={onClose} />;
   return (
     <Sheet holdsList title={t("clans.manage")} onClose={onClose}>
       <FlatList

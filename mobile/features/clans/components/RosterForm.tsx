@@ -38,9 +38,7 @@ export function RosterForm({ draft, hint, submitLabel, onSubmit, children }: Pro
 
   const submit = useMutation({
     async mutationFn(_submitted: RosterDraft["fields"]) {
-      const needsPick =
-        draft.joiners.length === 0 ||
-        findExcess(draft.joiners, draft.occupancy.memberCount, draft.occupancy.trackedKeys);
+      const needsPick = draft.joiners.length === 0 || findExcess(draft.joiners, draft.occupancy);
       if (!canPick || !needsPick) return findRefusal(draft) ?? onSubmit();
       setPicking(true);
       return null;

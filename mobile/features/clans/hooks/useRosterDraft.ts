@@ -9,10 +9,10 @@ import {
   type Roster,
 } from "@rivalry/core/clan";
 import { findNameProblem, nameKeyOf, tidyName } from "@rivalry/core/game";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { membersOf } from "@/data/clans";
+import { membersOf, trackedKeysOf } from "@/data/clans";
 import { currentDatabase, perDatabase } from "@/data/database";
 import { useTracker } from "@/data/store";
 
@@ -67,16 +67,14 @@ export function useRosterDraft(clan: Clan | undefined, mode: "add" | "replace"):
   const [wasTooLarge, setTooLarge] = useState(false);
   useEffect(() => void drafts.set(key, fields), [drafts, key, fields]);
 
-  const trackedKeys = useTracker(
-    useShallow(({ players }) => new Set([...players.values()].map(({ nameKey }) => nameKey))),
-  );
+  const trackedKeys = useTracker(useShallow(trackedKeysOf));
   const memberKeys = useTracker(
     useShallow(
       ({ players }) => new Set(clan && membersOf(clan, players).map((one) => one.nameKey)),
     ),
   );
   const { text, choice, typedNames, typing, tickedNames } = fields;
-  const roster = useMemo(() => readRoster(text, { choice }), [text, choice]);
+  const roster = readRoster(text, { choice });
 
   const listed = distinctNames([
     ...(roster.kind === "read" ? roster.names : []),
@@ -86,7 +84,7 @@ export function useRosterDraft(clan: Clan | undefined, mode: "add" | "replace"):
   const members = listed.filter((name) => memberKeys.has(nameKeyOf(name)));
   const newcomers = listed.filter((name) => !memberKeys.has(nameKeyOf(name)));
   const occupancy = { memberCount: mode === "add" ? memberKeys.size : members.length, trackedKeys };
-  const excess = findExcess(newcomers, occupancy.memberCount, occupancy.trackedKeys);
+  const excess = findExcess(newcomers, occupancy);
   const ticked = new Set(tickedNames);
   const change = (changed: Partial<Fields>): void =>
     setFields((current) => ({ ...current, ...changed }));

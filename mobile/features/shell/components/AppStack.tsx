@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { palette } from "@/constants/theme";
 import { useSharing } from "@/features/challenges";
+import { useCompetitionReminders } from "@/features/competitions";
 import { useNotifications } from "@/features/notifications";
 
 import { useAutomaticSync } from "../hooks/useAutomaticSync";
@@ -19,7 +20,7 @@ const THEME = {
 };
 
 // Forms rise, but are not native modals: on iOS those would cover our sheets and toasts.
-const FORMS = ["clan/new", "race/new", "sign-in"];
+const FORMS = ["clan/new", "clan/roster", "competition/new", "race/new", "sign-in"];
 
 export function AppStack(): ReactNode {
   return (
@@ -41,6 +42,7 @@ export function AppStack(): ReactNode {
 function Services(): null {
   useAutomaticSync();
   useNotifications();
+  useCompetitionReminders();
   useSharing();
   usePreloadedScreens();
   return null;

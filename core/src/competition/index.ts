@@ -1,0 +1,4 @@
+export * from "./competition.ts";
+export * from "./entrants.ts";
+export * from "./result.ts";
+export * from "./scores.ts";
