@@ -19,17 +19,18 @@ export type ValueAxis = {
   decimals: number;
 };
 
-/** Fitted to the data and not to zero, with a flat line in the middle. */
+/** Fitted to the data, with a flat line in the middle. It passes zero only if the data does. */
 export function valueAxis([lowest, highest]: Span): ValueAxis {
   const flatMargin = Math.max(VALUE_TICKS, highest / 100);
   const margin = lowest === highest ? flatMargin : Math.max(2, (highest - lowest) * MARGIN_SHARE);
-  const span = [lowest - margin, highest + margin] as const;
+  const floor = lowest < 0 ? -Infinity : 0;
+  const span = [Math.max(floor, lowest - margin), highest + margin] as const;
   const step = Math.max(1, tickStep(...span, VALUE_TICKS));
   const unit = [1e9, 1e6, 1e3].find((size) => span[1] >= size && (size > 1e3 || step >= size)) ?? 1;
   const decimals = Math.max(0, Math.round(Math.log10(unit)) - Math.floor(Math.log10(step) + 1e-9));
   return {
     span,
-    ticks: ticks(...span, VALUE_TICKS).filter((tick) => tick >= 0 && Number.isInteger(tick)),
+    ticks: lowest || highest ? ticks(...span, VALUE_TICKS).filter(Number.isInteger) : [0],
     ...(decimals <= MAX_DECIMALS ? { unit, decimals } : { unit: 1, decimals: 0 }),
   };
 }

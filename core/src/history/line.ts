@@ -17,16 +17,22 @@ export type ChartLine = {
 export function chartLine(series: Series, window: TimeWindow): ChartLine {
   const dots = series.filter(({ takenAt }) => takenAt >= window.from && takenAt <= window.to);
   const gain = gainBetween(series, window);
-  if (!gain) return { dots, path: [], gain };
+  return { dots, path: gain ? pathThrough(coveredBy(series, gain), gain) : [], gain };
+}
 
-  const path: Vertex[] = [];
-  const covered = series.slice(series.indexOf(gain.first), series.lastIndexOf(gain.last) + 1);
-  for (const { takenAt, confirmedAt, value } of covered) {
-    const [from, to] = [Math.max(takenAt, gain.from), Math.min(confirmedAt, gain.to)];
-    path.push({ x: from, y: value });
-    if (to > from) path.push({ x: to, y: value });
-  }
-  return { dots, path, gain };
+/** The points that a gain covers, each with the gain up to it as its value. */
+export function runningGain(series: Series, gain: Gain): Series {
+  let [total, before] = [0, gain.first];
+  return coveredBy(series, gain).map((point) => {
+    if (!point.isBaseline) total += point.value - before.value;
+    before = point;
+    return { ...point, value: Math.max(0, total) };
+  });
+}
+
+/** A line from zero to the gain. */
+export function gainPath(series: Series, gain: Gain): Vertex[] {
+  return pathThrough(runningGain(series, gain), gain);
 }
 
 /** For drawing only. It keeps the first vertex, the last and the shape. */
@@ -34,4 +40,18 @@ export function thinPath(path: Vertex[], maxVertices: number): Vertex[] {
   return path.length <= maxVertices
     ? path
     : Array.from(LTTB(path, maxVertices) as ArrayLike<Vertex>);
+}
+
+function coveredBy(series: Series, { first, last }: Gain): Series {
+  return series.slice(series.indexOf(first), series.lastIndexOf(last) + 1);
+}
+
+function pathThrough(points: Series, covered: TimeWindow): Vertex[] {
+  const path: Vertex[] = [];
+  for (const { takenAt, confirmedAt, value } of points) {
+    const [from, to] = [Math.max(takenAt, covered.from), Math.min(confirmedAt, covered.to)];
+    path.push({ x: from, y: value });
+    if (to > from) path.push({ x: to, y: value });
+  }
+  return path;
 }

@@ -1,2 +1,2 @@
 export { DuelChart } from "./components/DuelChart";
-export { ProgressScreen } from "./ProgressScreen";
+export { ProgressScreen, type ProgressParams } from "./ProgressScreen";

@@ -12,7 +12,7 @@ const ADJUSTABLE = Platform.select<ViewProps>({
 type Props = {
   /** The chart in a sentence. */
   label: string;
-  /** The chosen snapshot in a sentence. */
+  /** The readout in a sentence. */
   valueText: string;
   index: number;
   count: number;

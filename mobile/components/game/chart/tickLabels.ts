@@ -6,13 +6,15 @@ import { exact } from "@/locales/format";
 
 const SUFFIXES: Record<number, string> = { 1e3: "K", 1e6: "M", 1e9: "B" };
 
+export type Tick = { at: number; label: string };
+
 export function valueLabel(value: number, { unit, decimals }: ValueAxis): string {
   return unit === 1 || value === 0
     ? exact(value)
     : `${(value / unit).toFixed(decimals)}${SUFFIXES[unit]}`;
 }
 
-export function timeLabels(ticks: readonly number[]): { at: number; label: string }[] {
+export function timeLabels(ticks: readonly number[]): Tick[] {
   const [first = 0, second = first + DAY_MS] = ticks;
   return ticks.map((at) => ({ at, label: format(at, patternFor(second - first, at)) }));
 }

@@ -1,66 +1,86 @@
-import { OVERALL, type SkillKey } from "@rivalry/core/game";
-import { gainPerDay, forecastOf, type Gain, type SeriesPoint } from "@rivalry/core/history";
-import Gauge from "lucide-react-native/icons/gauge";
+import type { MetricKind } from "@rivalry/core/game";
+import { gainPerDay, haveSameDates, type Gain } from "@rivalry/core/history";
+import { DAY_MS } from "@rivalry/core/time";
 import type { ReactNode } from "react";
+import { Text, useWindowDimensions, View } from "react-native";
 
-import { FigureStrip } from "@/components/ui/FigureStrip";
-import { Row } from "@/components/ui/layout";
-import { useIsNarrow } from "@/components/ui/Screen";
+import { datesText } from "@/components/game/periodText";
+import { Column, spokenAs } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
-import { palette } from "@/constants/theme";
+import { textStyles, type Tone } from "@/constants/theme";
 import { t } from "@/locales";
 import { exact, short, signed } from "@/locales/format";
 
-/** Past this, three exact figures no longer fit side by side. */
-const MAX_EXACT_GAIN = 1_000_000;
+import { gainText, joinFacts } from "../utils/chartText";
+import type { OneOrTwo, Trace } from "../utils/traces";
 
-export function Headline({ skill, gain }: { skill: SkillKey; gain: Gain }): ReactNode {
-  const isNarrow = useIsNarrow();
-  const [from, to] = [gain.first.level, gain.last.level];
-  const perDay = gainPerDay(gain);
-  const isWide = skill === OVERALL && from !== to;
+/** The widths of the display font's characters, in ems. */
+const EMS = { digit: 0.72, comma: 0.3, unit: 1.2 };
+const UNIT_SCALE = 0.45;
+
+type Props = { traces: OneOrTwo<Trace>; kind: MetricKind; width: number };
+
+/** The one big figure, with the dates that it covers and the rival's beside it. */
+export function Headline({ traces: [{ gain, tone }, rival], kind, width }: Props): ReactNode {
+  if (!gain && !rival?.gain) return null;
   return (
-    <FigureStrip
-      kind={isNarrow || isWide ? "label" : "figure"}
-      figures={[
-        {
-          testID: "chart-gain",
-          label: t("chart.gained"),
-          value: signed(gain.amount, gain.amount < MAX_EXACT_GAIN ? exact : short),
-          spoken: signed(gain.amount),
-          tone: "gold",
-        },
-        {
-          label: t("chart.levels"),
-          value:
-            from === to ? exact(to) : t("chart.levelSpan", { from: exact(from), to: exact(to) }),
-        },
-        { label: t("chart.perDay"), value: short(perDay), spoken: exact(perDay) },
-      ]}
-    />
+    <Column space="xs">
+      {gain && <BigFigure amount={gain.amount} {...{ kind, tone, width }} />}
+      {gain && (
+        <Txt testID="chart-dates" kind="small" tone="quiet">
+          {joinFacts([datesText(gain), kind === "skill" && levelsText(gain), rateText(gain)])}
+        </Txt>
+      )}
+      {rival && (
+        <Txt testID="chart-rival-gain" kind="strong" tone={rival.tone}>
+          {joinFacts([
+            rival.player.name,
+            rival.gain ? gainText(kind, rival.gain.amount) : t("chart.notEnough"),
+            rival.gain && !(gain && haveSameDates(gain, rival.gain)) && datesText(rival.gain),
+          ])}
+        </Txt>
+      )}
+    </Column>
   );
 }
 
-export function ForecastNote({
-  skill,
-  points,
-  gain,
-}: {
-  skill: SkillKey;
-  points: readonly SeriesPoint[];
-  gain: Gain;
-}): ReactNode {
-  const pace = forecastOf(skill, points, gain);
-  if (!pace) return null;
-  const goal = pace.level
-    ? t("chart.levelGoal", { level: pace.level })
-    : t("game.xp", { amount: short(pace.xp).replace(/\.0+(?=\D)/, "") });
+type FigureProps = { amount: number; kind: MetricKind; tone: Tone; width: number };
+
+/** Sized to fit on one line at any text size, which a browser cannot do by itself. */
+function BigFigure({ amount, kind, tone, width }: FigureProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const figure = signed(amount);
+  const commas = figure.split(",").length - 1;
+  const ems = (figure.length - commas) * EMS.digit + commas * EMS.comma + EMS.unit;
+  const { fontSize: largest, lineHeight } = textStyles.score;
+  const fontSize = Math.min(largest * fontScale, width / ems);
   return (
-    <Row>
-      <Gauge color={palette.gold} size={16} />
-      <Txt kind="small" grow>
-        {t("chart.pace", { goal, count: pace.days })}
+    <View testID="chart-gain" {...spokenAs(`${t(`chart.gained.${kind}`)}: ${figure}`)}>
+      <Txt
+        kind="score"
+        tone={tone}
+        tight
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: lineHeight * fontScale }}
+      >
+        {figure}
+        <Text style={{ fontSize: fontSize * UNIT_SCALE }}>
+          {` ${t(`chart.units.${kind}`, { count: amount })}`}
+        </Text>
       </Txt>
-    </Row>
+    </View>
   );
+}
+
+function levelsText({ first, last, levels }: Gain): string {
+  // Across a new baseline, the two ends differ by more than was gained.
+  return levels > 0 && levels === last.level - first.level
+    ? t("chart.levelSpan", { from: exact(first.level), to: exact(last.level) })
+    : t("game.level", { level: exact(last.level) });
+}
+
+function rateText(gain: Gain): string | null {
+  const perDay = gainPerDay(gain);
+  const isTelling = gain.to - gain.from >= 2 * DAY_MS && perDay > 1;
+  return isTelling ? t("chart.perDay", { amount: short(perDay) }) : null;
 }

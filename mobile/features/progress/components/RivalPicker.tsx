@@ -1,61 +1,64 @@
 import { slugOf } from "@rivalry/core/game";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import type { ReactNode } from "react";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useState, type ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { Chip } from "@/components/ui/Chip";
-import { ChipStrip } from "@/components/ui/ChipStrip";
 import { Column } from "@/components/ui/layout";
-import { Segments } from "@/components/ui/Segments";
+import { Sheet } from "@/components/ui/Sheet";
+import { palette } from "@/constants/theme";
 import type { Records } from "@/data/storage/records";
 import { useTracker } from "@/data/store";
 import { t } from "@/locales";
 
-import type { Scale } from "../utils/traces";
-
 type Props = {
   playerId: string;
-  rivalId: string | null;
-  scale: Scale;
-  onRival: (id: string | null) => void;
-  onScale: (scale: Scale) => void;
+  rival: TrackedPlayer | undefined;
+  onChange: (id: string | undefined) => void;
+  style?: StyleProp<ViewStyle>;
 };
 
-/** Puts one of the player's rivals on the chart. */
-export function RivalPicker({ playerId, rivalId, scale, onRival, onScale }: Props): ReactNode {
+/** Puts one of the player's rivals, or me, on the chart. */
+export function RivalPicker({ playerId, rival, onChange, style }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
   const rivals = useTracker(useShallow((state) => rivalsOf(state, playerId)));
-  if (rivals.length === 0) return null;
+  if (rivals.length === 0 && !rival) return null;
   return (
-    <Column>
-      <ChipStrip label={t("chart.compare")}>
-        <Chip label={t("chart.alone")} chosen={rivalId === null} onPress={() => onRival(null)} />
-        {rivals.map(({ id, name, nameKey }) => (
-          <Chip
-            key={id}
-            testID={`chart-rival-${slugOf(nameKey)}`}
-            label={t("chart.versus", { name })}
-            chosen={id === rivalId}
-            onPress={() => onRival(id)}
-          />
-        ))}
-      </ChipStrip>
-      {rivalId !== null && <ScalePicker scale={scale} onScale={onScale} />}
-    </Column>
+    <>
+      <Chip
+        testID="rival-picker"
+        label={rival ? t("chart.versus", { name: rival.name }) : t("chart.compare")}
+        after={<ChevronDown color={palette.quiet} size={16} />}
+        onPress={() => setOpen(true)}
+        style={style}
+      />
+      {isOpen && (
+        <Sheet title={t("chart.compareWith")} onClose={() => setOpen(false)}>
+          <Column role="radiogroup" aria-label={t("chart.compareWith")}>
+            {[undefined, ...rivals].map((other) => (
+              <Chip
+                key={other?.id ?? ""}
+                testID={other ? `chart-rival-${slugOf(other.nameKey)}` : "chart-alone"}
+                label={other?.name ?? t("chart.nobody")}
+                chosen={other?.id === rival?.id}
+                onPress={() => {
+                  setOpen(false);
+                  onChange(other?.id);
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
   );
 }
 
-export function ScalePicker({ scale, onScale }: Pick<Props, "scale" | "onScale">): ReactNode {
-  const segments = (["total", "gain"] as const).map((value) => ({
-    value,
-    label: t(`chart.scales.${value}`),
-    testID: `scale-${value}`,
-  }));
-  return <Segments label={t("chart.scale")} segments={segments} value={scale} onChange={onScale} />;
-}
-
-function rivalsOf({ rivalries, players }: Records, id: string): TrackedPlayer[] {
-  return [...rivalries.values()].flatMap(({ meId, rivalId }) => {
-    if (meId !== id && rivalId !== id) return [];
-    return players.get(meId === id ? rivalId : meId) ?? [];
-  });
+function rivalsOf({ rivalries, players, settings }: Records, playerId: string): TrackedPlayer[] {
+  const pairs = [...rivalries.values()].map(({ meId, rivalId }) => [meId, rivalId]);
+  const ids = new Set([settings.meId, ...pairs.filter((pair) => pair.includes(playerId)).flat()]);
+  ids.delete(playerId);
+  return [...ids].flatMap((id) => players.get(id ?? "") ?? []);
 }

@@ -1,42 +1,51 @@
-import type { SkillKey } from "@rivalry/core/game";
-import { chartLine, type History, type TimeWindow } from "@rivalry/core/history";
+import { OVERALL_METRIC, type Metric } from "@rivalry/core/game";
+import {
+  chartLine,
+  olderStart,
+  sharedWindow,
+  type ChartLine,
+  type History,
+  type Series,
+  type TimeWindow,
+} from "@rivalry/core/history";
+import type { TrackedPlayer } from "@rivalry/core/player";
+import { HOUR_MS } from "@rivalry/core/time";
 
-import type { Trace } from "@/components/game/chart/geometry";
-import { t } from "@/locales";
-import { day, dayAndTime, exact } from "@/locales/format";
-import { DAY_MS } from "@rivalry/core/time";
+import type { Tone } from "@/constants/theme";
 
-export type Scale = "total" | "gain";
+/** A lone snapshot that has held for less than this says nothing about play. */
+const MIN_FLAT_LINE_MS = 12 * HOUR_MS;
 
-export function traceOf(
-  history: History,
+/** A chart's own player, and then their rival if one is shown. */
+export type OneOrTwo<Item> = readonly [Item] | readonly [Item, Item];
+
+export type Charted = { player: TrackedPlayer; history: History; tone: Tone };
+
+/** One player's part of a chart. */
+export type Trace = Charted & ChartLine & { series: Series };
+
+export function tracesOf(
+  [own, rival]: OneOrTwo<Charted>,
+  metric: Metric,
   window: TimeWindow,
-  skill: SkillKey,
-  look: Pick<Trace, "name" | "tone">,
-  scale: Scale,
-): Trace {
-  const series = history.series({ kind: "skill", key: skill });
-  const line = chartLine(series, window);
-  const points = line.gain ? series.slice(series.indexOf(line.gain.first)) : line.dots;
-  return { ...look, points, line, baseline: scale === "gain" ? (points[0]?.value ?? 0) : 0 };
+): OneOrTwo<Trace> {
+  const traceOf = (charted: Charted): Trace => {
+    const series = charted.history.series(metric);
+    const line = chartLine(series, window);
+    const { gain } = line;
+    const isTooBrief = gain && gain.first === gain.last && gain.to - gain.from < MIN_FLAT_LINE_MS;
+    return { ...charted, ...line, ...(isTooBrief && { gain: null, path: [] }), series };
+  };
+  return rival ? [traceOf(own), traceOf(rival)] : [traceOf(own)];
 }
 
-/** "30 Dec – 6 Jan", with the times where the days alone would say too little. */
-export function coveredDates({ from, to }: { from: number; to: number }): string {
-  const show = to - from < DAY_MS ? dayAndTime : day;
-  return t("chart.covered", { from: show(from), to: show(to) });
+/** Two players are compared over the same dates, as in their rivalry. */
+export function windowFor([own, rival]: OneOrTwo<Charted>, period: TimeWindow): TimeWindow {
+  const overall = ({ history }: Charted): Series => history.series(OVERALL_METRIC);
+  return (rival && sharedWindow(overall(own), overall(rival), period)) ?? period;
 }
 
-export function summarise(skillName: string, traces: readonly Trace[]): string {
-  const sentences = traces.map(({ name, line: { gain, dots } }) =>
-    gain
-      ? t("chart.spokenGain", {
-          name,
-          amount: exact(gain.amount),
-          dates: coveredDates(gain),
-          count: dots.length,
-        })
-      : t("chart.spokenNoGain", { name }),
-  );
-  return [t("chart.spokenTitle", { skill: skillName }), ...sentences].join(" ");
+/** Where a gap in the readings cuts the period short: the older reading to offer as "Since". */
+export function olderStartFor([own]: OneOrTwo<Trace>, period: TimeWindow): number | null {
+  return olderStart(own.series, period);
 }
