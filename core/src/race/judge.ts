@@ -16,7 +16,7 @@ export const START_WITHIN_MS = DAY_MS;
 /** The server reads both racers at the end, and that reading counts if it is in within this time. */
 export const LAST_READING_GRACE_MS = 2 * MINUTE_MS;
 /** How long a racer who is past the target waits for the other to be read. */
-const MAX_WAIT_MS = HOUR_MS;
+export const MAX_VERDICT_WAIT_MS = HOUR_MS;
 
 /**
  * Moves a race on from both racers' newest readings. Call it once both look-ups have ended, so that
@@ -45,7 +45,8 @@ export function withProgress<T extends RaceState>(
 
   return mapRacers(race, (racer, place) => {
     const reading = readings[place];
-    const lastReadAt = racer.readAt ?? startAt;
+    // A time that a fast clock stamped must not shut out later readings.
+    const lastReadAt = racer.readAt !== null && racer.readAt <= now ? racer.readAt : startAt;
     if (!reading || lastReadAt >= endAt) return racer;
     const { readAt } = reading;
     if (readAt <= lastReadAt || readAt > Math.min(now, endAt + graceMs)) return racer;
@@ -116,7 +117,7 @@ function decide<T extends RaceState>(race: T, now: number, graceMs: number): T {
   if (finishes.length === 0) return isOver ? { ...race, status: "expired" } : race;
 
   // Measured to the newest reading, so that an hour with the app closed or offline decides nothing.
-  const hasWaited = Math.max(...readTimes) - Math.min(...finishes) >= MAX_WAIT_MS;
+  const hasWaited = Math.max(...readTimes) - Math.min(...finishes) >= MAX_VERDICT_WAIT_MS;
   if (awaitedRacers(race).length > 0 && !hasWaited && !isOver) return race;
 
   const [first, second] = race.participants;

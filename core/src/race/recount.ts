@@ -1,44 +1,50 @@
+import { LOOKUP_INTERVAL_MS } from "../hiscores/index.ts";
 import { pointAt, type Series } from "../history/index.ts";
-import { MINUTE_MS } from "../time/index.ts";
-import { judgeRace } from "./judge.ts";
+import { MAX_VERDICT_WAIT_MS, judgeRace, restartRacer } from "./judge.ts";
 import type { Race, Racer } from "./race.ts";
+import type { RacerReading } from "./reading.ts";
 
-/** Two readings this close together come from one sync. */
-const SAME_SYNC_MS = 2 * MINUTE_MS;
-
-/** Judges a race that has started again, from what is left of its racers' histories. */
+/** Judges a race that has started again, by replaying what is left of its racers' histories. */
 export function recountRace(race: Race, series: readonly [Series, Series], now: number): Race {
-  const { createdAt, startAt, endAt, targetXp } = race;
+  const { createdAt, startAt, endAt } = race;
   if (startAt === null || endAt === null || race.calledOff !== null) return race;
 
-  const runs = series.map((all) => {
-    const inRace = all.filter(
-      ({ takenAt, confirmedAt }) => confirmedAt >= createdAt && takenAt <= endAt,
-    );
-    const start = inRace.findLastIndex(
-      ({ takenAt, isBaseline }) => takenAt <= startAt || isBaseline,
-    );
-    const points = inRace.slice(Math.max(0, start));
-    const startXp = points[0]?.value ?? null;
-    const finish = points.find(({ value }) => value - (startXp ?? value) >= targetXp);
-    return { points, startXp, finishedAt: finish?.takenAt ?? Infinity };
-  });
-  const until = Math.min(endAt, ...runs.map(({ finishedAt }) => finishedAt + SAME_SYNC_MS));
-  const recount = (place: 0 | 1): Racer => {
-    const { points = [], startXp = null, finishedAt = Infinity } = runs[place] ?? {};
-    const last = pointAt(points, until);
+  const atStart = (place: 0 | 1): Racer => {
+    const reading = readingAt(series[place], startAt);
+    // Release 1.0.0 started races from readings up to a minute old.
+    const xp = reading && reading.readAt >= createdAt - LOOKUP_INTERVAL_MS ? reading.xp : null;
     return {
       ...race.participants[place],
-      startXp,
-      currentXp: last?.value ?? null,
-      readAt: last && Math.min(last.confirmedAt, until),
-      finishedAt: finishedAt <= until ? finishedAt : null,
+      startXp: xp,
+      currentXp: xp,
+      finishedAt: null,
+      readAt: startAt,
     };
   };
-  const participants: Race["participants"] = [recount(0), recount(1)];
-  return judgeRace<Race>(
-    { ...race, participants, status: "active", winnerName: null },
-    [null, null],
-    now,
+  const moments = series
+    .flat()
+    .flatMap(({ takenAt, confirmedAt }) => [takenAt, takenAt + MAX_VERDICT_WAIT_MS, confirmedAt])
+    .filter((at) => at > startAt && at <= Math.min(endAt, now));
+
+  let replayed: Race = {
+    ...race,
+    status: "active",
+    winnerName: null,
+    participants: [atStart(0), atStart(1)],
+  };
+  for (const at of [...new Set(moments)].sort((one, other) => one - other)) {
+    for (const [place, points] of series.entries()) {
+      const point = pointAt(points, at);
+      if (point?.isBaseline && point.takenAt === at) replayed = restartRacer(replayed, place);
+    }
+    replayed = judgeRace(replayed, [readingAt(series[0], at), readingAt(series[1], at)], at);
+  }
+  return judgeRace(replayed, [null, null], now);
+}
+
+function readingAt(series: Series, at: number): RacerReading | null {
+  const point = pointAt(series, at);
+  return (
+    point && { xp: point.value, askedAt: point.takenAt, readAt: Math.min(point.confirmedAt, at) }
   );
 }
