@@ -44,14 +44,14 @@ export function deleteRivalry(id: string): Promise<void> {
   });
 }
 
-export function rememberSeenLeaders(
+/** Stores what the user last chose or saw on a rivalry's screen. */
+export function rememberView(
   id: string,
-  seenLeaders: Rivalry["seenLeaders"],
+  view: Partial<Pick<Rivalry, "period" | "seenLeaders" | "seenAt">>,
 ): Promise<void> {
   return transact((draft) => {
     const rivalry = draft.rivalries.get(id);
-    if (rivalry && JSON.stringify(rivalry.seenLeaders) !== JSON.stringify(seenLeaders)) {
-      draft.rivalries.set(id, { ...rivalry, seenLeaders });
-    }
+    if (rivalry && JSON.stringify(rivalry) !== JSON.stringify({ ...rivalry, ...view }))
+      Object.assign(rivalry, view);
   });
 }

@@ -14,18 +14,20 @@ export function arrangeRows<Row extends ComparedRow>(
   filter: RowFilter,
   order: RowOrder,
 ): Row[] {
+  const isLast = (row: Row): boolean => row.kind === "boss" && isUntouched(row);
   return rows
     .map((row, position) => ({ row, position }))
     .filter(({ row }) => filter === "all" || row.outcome === filter)
     .sort(
       (one, other) =>
-        Number(isUntouched(one.row)) - Number(isUntouched(other.row)) ||
+        Number(isLast(one.row)) - Number(isLast(other.row)) ||
         GAP_WEIGHT[order] * (Math.abs(one.row.gap) - Math.abs(other.row.gap)) ||
         one.position - other.position,
     )
     .map(({ row }) => row);
 }
 
-export function isUntouched({ kind, me, rival }: ComparedRow): boolean {
-  return kind === "boss" && !me.value && !rival.value;
+/** Neither player has any of it or, among gains, has gained any. */
+export function isUntouched({ me, rival }: ComparedRow): boolean {
+  return !me.value && !rival.value;
 }

@@ -22,7 +22,7 @@ export type ComparedRow<Kind extends Metric = SkillMetric | BossMetric> = Kind &
   isApproximate: boolean;
 };
 
-export type Tally = Record<Outcome | "total", number>;
+export type Tally = Record<Outcome | "total" | "approximate", number>;
 
 export type Comparison = {
   overall: ComparedRow<SkillMetric>;
@@ -32,13 +32,30 @@ export type Comparison = {
   bossTally: Tally;
 };
 
+/** The skills and bosses to compare. */
+export type Metrics = { skills: readonly SkillMetric[]; bosses: readonly BossMetric[] };
+
 /** It has no rows until both players have been read. */
-export function compareStats(me: Stats | null, rival: Stats | null): Comparison {
-  const compare = <Kind extends Metric>(metric: Kind): ComparedRow<Kind> =>
-    compareRow(metric, me, rival);
-  const readings = me && rival ? [me, rival] : [];
-  const skills = metricsOf("skill", readings).map(compare);
-  const bosses = metricsOf("boss", readings).map(compare);
+export function compareStats(myStats: Stats | null, rivalStats: Stats | null): Comparison {
+  const readings = myStats && rivalStats ? [myStats, rivalStats] : [];
+  const metrics = { skills: metricsOf("skill", readings), bosses: metricsOf("boss", readings) };
+  return compareBy(metrics, (metric) => {
+    const [me, rival] = [figuresOf(myStats, metric), figuresOf(rivalStats, metric)];
+    const isApproximate = metric.kind === "skill" && (me.value === null || rival.value === null);
+    return { me, rival, isApproximate };
+  });
+}
+
+export function compareBy(
+  metrics: Metrics,
+  measure: (metric: Metric) => Record<Side, Figures> & { isApproximate: boolean },
+): Comparison {
+  const compare = <Kind extends Metric>(metric: Kind): ComparedRow<Kind> => {
+    const { me, rival, isApproximate } = measure(metric);
+    const gap = (me.value ?? 0) - (rival.value ?? 0);
+    return { ...metric, me, rival, gap, outcome: outcomeOf(gap), isApproximate };
+  };
+  const [skills, bosses] = [metrics.skills.map(compare), metrics.bosses.map(compare)];
   return {
     overall: compare(OVERALL_METRIC),
     skills,
@@ -48,30 +65,19 @@ export function compareStats(me: Stats | null, rival: Stats | null): Comparison 
   };
 }
 
-export function outcomeOf(gap: number): Outcome {
+function outcomeOf(gap: number): Outcome {
   if (gap === 0) return "level";
   return gap > 0 ? "winning" : "losing";
 }
 
-/** Who leads for certain: no one on a tie, or where a hidden skill may be the larger. */
-export function clearLeader(row: ComparedRow): Side | null {
-  if (row.gap === 0 || row.isApproximate) return null;
-  return row.gap > 0 ? "me" : "rival";
-}
-
-function compareRow<Kind extends Metric>(
-  row: Kind,
-  myStats: Stats | null,
-  rivalStats: Stats | null,
-): ComparedRow<Kind> {
-  const [me, rival] = [figuresOf(myStats, row), figuresOf(rivalStats, row)];
-  const gap = (me.value ?? 0) - (rival.value ?? 0);
-  const isApproximate = row.kind === "skill" && (me.value === null || rival.value === null);
-  return { ...row, me, rival, gap, outcome: outcomeOf(gap), isApproximate };
+/** Whom a difference favours. */
+export function leaderOf(gap: number): Side | null {
+  if (gap === 0) return null;
+  return gap > 0 ? "me" : "rival";
 }
 
 function tally(rows: readonly ComparedRow[]): Tally {
   const counts = { winning: 0, losing: 0, level: 0, total: rows.length };
   for (const { outcome } of rows) counts[outcome]++;
-  return counts;
+  return { ...counts, approximate: rows.filter((row) => row.isApproximate).length };
 }

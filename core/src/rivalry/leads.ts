@@ -1,6 +1,6 @@
 import { ownValue, type SkillKey, type Stats } from "../game/index.ts";
-import { clearLeader, compareStats, type ComparedRow } from "./compare.ts";
-import type { Leaders, Side } from "./rivalry.ts";
+import { compareStats, leaderOf, type ComparedRow, type Comparison } from "./compare.ts";
+import type { Leaders, Rivalry, Side } from "./rivalry.ts";
 
 export type LeadChange = { skillKey: SkillKey; leader: Side; leadXp: number };
 
@@ -10,27 +10,45 @@ export function judgeLeads(
   me: Stats | null,
   rival: Stats | null,
 ): { leaders: Leaders; changes: LeadChange[] } {
-  const { skills } = compareStats(me, rival);
-  const changes = skills
-    .filter((row) => hasChangedHands(previous, row))
-    .map(({ key, gap }): LeadChange => ({
-      skillKey: key,
-      leader: gap > 0 ? "me" : "rival",
-      leadXp: Math.abs(gap),
-    }));
-  return { leaders: leadersAfter(previous, skills), changes };
+  const { leaders, flipped } = followLeads(previous, compareStats(me, rival).skills);
+  const changes = flipped.map(({ key, gap }): LeadChange => ({
+    skillKey: key,
+    leader: gap > 0 ? "me" : "rival",
+    leadXp: Math.abs(gap),
+  }));
+  return { leaders, changes };
 }
 
-export function leadersAfter(previous: Leaders, rows: readonly ComparedRow[]): Leaders {
+/**
+ * The rows that have changed hands since the user last looked, and the leaders to store for the next
+ * look. Those keep the stored rivalry's sides, also where `shown` mirrors them.
+ */
+export function flipsSince(
+  seen: Rivalry["seenLeaders"],
+  shown: Comparison,
+  isMirrored: boolean,
+): { flipped: ComparedRow[]; seenLeaders: Rivalry["seenLeaders"] } {
+  const skills = followLeads(seen?.skills ?? {}, shown.skills, isMirrored);
+  const bosses = followLeads(seen?.bosses ?? {}, shown.bosses, isMirrored);
+  return {
+    flipped: [...skills.flipped, ...bosses.flipped],
+    seenLeaders: { skills: skills.leaders, bosses: bosses.leaders },
+  };
+}
+
+/** No one leads for certain on a tie, or where a hidden skill may be the larger. */
+function followLeads<Row extends ComparedRow>(
+  previous: Leaders,
+  rows: readonly Row[],
+  isMirrored = false,
+): { leaders: Leaders; flipped: Row[] } {
   const leaders = { ...previous };
+  const flipped: Row[] = [];
   for (const row of rows) {
-    const leader = clearLeader(row);
-    if (leader) leaders[row.key] = leader;
+    const leader = leaderOf(isMirrored ? -row.gap : row.gap);
+    if (!leader || row.isApproximate) continue;
+    if ((ownValue(previous, row.key) ?? leader) !== leader) flipped.push(row);
+    leaders[row.key] = leader;
   }
-  return leaders;
-}
-
-export function hasChangedHands(previous: Leaders, row: ComparedRow): boolean {
-  const [before, now] = [ownValue(previous, row.key), clearLeader(row)];
-  return before !== undefined && now !== null && before !== now;
+  return { leaders, flipped };
 }

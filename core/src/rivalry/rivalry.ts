@@ -1,10 +1,16 @@
 import { z } from "zod";
 
-const sideSchema = z.enum(["me", "rival"]);
-export type Side = z.infer<typeof sideSchema>;
+import { RANGES } from "../history/index.ts";
+
+export const SIDES = ["me", "rival"] as const;
+export type Side = (typeof SIDES)[number];
+
+/** A rivalry is scored on totals, or on gains. "all" is since it began. */
+export const RIVALRY_PERIODS = ["total", ...RANGES] as const;
+export type RivalryPeriod = (typeof RIVALRY_PERIODS)[number];
 
 /** Who last held a clear lead in each row. A tie or a hidden value leaves the entry as it was. */
-const leadersSchema = z.record(z.string(), sideSchema);
+const leadersSchema = z.record(z.string(), z.enum(SIDES));
 export type Leaders = z.infer<typeof leadersSchema>;
 
 export const rivalrySchema = z.object({
@@ -20,10 +26,22 @@ export const rivalrySchema = z.object({
   leaders: leadersSchema,
   /** Skills and bosses, as the user last saw them. Null until the rivalry is first opened. */
   seenLeaders: z.object({ skills: leadersSchema, bosses: leadersSchema }).nullable(),
+  /** When the older of the two readings that the user last saw was taken. */
+  seenAt: z.int().optional(),
+  period: z.enum(RIVALRY_PERIODS).optional(),
 });
 export type Rivalry = z.infer<typeof rivalrySchema>;
 
 export function isBetween(rivalry: Rivalry, oneId: string, otherId: string): boolean {
   const { meId, rivalId } = rivalry;
   return (meId === oneId && rivalId === otherId) || (meId === otherId && rivalId === oneId);
+}
+
+/** How a rivalry is shown: with today's "me" on the left, or as it was made if that is neither. */
+export function orientationOf(
+  rivalry: Pick<Rivalry, "meId" | "rivalId">,
+  meId: string | null,
+): { isMine: boolean; isMirrored: boolean } {
+  const isMirrored = rivalry.rivalId === meId;
+  return { isMine: isMirrored || rivalry.meId === meId, isMirrored };
 }

@@ -1,8 +1,10 @@
+import { needsUser } from "@rivalry/core/player";
 import { useFocusEffect } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Swords from "lucide-react-native/icons/swords";
-import { useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
@@ -10,27 +12,25 @@ import { Column, Row } from "@/components/ui/layout";
 import { usePageProps } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { gap } from "@/constants/theme";
+import { refreshFromServer } from "@/data/sharing/serverQuery";
 import { useTracker } from "@/data/store";
-import { ChallengeButton, WaitingChallenges, useSharingRefresh } from "@/features/challenges";
-import { NewRivalrySheet } from "@/features/players";
+import { ChallengeButton, WaitingChallenges } from "@/features/challenges";
+import { FixList, NewRivalrySheet } from "@/features/players";
 import { RaceList } from "@/features/races";
+import { useRivalries } from "@/features/scores";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { RivalryCard } from "./components/RivalryCard";
 
 export function RivalriesScreen(): ReactNode {
-  const stored = useTracker((state) => state.rivalries);
-  const rivalries = useMemo(
-    () => [...stored.values()].sort((one, other) => other.createdAt - one.createdAt),
-    [stored],
+  const rivalries = useRivalries();
+  const playerIds = [...new Set(rivalries.flatMap(({ meId, rivalId }) => [meId, rivalId]))];
+  const toFix = useTracker(
+    useShallow(({ players }) => playerIds.flatMap((id) => players.get(id) ?? []).filter(needsUser)),
   );
   const [isChoosing, setChoosing] = useState(false);
-  const refreshSharing = useSharingRefresh();
-  const sync = useSync(
-    [...new Set(rivalries.flatMap(({ meId, rivalId }) => [meId, rivalId]))],
-    refreshSharing,
-  );
+  const sync = useSync(playerIds, refreshFromServer);
 
   return (
     <Screen isTab title={t("tabs.rivalries")} actions={<SyncButton sync={sync} />}>
@@ -53,6 +53,7 @@ export function RivalriesScreen(): ReactNode {
               <ChallengeButton />
             </Row>
             <SyncStatus sync={sync} />
+            <FixList players={toFix} />
             <WaitingChallenges />
           </Column>
         }
@@ -65,7 +66,7 @@ export function RivalriesScreen(): ReactNode {
         }
         ListFooterComponent={<RaceList />}
       />
-      <OnFocus effect={refreshSharing} />
+      <OnFocus effect={refreshFromServer} />
       {isChoosing && <NewRivalrySheet onClose={() => setChoosing(false)} />}
     </Screen>
   );

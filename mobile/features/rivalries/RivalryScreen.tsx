@@ -1,142 +1,117 @@
-import type { Metric } from "@rivalry/core/game";
-import type { Comparison, Rivalry } from "@rivalry/core/rivalry";
+import { OVERALL, OVERALL_METRIC, type Metric } from "@rivalry/core/game";
+import { RIVALRY_PERIODS, type Rivalry } from "@rivalry/core/rivalry";
 import { router } from "expo-router";
 import Share2 from "lucide-react-native/icons/share-2";
-import Trash from "lucide-react-native/icons/trash";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
+import { PeriodPicker } from "@/components/game/PeriodPicker";
 import { MissingScreen } from "@/components/states/MissingScreen";
-import { AfterPaint } from "@/components/ui/AfterPaint";
-import { confirmLoss } from "@/components/ui/ask";
 import { RoundButton } from "@/components/ui/RoundButton";
-import { Screen, goBack } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { shareWithToast } from "@/components/ui/toast";
-import { deleteRivalry } from "@/data/rivalries";
+import { refreshFromServer } from "@/data/sharing/serverQuery";
 import { useTracker } from "@/data/store";
-import { ignoreSaveError } from "@/data/transact";
 import { FixList } from "@/features/players";
 import { RaceList } from "@/features/races";
+import { useDuel, useGains, type Duel } from "@/features/scores";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
-import { DuelCard } from "./components/DuelCard";
 import { DuelList } from "./components/DuelList";
-import { LiveWork } from "./components/LiveWork";
-import { Prospects } from "./components/Prospects";
+import { GainsHeading } from "./components/GainsHeading";
+import { NextSteps } from "./components/NextSteps";
+import { RivalryMenu } from "./components/RivalryMenu";
 import { RowSheet } from "./components/RowSheet";
-import { useDuel } from "./hooks/useDuel";
-import { useNewLeads } from "./hooks/useNewLeads";
-import { noTrend } from "./hooks/useTrends";
-import { scoreline, type Duel, type Names } from "./utils/rivalryText";
+import { ScoreHero } from "./components/ScoreHero";
+import { ScoreSheet } from "./components/ScoreSheet";
+import { SinceLastLook } from "./components/SinceLastLook";
+import { SkillTiles } from "./components/SkillTiles";
+import { useLastLook } from "./hooks/useLastLook";
+import { useLiveSync } from "./hooks/useLiveSync";
+import { usePeriod } from "./hooks/usePeriod";
+import { contestOf } from "./utils/contest";
+import { scoreline } from "./utils/scoreline";
 
 export function RivalryScreen({ id }: { id: string }): ReactNode {
   const rivalry = useTracker((state) => state.rivalries.get(id));
-  const { duel, comparison } = useDuel(rivalry);
+  const duel = useDuel(rivalry);
   if (!rivalry || !duel) return <MissingScreen message={t("missing.rivalry")} />;
-  return <RivalryDetail key={id} rivalry={rivalry} duel={duel} comparison={comparison} />;
+  return <RivalryDetail key={id} rivalry={rivalry} duel={duel} />;
 }
 
-type Props = { rivalry: Rivalry; duel: Duel; comparison: Comparison };
+function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): ReactNode {
+  const { id, meId, rivalId } = rivalry;
+  const sync = useSync([meId, rivalId], refreshFromServer);
+  useLiveSync(rivalry);
+  const { seenAt, flipped } = useLastLook(rivalry, duel);
+  const { period, from, setPeriod, setSince } = usePeriod(rivalry);
+  const read = useGains(duel, from, duel.totals);
+  const basis = period === "total" ? "totals" : "gains";
+  const contest = contestOf(duel, period, read.gains, flipped);
 
-function RivalryDetail({ rivalry, duel, comparison }: Props): ReactNode {
-  const sync = useSync([rivalry.meId, rivalry.rivalId]);
-  const [{ trendOf }, setTrends] = useState({ trendOf: noTrend });
-  const { seen, isNewLead } = useNewLeads(rivalry, comparison);
-  const names = useMemo(
-    () => ({ me: duel.me.name, rival: duel.rival.name }),
-    [duel.me.name, duel.rival.name],
-  );
   const [opened, setOpened] = useState<Metric | null>(null);
-  const openedRow = (opened?.kind === "boss" ? comparison.bosses : comparison.skills).find(
-    ({ key }) => key === opened?.key,
-  );
+  const close = (): void => setOpened(null);
+  const race = (skill?: string): void => {
+    close();
+    router.navigate({ pathname: "/race/new", params: { rivalry: id, ...(skill && { skill }) } });
+  };
 
-  const hasRows = comparison.skills.length > 0;
-  const { id } = rivalry;
-  const race = useCallback(
-    (skill?: string) => {
-      setOpened(null);
-      router.navigate({
-        pathname: "/race/new",
-        params: skill ? { rivalry: id, skill } : { rivalry: id },
-      });
-    },
-    [id],
+  const header = (
+    <>
+      <ScoreHero
+        duel={duel}
+        basis={basis}
+        comparison={contest?.comparison ?? null}
+        onOpenScore={() => setOpened(OVERALL_METRIC)}
+      >
+        {seenAt !== undefined && <SinceLastLook duel={duel} seenAt={seenAt} flipped={flipped} />}
+      </ScoreHero>
+      <FixList players={[duel.me, duel.rival]} />
+      <PeriodPicker
+        periods={RIVALRY_PERIODS}
+        names={{ all: t("rivalry.sinceStart") }}
+        value={period}
+        onChange={setPeriod}
+      />
+      {basis === "gains" && <GainsHeading duel={duel} from={from} read={read} onSince={setSince} />}
+      {contest && <SkillTiles contest={contest} onOpenRow={setOpened} />}
+      <NextSteps
+        duel={duel}
+        basis={basis}
+        onOpenRow={setOpened}
+        onWeek={() => setPeriod("7d")}
+        onRace={() => race()}
+      />
+      <SyncStatus sync={sync} />
+      <RaceList rivalry={rivalry} />
+    </>
   );
-  const raceAnySkill = useCallback(() => race(), [race]);
-
   return (
     <Screen
       title={t("rivalry.title")}
       actions={
         <>
           <RoundButton
-            icon={Trash}
-            label={t("rivalry.delete")}
-            onPress={() => askToDelete(rivalry, names)}
-          />
-          <RoundButton
             icon={Share2}
-            disabled={!hasRows}
-            label={t("rivalry.share")}
-            onPress={() => shareWithToast(scoreline(comparison, names))}
+            disabled={!contest}
+            label={t("rivalry.share.title")}
+            onPress={() => contest && shareWithToast(scoreline(contest))}
           />
           <SyncButton sync={sync} />
+          <RivalryMenu rivalry={rivalry} duel={duel} />
         </>
       }
     >
-      <DuelList
-        comparison={comparison}
-        names={names}
-        refresh={sync}
-        trendOf={trendOf}
-        isNewLead={isNewLead}
-        onOpenRow={setOpened}
-        header={
-          <>
-            <DuelCard duel={duel} comparison={comparison} />
-            <SyncStatus sync={sync} />
-            <FixList players={[duel.me, duel.rival]} />
-            {hasRows && (
-              <Prospects
-                skills={comparison.skills}
-                duel={duel}
-                onOpenRow={setOpened}
-                onRace={raceAnySkill}
-              />
-            )}
-            <RaceList rivalry={rivalry} />
-          </>
-        }
-      />
-      <AfterPaint>
-        <LiveWork
-          rivalry={rivalry}
-          duel={duel}
-          comparison={comparison}
-          seen={seen}
-          onTrends={setTrends}
-        />
-      </AfterPaint>
-      {openedRow && (
+      <DuelList header={header} contest={contest} refresh={sync} onOpenRow={setOpened} />
+      {contest && opened?.key === OVERALL && <ScoreSheet contest={contest} onClose={close} />}
+      {contest && opened && opened.key !== OVERALL && (
         <RowSheet
-          row={openedRow}
-          duel={duel}
-          names={names}
-          trend={trendOf(openedRow)}
-          onRace={() => race(openedRow.key)}
-          onClose={() => setOpened(null)}
+          contest={contest}
+          metric={opened}
+          onRace={() => race(opened.key)}
+          onClose={close}
         />
       )}
     </Screen>
   );
-}
-
-async function askToDelete({ id, remoteId }: Rivalry, names: Names): Promise<void> {
-  const message = t(
-    remoteId === null ? "rivalry.deleteMessage" : "rivalry.deleteSharedMessage",
-    names,
-  );
-  if (await confirmLoss(t("rivalry.deleteTitle"), message, t("common.delete")))
-    await deleteRivalry(id).then(goBack, ignoreSaveError);
 }

@@ -1,130 +1,86 @@
-import type { ComparedRow, Comparison, RowFilter, RowOrder } from "@rivalry/core/rivalry";
-import Swords from "lucide-react-native/icons/swords";
-import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import type { Metric } from "@rivalry/core/game";
+import { arrangeRows, isUntouched, type ComparedRow } from "@rivalry/core/rivalry";
+import { useState, type ReactNode } from "react";
+import { FlatList, StyleSheet, View, useWindowDimensions } from "react-native";
 
-import { EmptyCard } from "@/components/states/StateCard";
+import { Button } from "@/components/ui/Button";
 import { Column } from "@/components/ui/layout";
 import { usePageProps, type Pull } from "@/components/ui/Page";
-import { SectionTitle } from "@/components/ui/SectionTitle";
+import { Txt } from "@/components/ui/Txt";
 import { useFixedRows, useRowScale } from "@/components/ui/useFixedRows";
 import { gap } from "@/constants/theme";
 import { t } from "@/locales";
 
-import type { TrendOf } from "../hooks/useTrends";
-import { ITEM_HEIGHT_PT, listRivalryItems, type RivalryItem } from "../utils/rivalryItems";
-import type { Names } from "../utils/rivalryText";
+import type { Contest } from "../utils/contest";
 import { DuelRow } from "./DuelRow";
-import { RowControls } from "./RowControls";
+import { FILTER_LEADERS, RowControls, type RowChoice } from "./RowControls";
 
-/** The controls, which come after the list's header. */
-const STICKY_INDICES = [1];
+const ROW_HEIGHT_PT = 56;
+/** The screen's header and the controls, which are in view whenever one of them is tapped. */
+const ABOVE_ROWS_PT = 200;
 
 type Props = {
   header: ReactNode;
-  comparison: Comparison;
-  names: Names;
+  /** Null while there is nothing to compare. */
+  contest: Contest | null;
   refresh: Pull;
-  trendOf: TrendOf;
-  isNewLead: (row: ComparedRow) => boolean;
-  onOpenRow: (row: ComparedRow) => void;
+  onOpenRow: (row: Metric) => void;
 };
 
-export function DuelList({
-  header,
-  comparison,
-  names,
-  refresh,
-  trendOf,
-  isNewLead,
-  onOpenRow,
-}: Props): ReactNode {
-  const [filter, setFilter] = useState<RowFilter>("all");
-  const [order, setOrder] = useState<RowOrder>("game");
-  const items = useMemo(
-    () => listRivalryItems(comparison, filter, order),
-    [comparison, filter, order],
-  );
-  const scale = useRowScale();
-  const heightOf = useCallback(
-    (item: RivalryItem) => Math.round(scale * ITEM_HEIGHT_PT[item.kind]),
-    [scale],
-  );
-  const { listProps, onHeaderLayout, headerHeight, scrolled } = useFixedRows(items, heightOf, draw);
+/** The two-column rows and their controls, under the rest of the page. */
+export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactNode {
+  const [choice, setChoice] = useState<RowChoice>({ kind: "skills", filter: "all", order: "game" });
+  const [showsIdle, setShowsIdle] = useState(false);
+  const { kind, filter, order } = choice;
+  const matching = arrangeRows<ComparedRow>(contest?.comparison[kind] ?? [], filter, order);
+  const idle = contest?.basis === "gains" ? matching.filter(isUntouched) : [];
+  const rows = [...matching.filter((row) => !idle.includes(row)), ...(showsIdle ? idle : [])];
 
-  // A new filter or order starts from its first row, if the old ones had been scrolled.
-  const list = useRef<FlatList<RivalryItem>>(null);
-  function rewinding<Value>(choose: (value: Value) => void, value: Value): void {
-    choose(value);
-    if (scrolled() > headerHeight())
-      list.current?.scrollToOffset({ offset: headerHeight(), animated: false });
-  }
-
-  function draw(item: RivalryItem): ReactElement {
-    const height = heightOf(item);
-    if (item.kind === "controls") {
-      return (
-        <RowControls
-          height={height}
-          names={names}
-          comparison={comparison}
-          filter={filter}
-          order={order}
-          onFilter={(value) => rewinding(setFilter, value)}
-          onOrder={(value) => rewinding(setOrder, value)}
-        />
-      );
-    }
-    if (item.kind === "bossesTitle") {
-      return (
-        <View style={[styles.title, { height }]}>
-          <SectionTitle
-            title={t("game.bosses")}
-            note={t("rivalry.bossTally", comparison.bossTally)}
-          />
-        </View>
-      );
-    }
-    return (
-      <DuelRow
-        height={height}
-        row={item}
-        names={names}
-        trend={trendOf(item)}
-        isNewLead={isNewLead(item)}
-        onPress={onOpenRow}
-      />
-    );
-  }
+  const height = Math.round(useRowScale() * ROW_HEIGHT_PT);
+  const { listProps, onHeaderLayout } = useFixedRows(
+    rows,
+    () => height,
+    (row) => (
+      <>{contest && <DuelRow contest={contest} row={row} height={height} onPress={onOpenRow} />}</>
+    ),
+  );
+  // A short list keeps a screen's height, or the controls would jump from under the finger.
+  const minHeight = Math.max(
+    0,
+    useWindowDimensions().height - ABOVE_ROWS_PT - rows.length * height,
+  );
 
   return (
     <FlatList
       {...usePageProps(refresh)}
       {...listProps}
-      ref={list}
-      initialNumToRender={4}
-      stickyHeaderIndices={STICKY_INDICES}
+      initialNumToRender={3}
       ListHeaderComponent={
-        <Column space="ms" onLayout={onHeaderLayout} style={styles.header}>
+        <Column space="ms" onLayout={onHeaderLayout}>
           {header}
+          {contest && <RowControls contest={contest} choice={choice} onChange={setChoice} />}
         </Column>
       }
-      ListFooterComponentStyle={items.length === 1 && styles.empty}
       ListFooterComponent={
-        items.length === 1 ? (
-          <EmptyCard
-            icon={Swords}
-            title={t(`rivalry.empty.${filter}.title`)}
-            message={t(`rivalry.empty.${filter}.message`, names)}
-          />
-        ) : null
+        contest && (
+          <View style={{ minHeight }}>
+            {rows.length < matching.length && (
+              <Button
+                kind="quiet"
+                label={t("rivalry.gains.showIdle", { count: idle.length })}
+                onPress={() => setShowsIdle(true)}
+              />
+            )}
+            {matching.length === 0 && filter !== "all" && (
+              <Txt kind="note" tone="quiet" align="center" style={styles.empty}>
+                {t(`rivalry.empty.${kind}`, { name: contest.duel[FILTER_LEADERS[filter]].name })}
+              </Txt>
+            )}
+          </View>
+        )
       }
     />
   );
 }
 
-const styles = StyleSheet.create({
-  header: { paddingBottom: gap.xs },
-  title: { justifyContent: "center" },
-  empty: { paddingTop: gap.md },
-});
+const styles = StyleSheet.create({ empty: { paddingTop: gap.lg } });

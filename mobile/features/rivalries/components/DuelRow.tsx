@@ -1,129 +1,106 @@
-import { metricName, slugOf, type Figures } from "@rivalry/core/game";
-import { isUntouched, type ComparedRow, type GapTrend } from "@rivalry/core/rivalry";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { metricName, slugOf, type Metric } from "@rivalry/core/game";
+import { isUntouched, leaderOf, type ComparedRow, type Side } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SkillIcon } from "@/components/game/SkillIcon";
-import { Bar } from "@/components/ui/Bar";
-import { Icon } from "@/components/ui/Icon";
+import { surfaces } from "@/components/ui/Card";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { corner, gap, palette } from "@/constants/theme";
+import { gap } from "@/constants/theme";
+import { favourTone, sideTone } from "@/features/scores";
 import { t } from "@/locales";
-import { exact } from "@/locales/format";
+import { exact, short } from "@/locales/format";
 
-import { OUTCOME_TONES, describeRow, gapText, trendText, type Names } from "../utils/rivalryText";
+import { hasFlipped, trendOf, type Contest } from "../utils/contest";
+import { describeRow, marked, subjectOf, trendText, valueText } from "../utils/rowText";
+import { Gap } from "./Gap";
+import { SIDE_ALIGN } from "./ScoreLine";
 
-/** So that the narrowest lead can still be seen. */
-const MIN_BAR_SHARE = 0.02;
-const SPACING_PT = 6;
+type Props = { contest: Contest; row: ComparedRow; height: number; onPress: (row: Metric) => void };
 
-type Props = {
-  height: number;
-  row: ComparedRow;
-  names: Names;
-  trend: GapTrend | null;
-  isNewLead: boolean;
-  onPress: (row: ComparedRow) => void;
-};
+/** Each player's figures on their side, around the gap and the way that it is moving. */
+export function DuelRow({ contest, row, height, onPress }: Props): ReactNode {
+  const { duel, basis } = contest;
+  const format = useIsNarrow() && basis === "totals" ? short : exact;
+  const note = noteOf(contest, row);
+  const hasLevels = row.kind === "skill" && basis === "totals";
 
-export function DuelRow({ height, row, names, trend, isNewLead, onPress }: Props): ReactNode {
-  const { me, rival, gap: difference, outcome } = row;
-  const isSkill = row.kind === "skill";
-  const moving = trend && trend.movement !== "steady" ? trendText(trend) : "";
-  const notes = [isNewLead ? t("rivalry.newLead") : "", moving].filter(Boolean);
-  const half =
-    difference === 0
-      ? 0
-      : Math.max(MIN_BAR_SHARE, Math.abs(difference) / Math.max(me.value ?? 0, rival.value ?? 0)) /
-        2;
-  const xpKind = useIsNarrow() ? "tiny" : "small";
-  const Arrow = difference > 0 ? ArrowUp : ArrowDown;
-
-  const amount = ({ value }: Figures, align: "left" | "right"): ReactNode => (
+  const level = (side: Side): ReactNode =>
+    hasLevels && (
+      <Txt
+        kind="figure"
+        tone={sideTone(duel, side)}
+        align={SIDE_ALIGN[side]}
+        tight
+        style={styles.side}
+      >
+        {exact(row[side].level)}
+      </Txt>
+    );
+  const value = (side: Side): ReactNode => (
     <Txt
-      kind={isSkill ? xpKind : "figure"}
-      adjustsFontSizeToFit
-      tone={isSkill || !value ? "quiet" : "ink"}
-      align={align}
+      kind={hasLevels ? "tiny" : "label"}
+      tone={hasLevels || !row[side].value ? "quiet" : sideTone(duel, side)}
+      align={SIDE_ALIGN[side]}
       tight
-      grow
+      style={styles.side}
     >
-      {exact(value)}
+      {valueText(row[side].value, basis, format)}
     </Txt>
   );
   return (
     <Touchable
       testID={`rivalry-row-${slugOf(row.key)}`}
-      label={describeRow(row, names, notes)}
+      label={describeRow(duel, row, basis, note?.spoken)}
       onPress={() => onPress(row)}
-      style={[styles.row, { height: height - SPACING_PT }]}
+      style={[styles.row, surfaces.ruled, { height }]}
     >
       <View style={styles.line}>
-        {isSkill && (
-          <Txt kind="figure" tight grow>
-            {exact(me.level)}
-          </Txt>
-        )}
-        {isSkill && <SkillIcon skill={row.key} size={16} />}
+        {level("me")}
         <Txt kind="label" tone={isUntouched(row) ? "quiet" : "ink"} tight style={styles.name}>
           {metricName(row)}
         </Txt>
-        {isNewLead && (
-          <Txt kind="tiny" tone="page" tight style={styles.badge}>
-            {t("rivalry.newLead")}
-          </Txt>
-        )}
-        {isSkill && (
-          <Txt kind="figure" align="right" tight grow>
-            {exact(rival.level)}
-          </Txt>
-        )}
+        <Gap duel={duel} gap={row.gap}>
+          {row.gap === 0 ? t("rivalry.level") : marked(row, exact(Math.abs(row.gap)))}
+        </Gap>
+        {level("rival")}
       </View>
       <View style={styles.line}>
-        {amount(me, "left")}
-        {difference !== 0 && (
-          <Icon icon={Arrow} color={palette[OUTCOME_TONES[outcome]]} size={14} strokeWidth={3} />
-        )}
-        <Txt kind="small" tone={OUTCOME_TONES[outcome]} tight>
-          {gapText(row)}
+        {value("me")}
+        <Txt kind="tiny" tone={favourTone(duel, note?.favours ?? null)} tight style={styles.note}>
+          {note?.text}
         </Txt>
-        {amount(rival, "right")}
+        {value("rival")}
       </View>
-      <Bar
-        thin
-        parts={[
-          { fraction: difference > 0 ? 0.5 - half : 0.5, tone: null },
-          { fraction: half, tone: difference > 0 ? "gold" : "rival" },
-        ]}
-      />
-      {moving ? (
-        <Txt kind="tiny" tone="quiet" align="center" tight>
-          {moving}
-        </Txt>
-      ) : null}
     </Touchable>
   );
 }
 
+function noteOf(
+  contest: Contest,
+  row: ComparedRow,
+): { favours: Side; text: string; spoken: string } | null {
+  const { duel } = contest;
+  const leader = leaderOf(row.gap);
+  if (leader && hasFlipped(contest, row)) {
+    const text = t("rivalry.lastLook.tookLead", { name: subjectOf(duel, leader) });
+    return { favours: leader, text, spoken: text };
+  }
+  const trend = trendOf(contest, row);
+  return (
+    trend && {
+      favours: trend.favours,
+      text: trendText(duel, trend, short),
+      spoken: trendText(duel, trend),
+    }
+  );
+}
+
 const styles = StyleSheet.create({
-  row: {
-    marginBottom: SPACING_PT,
-    justifyContent: "center",
-    paddingHorizontal: 10,
-    gap: 3,
-    borderRadius: corner.small,
-    backgroundColor: palette.card,
-  },
+  row: { justifyContent: "center" },
   line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: gap.xs },
-  name: { flexShrink: 1 },
-  badge: {
-    paddingHorizontal: 6,
-    borderRadius: 8,
-    overflow: "hidden",
-    backgroundColor: palette.goldLight,
-  },
+  side: { flexGrow: 1, flexShrink: 0 },
+  name: { flexShrink: 1, paddingRight: gap.xs },
+  note: { flexShrink: 1 },
 });

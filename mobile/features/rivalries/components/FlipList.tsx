@@ -1,5 +1,5 @@
-import { skillName, type SkillMetric } from "@rivalry/core/game";
-import { amountToOvertake, type ComparedRow } from "@rivalry/core/rivalry";
+import { skillName, type Metric } from "@rivalry/core/game";
+import { amountToOvertake, type ClosestSkills } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -8,52 +8,57 @@ import { Column, Row } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
+import type { Duel } from "@/features/scores";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
-type Props = {
-  closest: Record<"take" | "defend", readonly ComparedRow<SkillMetric>[]>;
-  onOpenRow: (row: ComparedRow) => void;
-};
+import { overtakeText } from "../utils/rowText";
 
-export function FlipList({ closest, onOpenRow }: Props): ReactNode {
+const CHASERS = { take: "me", defend: "rival" } as const;
+
+type Props = { duel: Duel; closest: ClosestSkills; onOpenRow: (row: Metric) => void };
+
+export function FlipList({ duel, closest, onOpenRow }: Props): ReactNode {
   return (
-    <Row style={styles.columns}>
-      {(["take", "defend"] as const).map((aim) => (
-        <Column key={aim} space="none" grow>
-          <Txt kind="caps" tone="quiet">
-            {t(`rivalry.flipping.${aim}`)}
-          </Txt>
-          {closest[aim].length === 0 && (
-            <Txt kind="small" tone="quiet" style={styles.none}>
-              {t("rivalry.flipping.nothing")}
+    <Column testID="closest-to-flipping">
+      <Txt kind="strong" role="heading" aria-level={2}>
+        {t("rivalry.flipping.title")}
+      </Txt>
+      <Row style={styles.columns}>
+        {(["take", "defend"] as const).map((aim) => (
+          <Column key={aim} space="none" grow>
+            <Txt kind="caps" tone="quiet">
+              {duel.isMine
+                ? t(`rivalry.flipping.${aim}`)
+                : t("rivalry.flipping.for", { name: duel[CHASERS[aim]].name })}
             </Txt>
-          )}
-          {closest[aim].map((row) => {
-            const skill = skillName(row.key);
-            const amount = exact(aim === "take" ? amountToOvertake(row) : row.gap);
-            return (
+            {closest[aim].length === 0 && (
+              <Txt kind="small" tone="quiet" style={styles.none}>
+                {t("rivalry.flipping.nothing")}
+              </Txt>
+            )}
+            {closest[aim].map((row) => (
               <Touchable
                 key={row.key}
-                label={t(`rivalry.flipping.${aim}Teaser`, { skill, amount })}
+                label={`${skillName(row.key)}: ${overtakeText(duel, row)}`}
                 onPress={() => onOpenRow(row)}
                 style={styles.skill}
               >
                 <SkillIcon skill={row.key} />
                 <Column space="none" grow>
                   <Txt kind="label" tight>
-                    {skill}
+                    {skillName(row.key)}
                   </Txt>
                   <Txt kind="tiny" tone="quiet" tight>
-                    {t("game.xp", { amount })}
+                    {t("game.xp", { amount: exact(amountToOvertake(row)) })}
                   </Txt>
                 </Column>
               </Touchable>
-            );
-          })}
-        </Column>
-      ))}
-    </Row>
+            ))}
+          </Column>
+        ))}
+      </Row>
+    </Column>
   );
 }
 

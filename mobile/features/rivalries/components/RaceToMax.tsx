@@ -1,24 +1,20 @@
-import { progressToMax, type MaxProgress } from "@rivalry/core/rivalry";
+import { progressToMax } from "@rivalry/core/game";
+import { SIDES } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 
 import { Bar } from "@/components/ui/Bar";
 import { Column, Row, spokenAs } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
+import { sideTone, type Duel } from "@/features/scores";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
-import { SIDES, SIDE_TONES, type Duel } from "../utils/rivalryText";
-
-export function xpLeftText(
-  { xpLeft, isUpperBound }: MaxProgress,
-  show: (value: number) => string,
-): string {
-  return isUpperBound ? t("rivalry.max.upTo", { amount: show(xpLeft) }) : show(xpLeft);
-}
-
 export function RaceToMax({ duel }: { duel: Duel }): ReactNode {
   return (
-    <Column space="ms">
+    <Column testID="race-to-max" space="ms">
+      <Txt kind="strong" role="heading" aria-level={2}>
+        {t("rivalry.max.title")}
+      </Txt>
       {SIDES.map((side) => {
         const { name, stats } = duel[side];
         if (!stats) return null;
@@ -30,18 +26,20 @@ export function RaceToMax({ duel }: { duel: Duel }): ReactNode {
         const left =
           progress.xpLeft === 0
             ? t("rivalry.max.done")
-            : t("rivalry.max.left", { amount: xpLeftText(progress, exact) });
+            : t(progress.isUpperBound ? "rivalry.max.upTo" : "rivalry.max.left", {
+                amount: exact(progress.xpLeft),
+              });
         return (
           <Column key={side} space="xs" {...spokenAs(`${name}: ${held}, ${left}`)}>
             <Row>
-              <Txt kind="label" tone={SIDE_TONES[side]} tight grow>
+              <Txt kind="label" tone={sideTone(duel, side)} tight grow>
                 {name}
               </Txt>
               <Txt kind="small" tight>
                 {held}
               </Txt>
             </Row>
-            <Bar parts={[{ fraction: progress.fraction, tone: SIDE_TONES[side] }]} />
+            <Bar parts={[{ fraction: progress.fraction, tone: sideTone(duel, side) }]} />
             <Txt kind="small" tone="quiet">
               {left}
             </Txt>

@@ -1,85 +1,89 @@
-import {
-  ROW_FILTERS,
-  ROW_ORDERS,
-  type Comparison,
-  type RowFilter,
-  type RowOrder,
-} from "@rivalry/core/rivalry";
+import { ROW_FILTERS, ROW_ORDERS, type RowFilter, type RowOrder } from "@rivalry/core/rivalry";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Row } from "@/components/ui/layout";
+import { datesText } from "@/components/game/periodText";
+import { Column, Row } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/Segments";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette } from "@/constants/theme";
+import { weekText } from "@/features/scores";
 import { t } from "@/locales";
 
-import type { Names } from "../utils/rivalryText";
+import type { Contest } from "../utils/contest";
+import { SideName } from "./ScoreLine";
 
-type Props = {
-  height: number;
-  names: Names;
-  comparison: Comparison;
-  filter: RowFilter;
-  order: RowOrder;
-  onFilter: (filter: RowFilter) => void;
-  onOrder: (order: RowOrder) => void;
-};
+const ROW_KINDS = ["skills", "bosses"] as const;
+export const FILTER_LEADERS = { winning: "me", losing: "rival" } as const;
 
-/** Stays at the top while the rows scroll, with each player's name over their column. */
-export function RowControls({
-  height,
-  names,
-  comparison,
-  filter,
-  order,
-  onFilter,
-  onOrder,
-}: Props): ReactNode {
-  const segments = ROW_FILTERS.map((value) => {
-    const counted = value === "all" ? "total" : value;
-    const count = comparison.skillTally[counted] + comparison.bossTally[counted];
-    return { value, count, label: t(`rivalry.filters.${value}`), testID: `filter-${value}` };
-  });
-  const nextOrder = ROW_ORDERS[ROW_ORDERS.indexOf(order) + 1] ?? ROW_ORDERS[0];
-  const orderName = t(`rivalry.orders.${order}`);
+export type RowChoice = { kind: (typeof ROW_KINDS)[number]; filter: RowFilter; order: RowOrder };
+
+type Props = { contest: Contest; choice: RowChoice; onChange: (choice: RowChoice) => void };
+
+/** Which rows to list, with each player's name over their column. */
+export function RowControls({ contest, choice, onChange }: Props): ReactNode {
+  const { duel, basis, comparison, gains } = contest;
+  const tally = choice.kind === "skills" ? comparison.skillTally : comparison.bossTally;
+  const kinds = ROW_KINDS.map((value) => ({
+    value,
+    label: t(`game.${value}`),
+    testID: `rows-${value}`,
+  }));
+  const filters = ROW_FILTERS.map((value) => ({
+    value,
+    label:
+      duel.isMine || value === "all"
+        ? t(`rivalry.filters.${value}`)
+        : duel[FILTER_LEADERS[value]].name,
+    count: tally[value === "all" ? "total" : value],
+    testID: `filter-${value}`,
+  }));
+  const nextOrder = ROW_ORDERS[ROW_ORDERS.indexOf(choice.order) + 1] ?? ROW_ORDERS[0];
+  const order = t(`rivalry.orders.${choice.order}`);
   return (
-    <View style={[styles.controls, { height }]}>
+    <Column style={styles.controls}>
+      <Segments
+        label={t("rivalry.rows")}
+        segments={kinds}
+        value={choice.kind}
+        onChange={(kind) => onChange({ ...choice, kind })}
+      />
       <Segments
         label={t("rivalry.filter")}
-        segments={segments}
-        value={filter}
-        onChange={onFilter}
+        segments={filters}
+        value={choice.filter}
+        onChange={(filter) => onChange({ ...choice, filter })}
       />
       <Row space="xs">
-        <Txt kind="small" tone="gold" tight grow>
-          {names.me}
-        </Txt>
+        <SideName duel={duel} side="me" grow />
         <Touchable
           testID="row-order"
-          label={t("rivalry.orderSpoken", {
-            order: orderName,
-            next: t(`rivalry.orders.${nextOrder}`),
-          })}
-          onPress={() => onOrder(nextOrder)}
+          label={t("rivalry.orderSpoken", { order, next: t(`rivalry.orders.${nextOrder}`) })}
+          onPress={() => onChange({ ...choice, order: nextOrder })}
           style={styles.order}
         >
           <ArrowUpDown color={palette.quiet} size={14} />
           <Txt kind="small" tight>
-            {orderName}
+            {order}
           </Txt>
         </Touchable>
-        <Txt kind="small" tone="rival" align="right" tight grow>
-          {names.rival}
-        </Txt>
+        <SideName duel={duel} side="rival" grow />
       </Row>
-    </View>
+      {gains && (
+        <Txt kind="tiny" tone="quiet" align="center" style={styles.dates}>
+          {basis === "gains"
+            ? t("rivalry.gains.covered", { dates: datesText(gains.covered) })
+            : t("rivalry.trend.covered", { when: weekText(gains.covered) })}
+        </Txt>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { justifyContent: "flex-end", backgroundColor: palette.page },
+  dates: { marginTop: -gap.ms },
+  controls: { gap: 6 },
   order: { flexDirection: "row", alignItems: "center", gap: gap.xs },
 });

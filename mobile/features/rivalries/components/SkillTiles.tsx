@@ -1,0 +1,115 @@
+import { metricName, slugOf, type Metric, type SkillMetric } from "@rivalry/core/game";
+import { isUntouched, leaderOf, type ComparedRow } from "@rivalry/core/rivalry";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import type { ReactNode } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+
+import { SkillIcon } from "@/components/game/SkillIcon";
+import { EmptyCard } from "@/components/states/StateCard";
+import { useIsNarrow } from "@/components/ui/Screen";
+import { Touchable } from "@/components/ui/Touchable";
+import { Txt } from "@/components/ui/Txt";
+import { usePageWidth } from "@/components/ui/usePageWidth";
+import { corner, gap, palette } from "@/constants/theme";
+import { favourTone } from "@/features/scores";
+import { t } from "@/locales";
+import { short } from "@/locales/format";
+
+import { hasFlipped, type Contest } from "../utils/contest";
+import { describeGap } from "../utils/rowText";
+import { Gap } from "./Gap";
+
+/** The least that four tiles need, at the usual text size. */
+const FOUR_COLUMNS_PT = 288;
+/** About a tenth, as the last two digits of a colour. */
+export const WASH_ALPHA = "1A";
+
+type Props = { contest: Contest; onOpenRow: (metric: Metric) => void };
+
+/** The skills that get a tile. Among gains, those in which neither has gained are no news. */
+export function tiledSkills({ basis, comparison }: Contest): ComparedRow<SkillMetric>[] {
+  return comparison.skills.filter((row) => basis === "totals" || !isUntouched(row));
+}
+
+/** Every lead and gap at a glance. A screen reader skips it, since the rows below say it all. */
+export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
+  const isNarrow = useIsNarrow();
+  const pageWidth = usePageWidth();
+  const columns = pageWidth / useWindowDimensions().fontScale < FOUR_COLUMNS_PT ? 3 : 4;
+  const rows = tiledSkills(contest);
+  const idleCount = contest.comparison.skills.length - rows.length;
+  if (rows.length === 0)
+    return (
+      <EmptyCard
+        icon={Hourglass}
+        title={t("rivalry.gains.idleTitle")}
+        message={t("rivalry.gains.idle")}
+      />
+    );
+
+  // A hair under, so that rounding never pushes the last tile to the next line.
+  const width = (pageWidth + gap.xs) / columns - gap.xs - 0.1;
+  return (
+    <>
+      <View aria-hidden style={styles.grid}>
+        {rows.map((row) => (
+          <Tile
+            key={row.key}
+            contest={contest}
+            row={row}
+            width={width}
+            isNarrow={isNarrow}
+            onOpenRow={onOpenRow}
+          />
+        ))}
+      </View>
+      {idleCount > 0 && (
+        <Txt kind="small" tone="quiet" align="center">
+          {t("rivalry.gains.rest", { count: idleCount })}
+        </Txt>
+      )}
+    </>
+  );
+}
+
+type TileProps = Props & { row: ComparedRow<SkillMetric>; width: number; isNarrow: boolean };
+
+function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNode {
+  const { duel, basis } = contest;
+  const color = palette[favourTone(duel, leaderOf(row.gap))];
+  const isFlipped = hasFlipped(contest, row);
+  return (
+    <Touchable
+      testID={`duel-tile-${slugOf(row.key)}`}
+      tabIndex={-1}
+      label={`${metricName(row)}: ${describeGap(duel, row, basis)}`}
+      onPress={() => onOpenRow(row)}
+      style={[styles.tile, { width, backgroundColor: color + WASH_ALPHA }]}
+    >
+      {isFlipped && <View testID="flip-mark" style={[styles.flipped, { borderColor: color }]} />}
+      <View style={[styles.figure, !isNarrow && styles.roomy]}>
+        <SkillIcon skill={row.key} size={isNarrow ? 12 : 16} />
+        <Gap duel={duel} gap={row.gap} kind={isNarrow ? "small" : "label"}>
+          {row.gap === 0 ? t("rivalry.even") : short(Math.abs(row.gap))}
+        </Gap>
+      </View>
+      <Txt kind="tiny" tone="quiet" tight adjustsFontSizeToFit>
+        {row.isApproximate ? `≈ ${metricName(row)}` : metricName(row)}
+      </Txt>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: gap.xs },
+  tile: {
+    minHeight: 52,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 1,
+    borderRadius: corner.small,
+  },
+  figure: { flexDirection: "row", alignItems: "center", gap: 2 },
+  roomy: { gap: gap.xs },
+  flipped: { position: "absolute", inset: 0, borderWidth: 2, borderRadius: corner.small },
+});

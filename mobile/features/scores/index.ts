@@ -1,0 +1,7 @@
+// Apart from the rivalry screens, so that Home can show a score without loading them.
+export { RivalryLine } from "./components/RivalryLine";
+export { useDuel, type Duel } from "./hooks/useDuel";
+export { useGains, useWeekScore, type Gains } from "./hooks/useGains";
+export { useRivalries } from "./hooks/useRivalries";
+export { scoreText, summaryText, weekText, type Basis } from "./utils/scoreText";
+export { favourTone, sideTone } from "./utils/tones";
