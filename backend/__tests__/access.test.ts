@@ -18,6 +18,7 @@ const ROUTES = {
   "POST /auth/provider": [HIDDEN, HIDDEN],
   "GET /challenges/{id}": ["200", "200"],
   "POST /challenges/{id}/accept": [OUT, "409 challengeUsed"],
+  "PUT /challenges/{id}/name": [OUT, HIDDEN],
   "DELETE /challenges/{id}": [OUT, HIDDEN],
   "POST /challenges": [OUT, "201"],
   "GET /challenges": [OUT, "200"],

@@ -1,4 +1,4 @@
-import { MAX_LIVE_CHALLENGES, partnershipOf, sharedStateSchema } from "@rivalry/core/api";
+import { MAX_LIVE_CHALLENGES, sidesOf, sharedStateSchema } from "@rivalry/core/api";
 import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { describe, expect, it } from "vitest";
 
@@ -31,16 +31,20 @@ describe.each(DATABASES)("challenges on %s", (database) => {
     expect(await stranger().ok(read)).toEqual(preview);
     expect(await heron.ok(read)).toEqual(preview);
     expect(await accept(heron, HERON)).toBe("200");
-    expect(await pike.ok(read)).toEqual({ ...preview, status: "accepted" });
+    expect(await pike.ok(read)).toEqual({
+      ...preview,
+      challengerPlayerName: "",
+      status: "accepted",
+    });
   });
 
   it("makes partners of both, and is gone for a third user", async () => {
     const { otter, heron, pike, accept } = await withLink();
     await accept(heron, HERON);
-    expect((await polled(otter)).map(partnershipOf)).toMatchObject([
+    expect((await polled(otter)).map(sidesOf)).toMatchObject([
       { myName: OTTER, partnerName: HERON },
     ]);
-    expect((await polled(heron)).map(partnershipOf)).toMatchObject([
+    expect((await polled(heron)).map(sidesOf)).toMatchObject([
       { myName: HERON, partnerName: OTTER },
     ]);
     expect(await accept(pike, PIKE)).toBe("409 challengeUsed");
@@ -65,10 +69,10 @@ describe.each(DATABASES)("challenges on %s", (database) => {
 
   it("expires, and leaves the poll a month later", async () => {
     const { otter, heron, accept, advanceClock } = await withLink();
-    advanceClock(7 * DAY_MS);
+    await advanceClock(7 * DAY_MS);
     expect(await accept(heron, HERON)).toBe("410 challengeExpired");
     expect(await polled(otter)).toMatchObject([{ status: "expired" }]);
-    advanceClock(30 * DAY_MS);
+    await advanceClock(30 * DAY_MS);
     expect(await polled(otter)).toEqual([]);
     expect(await accept(heron, HERON)).toBe("410 challengeExpired");
   });
@@ -79,15 +83,39 @@ describe.each(DATABASES)("challenges on %s", (database) => {
     expect(await accept(heron, HERON)).toBe("410 challengeRevoked");
   });
 
-  it.each(["otter", "heron"])("keeps a partnership until %s ends it", async (who) => {
+  it("is not revoked once it has been accepted, if the caller meant only an open one", async () => {
+    const { otter, heron, link, accept } = await withLink();
+    const revoke = ({ id }) => outcomeOf(otter, `DELETE /challenges/${id}?onlyIfOpen=true`);
+    await accept(heron, HERON);
+    expect(await revoke(link)).toBe("409 challengeUsed");
+    expect(await polled(heron)).toMatchObject([{ endedAt: null }]);
+    expect(await revoke(await otter.ok("POST /challenges", { playerName: OTTER }))).toBe("204");
+  });
+
+  it("lets each party rename their own player, but not to the other's", async () => {
+    const { otter, heron, link, accept } = await withLink();
+    const rename = (user, playerName) =>
+      outcomeOf(user, `PUT /challenges/${link.id}/name`, { playerName });
+    expect(await rename(otter, "Fern Otter")).toBe("200");
+    await accept(heron, HERON);
+    expect(await rename(heron, "fern_otter")).toBe("422 samePlayer");
+    expect(await rename(heron, "Zinc Heron")).toBe("200");
+    expect((await polled(otter)).map(sidesOf)).toMatchObject([
+      { myName: "Fern Otter", partnerName: "Zinc Heron" },
+    ]);
+    await otter.ok(`DELETE /challenges/${link.id}`);
+    expect(await rename(heron, HERON)).toBe("410 partnershipEnded");
+  });
+
+  it.each(["otter", "heron"])("stays accepted until %s ends it", async (who) => {
     const world = await withLink();
     await world.accept(world.heron, HERON);
-    world.advanceClock(60 * DAY_MS);
-    expect((await polled(world.otter)).map(partnershipOf)).toMatchObject([{ myName: OTTER }]);
+    await world.advanceClock(60 * DAY_MS);
+    expect((await polled(world.otter)).map(sidesOf)).toMatchObject([{ myName: OTTER }]);
 
     await world[who].ok(`DELETE /challenges/${world.link.id}`);
     for (const user of [world.otter, world.heron]) {
-      expect((await polled(user)).map(partnershipOf)).toEqual([null]);
+      expect((await polled(user)).map(sidesOf)).toEqual([null]);
     }
     expect(await world.accept(world.pike, PIKE)).toBe("409 challengeUsed");
   });
@@ -112,7 +140,7 @@ describe.each(DATABASES)("challenges on %s", (database) => {
     const all = await allPages(heron, "GET /challenges?limit=7");
     expect(new Set(all.map(({ id }) => id)).size).toBe(MAX_LIVE_CHALLENGES);
     expect(await polled(heron)).toEqual(all.slice(0, 100));
-    advanceClock(7 * DAY_MS + MINUTE_MS);
+    await advanceClock(7 * DAY_MS + MINUTE_MS);
     expect(await make()).toBe("201");
   });
 });

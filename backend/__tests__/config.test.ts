@@ -8,6 +8,7 @@ const PRODUCTION = {
   SMTP_URL: "smtps://user:password@mail.test",
   MAIL_FROM: "Rivalry Tracker <codes@rivals.test>",
   PUBLIC_URL: "https://rivals.test",
+  TRUST_PROXY: "loopback",
 };
 
 describe("the settings", () => {
@@ -27,6 +28,10 @@ describe("the settings", () => {
     expect(readConfig({ ...PRODUCTION, WEB_APP: "on" }).WEB_APP).toBe(true);
   });
 
+  it("let an operator say that no proxy is to be believed", () => {
+    expect(readConfig({ ...PRODUCTION, TRUST_PROXY: "none" }).TRUST_PROXY).toEqual([]);
+  });
+
   it.each([
     ["SECRET_KEY", ""],
     ["SECRET_KEY", "too-brief"],
@@ -37,6 +42,8 @@ describe("the settings", () => {
     ["PORT", "eighty"],
     ["DATABASE_URL", "mysql://user:password@db.test"],
     ["OIDC_ISSUER", "https://id.test"],
+    ["OIDC_IOS_CLIENT_ID", "for-ios"],
+    ["TRUST_PROXY", ""],
     ["TRUST_PROXY", "true"],
     ["WEB_APP", "perhaps"],
   ])("refuse %s=%s by name, without quoting it", (name, value) => {

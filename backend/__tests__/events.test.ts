@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from "@rivalry/core/time";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { allPages, levelUp, outcomeOf, partnerUp } from "./support/client.ts";
+import { allPages, levelUp, outcomeOf, partnerUp, times } from "./support/client.ts";
 import { DATABASES, HERON, OTTER, PIKE, startWorld } from "./support/world.ts";
 
 const upload = async (user, ...events) => (await user.ok("POST /events", { events })).stored;
@@ -14,11 +14,11 @@ describe.each(DATABASES)("the shared feed on %s", (database) => {
   async function withPartners() {
     const world = await startWorld(database);
     const pair = await world.partners();
-    world.advanceClock(HOUR_MS);
+    await world.advanceClock(HOUR_MS);
     return { ...world, ...pair, since: pair.challenge.acceptedAt };
   }
 
-  it("shows partners each other's events, newest first, until the partnership ends", async () => {
+  it("shows partners each other's events, newest first, until their challenge is ended", async () => {
     const { otter, heron, since, challengeId } = await withPartners();
     const [older, newer] = [levelUp(OTTER, 70, since), levelUp(HERON, 50, since + 1)];
     await upload(otter, older);
@@ -59,6 +59,30 @@ describe.each(DATABASES)("the shared feed on %s", (database) => {
     expect(await feed(heron)).toEqual([event.id]);
   });
 
+  it("passes on no free text as a skill's name", async () => {
+    const { otter, heron, now } = await withPartners();
+    const total = { ...levelUp(OTTER, 1_500, now()), type: "milestone", skillKey: "overall" };
+    expect(
+      await upload(otter, { ...levelUp(OTTER, 70, now()), skillKey: "buy cheap gold" }, total),
+    ).toBe(1);
+    expect(await feed(heron)).toEqual([total.id]);
+  });
+
+  it("keeps a renamed player's events in the feed, once each", async () => {
+    const { otter, heron, user, challengeId, now } = await withPartners();
+    await partnerUp(otter, "Fern Otter", await user(), PIKE);
+    await upload(
+      otter,
+      levelUp(OTTER, 70, now() - 1),
+      levelUp(OTTER, 71, now()),
+      levelUp("Fern Otter", 71, now()),
+    );
+    await otter.ok(`PUT /challenges/${challengeId}/name`, { playerName: "Fern Otter" });
+    expect((await heron.ok("GET /events")).items).toMatchObject(
+      [71, 70].map((value) => ({ playerName: "Fern Otter", value })),
+    );
+  });
+
   it("dates an event from the future at its arrival", async () => {
     const { otter, heron, now } = await withPartners();
     await upload(otter, levelUp(OTTER, 70, now() + DAY_MS));
@@ -66,24 +90,32 @@ describe.each(DATABASES)("the shared feed on %s", (database) => {
   });
 
   it("pages every event exactly once and in order, whatever their dates share", async () => {
-    const { partners, advanceClock } = await startWorld(database);
-    const offsets = fc.array(fc.nat(3), { minLength: 1, maxLength: 12 });
+    const { user, setClock, advanceClock, now } = await startWorld(database);
+    setClock(Date.now());
+    const offsets = fc.array(fc.nat(5), { minLength: 1, maxLength: 12 });
+    const everyones = fc.array(offsets, { minLength: 2, maxLength: 9, size: "max" });
     const limits = fc.integer({ min: 1, max: 9 });
-    const property = fc.asyncProperty(offsets, offsets, limits, async (mine, theirs, limit) => {
-      const { otter, heron, challenge } = await partners();
-      advanceClock(10);
-      const eventsOf = (name, list) =>
-        list.map((offset, index) => levelUp(name, index + 2, challenge.acceptedAt + offset));
-      await upload(otter, ...eventsOf(OTTER, mine));
-      await upload(heron, ...eventsOf(HERON, theirs));
+    const property = fc.asyncProperty(everyones, limits, async (lists, limit) => {
+      const [since, users] = [now(), await times(lists.length, user)];
+      const [reader, ...partners] = users;
+      await times(partners.length, (at) =>
+        partnerUp(reader, "User 0", partners[at], `User ${at + 1}`),
+      );
+      await advanceClock(10);
+      await times(users.length, (at) =>
+        upload(
+          users[at],
+          ...lists[at].map((offset, index) => levelUp(`User ${at}`, index + 2, since + offset)),
+        ),
+      );
 
-      const seen = await allPages(otter, `GET /events?limit=${limit}`);
+      const seen = await allPages(reader, `GET /events?limit=${limit}`);
       expect(new Set(seen.map(({ id }) => id)).size).toBe(seen.length);
-      expect(seen.map(({ occurredAt }) => occurredAt - challenge.acceptedAt)).toEqual(
-        [...mine, ...theirs].sort().reverse(),
+      expect(seen.map(({ occurredAt }) => occurredAt - since)).toEqual(
+        lists.flat().sort().reverse(),
       );
     });
-    await fc.assert(property, { numRuns: 12 });
+    await fc.assert(property, { numRuns: 20 });
   });
 
   it("merges the feeds of as many partners as a user may have", async () => {

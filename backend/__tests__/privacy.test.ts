@@ -1,9 +1,22 @@
-import { partnershipOf } from "@rivalry/core/api";
+import { readFileSync, readdirSync } from "node:fs";
+import { join } from "node:path";
+
+import { sidesOf } from "@rivalry/core/api";
+import { DAY_MS } from "@rivalry/core/time";
 import { startProvider } from "@rivalry/testing/oidc";
 import { describe, expect, it } from "vitest";
 
+import { sweepExpired } from "../src/services/sweep.ts";
 import { TERMS, levelUp, outcomeOf, partnerUp } from "./support/client.ts";
-import { DATABASES, HERON, OTTER, PIKE, closedAfterTest, startWorld } from "./support/world.ts";
+import {
+  DATABASES,
+  HERON,
+  OTTER,
+  PIKE,
+  closedAfterTest,
+  startWorld,
+  tempFolder,
+} from "./support/world.ts";
 
 describe.each(DATABASES)("privacy on %s", (database) => {
   it("leaves no row that refers to a deleted user, and their accepted link stays used", async () => {
@@ -36,7 +49,7 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     expect(await outcomeOf(pike, ...reuse)).toBe("409 challengeUsed");
 
     const { challenges, races } = await otter.ok("GET /me/shared");
-    expect([challenges.items.map(partnershipOf), races.items]).toEqual([[null], []]);
+    expect([challenges.items.map(sidesOf), races.items]).toEqual([[null], []]);
     expect((await otter.ok("GET /events")).items).toMatchObject([{ playerName: OTTER }]);
     const returned = await (await signIn("heron@example.test")).ok("GET /me/shared");
     expect(returned.userId).not.toBe(accepted.acceptedByUserId);
@@ -60,6 +73,34 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     expect(logs).toEqual([]);
   });
 
+  it("clears a challenge 30 days after its end, with what only it was keeping", async () => {
+    const { user, stranger, now, dump, context, advanceClock } = await startWorld(database);
+    const [otter, heron, pike] = [await user(), await user(), await user()];
+    const ended = await partnerUp(otter, OTTER, heron, HERON);
+    const kept = await partnerUp(otter, OTTER, pike, PIKE);
+    const expired = await heron.ok("POST /challenges", { playerName: HERON });
+    await otter.ok("POST /races", { ...TERMS, challengeId: ended.id });
+    await heron.ok("POST /events", { events: [levelUp(HERON, 70, now())] });
+    await otter.ok("POST /events", { events: [levelUp(OTTER, 50, now())] });
+    await advanceClock(7 * DAY_MS);
+    await otter.ok(`DELETE /challenges/${ended.id}`);
+    for (const { id } of [ended, expired]) {
+      expect(await stranger().ok(`GET /challenges/${id}`)).toMatchObject({
+        challengerPlayerName: "",
+      });
+    }
+    const sweptAfter = async (days) => {
+      await advanceClock(days * DAY_MS);
+      await sweepExpired(context);
+      return dump();
+    };
+
+    expect((await sweptAfter(29)).challenges).toHaveLength(3);
+    const rows = await sweptAfter(1);
+    expect(rows).toMatchObject({ challenges: [{ id: kept.id }], events: [{ playerName: OTTER }] });
+    expect(JSON.stringify(rows)).not.toMatch(/tin heron/i);
+  });
+
   it("holds no address, code or token in the database or the log", async () => {
     const provider = closedAfterTest(await startProvider());
     const { signIn, stranger, inbox, dump, logs } = await startWorld(database, {
@@ -70,7 +111,7 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     await device.ok("POST /auth/otp/request", { email: "heron@example.test" });
     inbox.refused.add("pike@example.test");
     const unsent = await device.call("POST /auth/otp/request", { email: "pike@example.test" });
-    expect(unsent.outcome).toBe("503 unavailable");
+    expect(unsent.outcome).toBe("422 mailRefused");
     const [used, unused] = [
       await device.ok("GET /auth/provider"),
       await device.ok("GET /auth/provider"),
@@ -86,4 +127,35 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     }
     expect(kept).not.toMatch(new RegExp(`\\b${inbox.codeFor("heron@example.test")}\\b`));
   });
+});
+
+it("leaves no deleted user's name in the SQLite file or its log", async () => {
+  const folder = tempFolder();
+  const database = { sqliteFile: join(folder, "rivalry.sqlite") };
+  const { user, now, setMining, advanceClock } = await startWorld("SQLite", { database });
+  const pairs = [];
+  for (let index = 0; index < 40; index++) {
+    const pair = { stayer: await user(), leaver: await user(), name: `Leaver ${index}` };
+    const sides = [
+      [pair.stayer, OTTER],
+      [pair.leaver, pair.name],
+    ];
+    const { id: challengeId } = await partnerUp(...(index % 2 ? sides : sides.reverse()).flat());
+    setMining(pair.name, 1_000);
+    await pair.stayer.ok("POST /races", { ...TERMS, challengeId });
+    for (const [uploader, name] of sides) {
+      const events = Array.from({ length: 30 }, (_, level) => levelUp(name, level + 2, now()));
+      await uploader.ok("POST /events", { events });
+    }
+    pairs.push(pair);
+  }
+  await advanceClock(DAY_MS);
+  const namesOnDisk = () =>
+    readdirSync(folder).flatMap(
+      (file) => readFileSync(join(folder, file), "latin1").match(/leaver ?\d+/gi) ?? [],
+    );
+  expect(namesOnDisk()).toContain("Leaver 0");
+
+  for (const { leaver } of pairs) await leaver.ok("DELETE /me");
+  expect(namesOnDisk()).toEqual([]);
 });

@@ -1,18 +1,15 @@
-import { join } from "node:path";
+import { existsSync } from "node:fs";
 
-import { HiscoresStandIn } from "@rivalry/testing/hiscores";
-import { serveHiscores } from "@rivalry/testing/hiscoresServer";
 import { startInbox } from "@rivalry/testing/inbox";
-import { startCluster } from "@rivalry/testing/postgres";
-import { startServerProcess } from "@rivalry/testing/serverProcess";
-import { beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
+import { PGBOUNCER, startCluster, startPgBouncer } from "@rivalry/testing/postgres";
+import { buildStats } from "@rivalry/testing/stats";
+import { describe, expect, it, vi } from "vitest";
 
-import { bundleServer } from "../../scripts/lib/bundle.js";
-import { keptSecret } from "../src/dataDir.ts";
-import { openDatabase } from "../src/db/open.ts";
-import { keyedHash } from "../src/services/secrets.ts";
-import { startSession } from "../src/services/sessions.ts";
+import { START_XP, populate } from "../../bench/server/population.ts";
 import { TERMS, outcomeOf, partnerUp, phone, tally, times } from "./support/client.ts";
+import { startProxy } from "./support/proxy.ts";
+import { holdReplies } from "./support/race.ts";
+import { site } from "./support/site.ts";
 import {
   DATABASES,
   HERON,
@@ -20,42 +17,10 @@ import {
   POSTGRES_URL,
   closedAfterTest,
   emptyPostgres,
-  tempFolder,
 } from "./support/world.ts";
 
 vi.setConfig({ testTimeout: 240_000 });
 const PATIENCE_MS = 30_000;
-
-// These run the file that the package ships.
-let bundle;
-beforeAll(async () => void (bundle = await bundleServer()), 120_000);
-
-/** One database, and any number of server processes on it. */
-async function site(DATABASE_URL?) {
-  const hiscores = new HiscoresStandIn();
-  const HISCORES_URL = closedAfterTest(await serveHiscores(hiscores)).url;
-  const DATA_DIR = tempFolder();
-  async function withDatabase(work) {
-    const sqliteFile = join(DATA_DIR, "rivalry.sqlite");
-    const db = await openDatabase(DATABASE_URL ? { postgresUrl: DATABASE_URL } : { sqliteFile });
-    return work(db).finally(() => db.destroy());
-  }
-  return {
-    hiscores,
-    withDatabase,
-    async launch(env = {}) {
-      const settings = { HISCORES_URL, DATA_DIR, DATABASE_URL, TRUST_PROXY: "loopback", ...env };
-      const server = await startServerProcess([bundle], settings);
-      onTestFinished(() => server.stop("SIGKILL"));
-      return server;
-    },
-    tokens: (count) =>
-      withDatabase((db) => {
-        const context = { db, now: Date.now, hash: keyedHash(keptSecret(DATA_DIR)) };
-        return times(count, async (index) => (await startSession(context, `user ${index}`)).token);
-      }),
-  };
-}
 
 describe.each(DATABASES)("server processes on %s", (database) => {
   const emptySite = async () => site(database === "PostgreSQL" ? await emptyPostgres() : undefined);
@@ -79,8 +44,9 @@ describe.each(DATABASES)("server processes on %s", (database) => {
     const inbox = closedAfterTest(await startInbox());
     const { launch } = await emptySite();
     const servers = await times(2, () => launch(inbox.env));
-    const post = (index, step, body) =>
-      outcomeOf(phone(servers[index % 2].url), `POST /auth/otp/${step}`, body);
+    const client = { "X-Forwarded-For": "10.200.0.1" };
+    const post = async (index, step, body) =>
+      (await phone(servers[index % 2].url).call(`POST /auth/otp/${step}`, body, client)).outcome;
     const asked = await times(8, (index) => post(index, "request", { email: "a@example.test" }));
     expect(tally(asked)).toEqual({ 204: 5, "429 rateLimited": 3 });
 
@@ -91,6 +57,65 @@ describe.each(DATABASES)("server processes on %s", (database) => {
       post(index, "verify", { email, code: code === "000000" ? "111111" : "000000" }),
     );
     expect(await post(1, "verify", { email, code })).toBe("401 wrongCode");
+  });
+
+  it("share 1,000 due races, and read and judge each once", async () => {
+    const { launch, withDatabase, hiscores } = await emptySite();
+    const users = await withDatabase((db) => populate(db, "secret", 2_000));
+    // Of the ring of races every second one is kept, so that each name is in one race.
+    const dropped = users.filter((_user, index) => index % 2).map(({ raceId }) => raceId);
+    users.forEach(({ name }, index) =>
+      hiscores.set(name, buildStats({ xp: { mining: START_XP + (index % 2) * 100_000 } })),
+    );
+    hiscores.delayMs = () => 10;
+    const servers = await times(2, () => launch());
+
+    const winners = await withDatabase(async (db) => {
+      await db.deleteFrom("races").where("id", "in", dropped).execute();
+      const { release, untilHeld } = holdReplies(hiscores);
+      await db.updateTable("races").set({ dueAt: Date.now() }).execute();
+      // Five requests each: both processes have taken work.
+      await untilHeld(10);
+      release();
+      const open = db.selectFrom("races").select("id").where("dueAt", "is not", null);
+      await vi.waitUntil(async () => !(await open.executeTakeFirst()), {
+        timeout: 200_000,
+        interval: 250,
+      });
+      const races = await db.selectFrom("races").select("state").execute();
+      return races.map(({ state }) => JSON.parse(state).winnerName);
+    });
+    expect(new Set(winners)).toEqual(
+      new Set(users.filter((_user, index) => index % 2).map(({ name }) => name)),
+    );
+    expect(hiscores.requests).toHaveLength(2_000);
+    expect(hiscores.mostAtOnce).toBe(10);
+    for (const server of servers) expect(server.output()).not.toContain("cause");
+  });
+
+  it("take over a race from one that was killed while reading it", async () => {
+    const { launch, tokens, withDatabase, hiscores } = await emptySite();
+    const killed = await launch();
+    const [otter, heron] = (await tokens(2)).map((token) => phone(killed.url, token));
+    const { id: challengeId } = await partnerUp(otter, OTTER, heron, HERON);
+    hiscores.set(OTTER, buildStats()).set(HERON, buildStats());
+    const { release, untilHeld } = holdReplies(hiscores);
+    void otter.call("POST /races", { ...TERMS, challengeId }).catch(() => null);
+    await untilHeld(2);
+    await killed.stop("SIGKILL");
+    release();
+
+    // A process has no clock to move, so the claim is made a minute older.
+    await withDatabase((db) =>
+      db
+        .updateTable("races")
+        .set((race) => ({ nextJudgeAt: race("nextJudgeAt", "-", 60_000) }))
+        .execute(),
+    );
+    const user = phone((await launch()).url, otter.token);
+    await expect
+      .poll(() => user.ok("GET /races"), { timeout: PATIENCE_MS })
+      .toMatchObject({ items: [{ status: "active" }] });
   });
 
   it("lose nothing that was acknowledged, through twenty kills under writes", async () => {
@@ -146,8 +171,8 @@ it("prints the code without the address where no mail sender is set, and remembe
 
 it("refuses to start in production without its settings", async () => {
   const { launch } = await site();
-  await expect(launch({ NODE_ENV: "production" })).rejects.toThrow(
-    /SECRET_KEY.*SMTP_URL.*PUBLIC_URL/s,
+  await expect(launch({ NODE_ENV: "production", TRUST_PROXY: "" })).rejects.toThrow(
+    /SECRET_KEY.*SMTP_URL.*PUBLIC_URL.*TRUST_PROXY/s,
   );
 });
 
@@ -176,3 +201,41 @@ it.runIf(POSTGRES_URL)("outlives a crash and restart of PostgreSQL under writes"
   for (const id of acknowledged) await phone(url).ok(`GET /challenges/${id}`);
   expect(await outcomeOf(users[0], "POST /challenges", { playerName: OTTER })).toBe("201");
 });
+
+it.runIf(POSTGRES_URL)(
+  "gives up on silent PostgreSQL connections, recovers, and still stops",
+  async () => {
+    const proxy = closedAfterTest(await startProxy(await emptyPostgres()));
+    const { launch, tokens } = await site(proxy.url);
+    const server = await launch();
+    const user = phone(server.url, (await tokens(1))[0]);
+    const write = () => outcomeOf(user, "POST /challenges", { playerName: OTTER });
+    expect(await write()).toBe("201");
+
+    proxy.silence();
+    expect(await times(10, write)).toContain("503 unavailable");
+    await expect.poll(write, { timeout: PATIENCE_MS }).toBe("201");
+
+    await times(10, write);
+    proxy.silence();
+    const underWay = write().catch(() => null);
+    expect(await server.stop("SIGTERM")).toBe(0);
+    await underWay;
+  },
+);
+
+it.runIf(POSTGRES_URL && existsSync(PGBOUNCER)).each(["session", "transaction"])(
+  "migrates and judges through PgBouncer with %s pooling",
+  async (poolMode) => {
+    const cluster = closedAfterTest(await startCluster());
+    const bouncer = closedAfterTest(await startPgBouncer(cluster.url, poolMode));
+    const { launch, tokens, hiscores } = await site(bouncer.url);
+    hiscores.set(OTTER, buildStats()).set(HERON, buildStats());
+    const { url } = await launch();
+    const [otter, heron] = (await tokens(2)).map((token) => phone(url, token));
+    const { id: challengeId } = await partnerUp(otter, OTTER, heron, HERON);
+    expect(await otter.ok("POST /races", { ...TERMS, challengeId })).toMatchObject({
+      status: "active",
+    });
+  },
+);

@@ -6,9 +6,9 @@ import { outcomeOf, phone } from "./support/client.ts";
 import { DATABASES, closedAfterTest, startWorld } from "./support/world.ts";
 
 describe.each(DATABASES)("sign-in by provider on %s", (database) => {
-  async function withProvider() {
+  async function withProvider(env = {}) {
     const provider = closedAfterTest(await startProvider());
-    const world = await startWorld(database, { env: provider.env });
+    const world = await startWorld(database, { env: { ...provider.env, ...env } });
     const device = world.stranger();
     const newNonce = async () => (await device.ok("GET /auth/provider")).nonce;
     return {
@@ -50,6 +50,14 @@ describe.each(DATABASES)("sign-in by provider on %s", (database) => {
     expect(await userIdOf("heron")).not.toBe(first);
   });
 
+  it("offers a phone platform its own client id, and takes tokens made for it", async () => {
+    const { device, tokenWith, present } = await withProvider({ OIDC_IOS_CLIENT_ID: "for-ios" });
+    expect((await device.ok("GET /auth/provider")).nativeClientIds).toEqual({ ios: "for-ios" });
+    expect(await present(await tokenWith({ aud: "for-ios" }))).toBe("200");
+    expect(await present(await tokenWith())).toBe("200");
+    expect(await device.ok("GET /provider-return")).toContain("Go back to the app");
+  });
+
   it("refuses a token with a wrong or missing claim", async () => {
     const { tokenWith, present } = await withProvider();
     const faults = [
@@ -87,7 +95,7 @@ describe.each(DATABASES)("sign-in by provider on %s", (database) => {
     const { tokenWith, present, advanceClock } = await withProvider();
     const [first, second] = [await tokenWith(), await tokenWith()];
     expect([await present(first), await present(first)]).toEqual(["200", "401 providerRefused"]);
-    advanceClock(10 * MINUTE_MS);
+    await advanceClock(10 * MINUTE_MS);
     expect(await present(second)).toBe("401 providerRefused");
   });
 

@@ -1,17 +1,17 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { TABLE_PATHS, createHttpSource } from "@rivalry/core/hiscores";
-import { DAY_MS } from "@rivalry/core/time";
+import { createHttpSource } from "@rivalry/core/hiscores";
+import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { buildStats } from "@rivalry/testing/stats";
 import { describe, expect, it } from "vitest";
 
 import { outcomeOf } from "./support/client.ts";
+import { relayed } from "./support/race.ts";
 import { HERON, OTTER, startWorld, tempFolder } from "./support/world.ts";
 
 const PAGE = "<!doctype html><title>The app</title>";
 const SCRIPT = `/js/entry-${"0123456789abcdef".repeat(2)}.js`;
-const relayed = (name) => `GET /hiscores${TABLE_PATHS.main}?player=${encodeURIComponent(name)}`;
 
 function withBuild(env = {}) {
   const webRoot = join(tempFolder(), "dist");
@@ -61,7 +61,7 @@ describe("the browser build", () => {
 
 describe("the relay", () => {
   it("gives the app's source what the hiscores would, and logs and stores nothing", async () => {
-    const { url, hiscores, logs, dump } = await startWorld();
+    const { url, hiscores, logs, dump, advanceClock } = await startWorld();
     const get = async (address) => {
       const reply = await fetch(address);
       const [body, retryAfter] = [await reply.text(), reply.headers.get("Retry-After")];
@@ -74,13 +74,16 @@ describe("the relay", () => {
     expect(await lookUp(HERON, "ironman")).toEqual({ kind: "found", stats, table: "ironman" });
     expect(await lookUp(HERON, "main")).toEqual({ kind: "notFound" });
 
-    hiscores.failAll({ status: 429, retryAfter: "30" });
-    expect(await lookUp(OTTER, "main")).toEqual({ kind: "rateLimited", retryAfterMs: 30_000 });
     for (const fault of ["html", { status: 503 }, { status: 302 }]) {
       hiscores.failAll(fault);
+      await advanceClock(MINUTE_MS);
       expect(await lookUp(OTTER, "main")).toEqual({ kind: "error" });
     }
     expect([logs, Object.values(await dump()).flat()]).toEqual([[], []]);
+
+    await advanceClock(MINUTE_MS);
+    hiscores.failAll({ status: 429, retryAfter: "30" });
+    expect(await lookUp(OTTER, "main")).toEqual({ kind: "rateLimited", retryAfterMs: 30_000 });
   });
 
   it("asks for valid names only", async () => {
@@ -101,7 +104,7 @@ describe("a challenge link without the browser build", () => {
     expect(page).toContain(`expires on ${new Date(expiresAt).getUTCDate()} `);
     expect(page).toContain(`<a href="rivalrytracker://challenge/${id}">Open in app</a>`);
 
-    advanceClock(7 * DAY_MS);
+    await advanceClock(7 * DAY_MS);
     expect(await stranger().ok(`GET /challenge/${id}`)).toContain(
       "Challenge expired, ask for a new one",
     );

@@ -8,21 +8,20 @@ import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zo
 import type { ZodType } from "zod";
 
 import type { Config } from "./config.ts";
-import { Refusal, answerError } from "./errors.ts";
+import { ApiError, handleError } from "./errors.ts";
 import { addHeaders, limitCalls } from "./protections.ts";
 import { VERSION } from "./release.ts";
 import { appLinksRouter } from "./routers/appLinks.ts";
 import { authRouter } from "./routers/auth.ts";
-import { challengePageRouter } from "./routers/challengePage.ts";
 import { challengesRouter } from "./routers/challenges.ts";
 import { eventsRouter } from "./routers/events.ts";
 import { healthRouter } from "./routers/health.ts";
+import { linkPagesRouter } from "./routers/linkPages.ts";
 import { meRouter } from "./routers/me.ts";
 import { racesRouter } from "./routers/races.ts";
 import { relayRouter } from "./routers/relay.ts";
-import { guardRoutes } from "./routers/router.ts";
+import { guardRoutes, type Services } from "./routers/router.ts";
 import { webAppRouter } from "./routers/webApp.ts";
-import type { Context } from "./services/context.ts";
 
 export type LogSink = { write: (line: string) => void };
 
@@ -33,10 +32,10 @@ export function createApp(config: Config, log: LogSink): FastifyInstance {
     logger: { level: "warn", stream: log },
     // Fastify's own lines hold the client's address and the URL.
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: config.TRUST_PROXY ?? false,
+    trustProxy: config.TRUST_PROXY?.length ? config.TRUST_PROXY : false,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 3 * API_TIMEOUT_MS,
-    frameworkErrors: answerError,
+    frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
   // Parsing drops whatever the schema does not list, and is quicker than the provider's encoding.
@@ -45,7 +44,7 @@ export function createApp(config: Config, log: LogSink): FastifyInstance {
       (data) =>
         JSON.stringify(schema.parse(data)),
   );
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(handleError);
   app.decorateRequest("userId", "");
 
   // Many clients label every request as JSON, even a DELETE with no body.
@@ -60,7 +59,7 @@ export function createApp(config: Config, log: LogSink): FastifyInstance {
 
 export async function addRoutes(
   app: FastifyInstance,
-  { config, context, webRoot }: { config: Config; context: Context; webRoot: string },
+  { config, services, webRoot }: { config: Config; services: Services; webRoot: string },
 ): Promise<void> {
   const hasWebApp = config.WEB_APP && existsSync(join(webRoot, "index.html"));
   await addHeaders(app, config);
@@ -73,19 +72,19 @@ export async function addRoutes(
     transform: jsonSchemaTransform,
   });
 
-  await app.register(healthRouter, { context });
+  await app.register(healthRouter, services);
   await app.register(appLinksRouter, { config });
   await app.register(async (api) => {
     await limitCalls(api);
-    api.addHook("onRequest", guardRoutes(context));
-    for (const router of API_ROUTERS) await api.register(router, { context });
-    if (!hasWebApp) await api.register(challengePageRouter, { context });
+    api.addHook("onRequest", guardRoutes(services.context));
+    for (const router of API_ROUTERS) await api.register(router, services);
+    if (!hasWebApp) await api.register(linkPagesRouter, services);
     api.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
   });
   if (config.WEB_APP) {
     await app.register(async (relay) => {
       await limitCalls(relay);
-      await relay.register(relayRouter, { upstream: config.HISCORES_URL });
+      await relay.register(relayRouter, services);
     });
   }
 
@@ -93,7 +92,7 @@ export async function addRoutes(
     await app.register(webAppRouter, { root: webRoot });
   } else {
     app.setNotFoundHandler(() => {
-      throw new Refusal("notFound");
+      throw new ApiError("notFound");
     });
   }
 }

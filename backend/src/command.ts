@@ -16,12 +16,14 @@ Serves Rivalry Tracker and its API. Settings come from the environment:
   SMTP_URL, MAIL_FROM          Mail for sign-in codes (they are printed here)
   SECRET_KEY                   Keys the stored hashes (generated)
   OIDC_ISSUER, OIDC_CLIENT_ID  A sign-in provider
-  TRUST_PROXY                  Proxies whose forwarded addresses count
+  OIDC_IOS_CLIENT_ID, OIDC_ANDROID_CLIENT_ID
+                               Its client ids for the phones, if they differ
+  TRUST_PROXY                  Proxies whose forwarded addresses count, or none
   WEB_APP                      on or off: the browser app (on; off in production)
   IOS_APP_ID                   For universal links
   ANDROID_PACKAGE, ANDROID_CERT_SHA256
                                For app links
-  NODE_ENV=production          Requires SECRET_KEY, SMTP_URL and an HTTPS PUBLIC_URL`;
+  NODE_ENV=production          Requires SECRET_KEY, SMTP_URL, TRUST_PROXY and an HTTPS PUBLIC_URL`;
 
 async function run(args: string[]): Promise<void> {
   const { values } = parseArgs({

@@ -24,11 +24,18 @@ const settingsSchema = z.object({
     .optional(),
   OIDC_ISSUER: webUrl.optional(),
   OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_IOS_CLIENT_ID: z.string().optional(),
+  OIDC_ANDROID_CLIENT_ID: z.string().optional(),
   TRUST_PROXY: listOf(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])], {
-      error: 'must list addresses, CIDR ranges, "loopback" or "uniquelocal"',
-    }),
-  ).optional(),
+    z.union(
+      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal", "none"])],
+      {
+        error: 'must be "none", or list addresses, CIDR ranges, "loopback" or "uniquelocal"',
+      },
+    ),
+  )
+    .transform((proxies) => proxies.filter((proxy) => proxy !== "none"))
+    .optional(),
   WEB_APP: z.stringbool({ error: 'must be "on" or "off"' }).optional(),
   IOS_APP_ID: z
     .string()
@@ -52,8 +59,12 @@ const SET_TOGETHER = [
   ["OIDC_ISSUER", "OIDC_CLIENT_ID"],
   ["ANDROID_PACKAGE", "ANDROID_CERT_SHA256"],
 ] as const;
+const NEED_A_PROVIDER = ["OIDC_IOS_CLIENT_ID", "OIDC_ANDROID_CLIENT_ID"] as const;
 const NEEDED_IN_PRODUCTION = ["SECRET_KEY", "SMTP_URL", "PUBLIC_URL"] as const;
 const HTTPS_IN_PRODUCTION = ["PUBLIC_URL", "OIDC_ISSUER"] as const;
+const NO_PROXY_CHOSEN =
+  "TRUST_PROXY: is required in production. Name the proxy in front of the server, or all users " +
+  'share its rate limit. Use "none" only if clients connect from their own addresses';
 
 /** Throws with what is wrong. It never quotes a value, since some are secret. */
 export function readConfig(env: Environment): Config {
@@ -68,9 +79,12 @@ export function readConfig(env: Environment): Config {
 }
 
 function unpaired(settings: Settings): string[] {
-  return SET_TOGETHER.filter(([one, other]) => !settings[one] !== !settings[other]).map(
-    ([one, other]) => `${one} and ${other}: must be set together`,
-  );
+  const halves = SET_TOGETHER.filter(([one, other]) => !settings[one] !== !settings[other]);
+  const strays = NEED_A_PROVIDER.filter((name) => settings[name] && !settings.OIDC_ISSUER);
+  return [
+    ...halves.map(([one, other]) => `${one} and ${other}: must be set together`),
+    ...strays.map((name) => `${name}: needs OIDC_ISSUER and OIDC_CLIENT_ID`),
+  ];
 }
 
 function unfitForProduction(settings: Settings): string[] {
@@ -78,6 +92,7 @@ function unfitForProduction(settings: Settings): string[] {
   const plain = HTTPS_IN_PRODUCTION.filter((name) => /^http:/i.test(settings[name] ?? ""));
   return [
     ...missing.map((name) => `${name}: is required in production`),
+    ...(settings.TRUST_PROXY ? [] : [NO_PROXY_CHOSEN]),
     ...plain.map((name) => `${name}: must be an https:// address in production`),
   ];
 }

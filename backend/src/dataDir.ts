@@ -9,7 +9,7 @@ export function dataFile(dataDir: string, name: string): string {
 }
 
 /** The secret of a server that was given none. Accounts are found by it, so it is made once. */
-export function keptSecret(dataDir: string): string {
+export function loadOrCreateSecret(dataDir: string): string {
   const file = dataFile(dataDir, "secret.key");
   if (!existsSync(file)) {
     // A link appears whole and never replaces, so processes that start together agree.

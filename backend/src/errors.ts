@@ -23,7 +23,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   ownChallenge: "This challenge is no longer available",
   challengeRevoked: "This challenge is no longer available",
   challengeExpired: "Challenge expired, ask for a new one",
-  tooManyChallenges: `At most ${MAX_LIVE_CHALLENGES} open challenges and partners are allowed`,
+  tooManyChallenges: `At most ${MAX_LIVE_CHALLENGES} open or accepted challenges are allowed`,
   tooManyRaces: `At most ${MAX_OPEN_RACES} open races are allowed`,
   tooManyEvents: `At most ${MAX_STORED_EVENTS} shared events are kept`,
   partnershipEnded: "This challenge has no partner",
@@ -41,7 +41,7 @@ const MESSAGES: Record<ErrorCode, string> = {
 type Details = { message?: string; retryAfterMs?: number; cause?: unknown };
 
 /** An answer other than success. Its message goes to the client. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly retryAfterMs: number | undefined;
 
@@ -56,12 +56,12 @@ export function errorReply(code: ErrorCode, message = MESSAGES[code]): ErrorRepl
   return { error: { code, message } };
 }
 
-export function answerError(
-  error: FastifyError | Refusal,
+export function handleError(
+  error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message, retryAfterMs, cause } = asRefusal(error);
+  const { code, message, retryAfterMs, cause } = toApiError(error);
   if (cause) {
     // The route's pattern, never the URL, which can hold a name or a challenge's id.
     request.log.error({ route: request.routeOptions.url, cause: describeCause(cause) }, message);
@@ -75,13 +75,13 @@ export function describeCause(cause: unknown): string {
   return (cause instanceof Error && cause.stack) || String(cause);
 }
 
-function asRefusal(error: FastifyError | Refusal): Refusal {
-  if (error instanceof Refusal) return error;
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
   // An id of the wrong shape names nothing.
-  if (error.validationContext === "params") return new Refusal("notFound");
-  if (error.statusCode === ERROR_STATUS.tooLarge) return new Refusal("tooLarge");
+  if (error.validationContext === "params") return new ApiError("notFound");
+  if (error.statusCode === ERROR_STATUS.tooLarge) return new ApiError("tooLarge");
   if (error.statusCode !== undefined && error.statusCode < ERROR_STATUS.internal) {
-    return new Refusal("invalidRequest", { message: error.message.slice(0, 300) });
+    return new ApiError("invalidRequest", { message: error.message.slice(0, 300) });
   }
-  return new Refusal(isDatabaseOutage(error) ? "unavailable" : "internal", { cause: error });
+  return new ApiError(isDatabaseOutage(error) ? "unavailable" : "internal", { cause: error });
 }

@@ -5,7 +5,7 @@ import { MINUTE_MS } from "@rivalry/core/time";
 import type { FastifyInstance } from "fastify";
 
 import type { Config } from "./config.ts";
-import { Refusal } from "./errors.ts";
+import { ApiError } from "./errors.ts";
 
 export const MAX_CALLS_PER_MINUTE = 1_000;
 const EXPO_DEV_SERVER = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
@@ -49,7 +49,7 @@ export async function limitCalls(scope: FastifyInstance): Promise<void> {
     global: false,
     max: MAX_CALLS_PER_MINUTE,
     timeWindow: MINUTE_MS,
-    errorResponseBuilder: (_request, { ttl }) => new Refusal("rateLimited", { retryAfterMs: ttl }),
+    errorResponseBuilder: (_request, { ttl }) => new ApiError("rateLimited", { retryAfterMs: ttl }),
   });
   scope.addHook("onRequest", scope.rateLimit());
   scope.addHook("onRequest", async (_request, reply) => {

@@ -1,26 +1,23 @@
 import { isIPv6, type AddressInfo } from "node:net";
 
 import { API_TIMEOUT_MS } from "@rivalry/core/api";
-import { MINUTE_MS } from "@rivalry/core/time";
 import type { FastifyInstance } from "fastify";
 
 import { addRoutes, createApp, type LogSink } from "./app.ts";
 import type { Config } from "./config.ts";
-import { dataFile, keptSecret } from "./dataDir.ts";
-import { openDatabase, type DatabasePlace } from "./db/open.ts";
-import { describeCause } from "./errors.ts";
+import { dataFile, loadOrCreateSecret } from "./dataDir.ts";
+import { openDatabase, type DatabaseLocation } from "./db/open.ts";
+import { HiscoresQueue } from "./hiscores/queue.ts";
+import { startJobs } from "./jobs.ts";
 import { WEB_ROOT } from "./release.ts";
 import type { Context } from "./services/context.ts";
-import { hiscoresForRaces } from "./services/hiscores.ts";
 import { openIdProvider } from "./services/identityProvider.ts";
 import { printCode, smtpMailer } from "./services/mailer.ts";
+import { RaceSchedule } from "./services/races/schedule.ts";
 import { keyedHash } from "./services/secrets.ts";
-import { sweepExpired } from "./services/sweep.ts";
-
-const SWEEP_INTERVAL_MS = 10 * MINUTE_MS;
 
 export type Dependencies = {
-  database?: DatabasePlace;
+  database?: DatabaseLocation;
   now?: () => number;
   log?: LogSink;
   webRoot?: string;
@@ -29,46 +26,45 @@ export type Dependencies = {
 export type Server = {
   app: FastifyInstance;
   context: Context;
+  schedule: RaceSchedule;
   /** Gives the address at which the server can be reached from this machine. */
   listen: () => Promise<string>;
-  /** Lets the requests under way finish, then closes the database. */
+  /** Lets the requests and readings under way finish, then closes the database. */
   close: () => Promise<void>;
 };
 
 export async function createServer(config: Config, deps: Dependencies = {}): Promise<Server> {
   const { now = Date.now, log = process.stdout, webRoot = WEB_ROOT } = deps;
-  const { SMTP_URL, MAIL_FROM, OIDC_ISSUER, OIDC_CLIENT_ID } = config;
+  const { SMTP_URL, MAIL_FROM } = config;
   const app = createApp(config, log);
+  const database = deps.database ?? databaseOf(config);
   let localUrl = "";
   const context: Context = {
     now,
-    hash: keyedHash(config.SECRET_KEY ?? keptSecret(config.DATA_DIR)),
+    hash: keyedHash(config.SECRET_KEY ?? loadOrCreateSecret(config.DATA_DIR)),
     sendCode: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : printCode,
-    provider: OIDC_ISSUER && OIDC_CLIENT_ID ? openIdProvider(OIDC_ISSUER, OIDC_CLIENT_ID) : null,
-    openHiscores: hiscoresForRaces(config.HISCORES_URL, now),
+    provider: openIdProvider(config),
+    hiscores: new HiscoresQueue(config.HISCORES_URL, now),
     publicUrl: () => config.PUBLIC_URL ?? localUrl,
-    db: await openDatabase(deps.database ?? databaseOf(config)),
+    dialect: "postgresUrl" in database ? "postgres" : "sqlite",
+    db: await openDatabase(database),
   };
-  await addRoutes(app, { config, context, webRoot });
-
-  const sweep = (): Promise<void> =>
-    sweepExpired(context).catch((cause) =>
-      app.log.error({ cause: describeCause(cause) }, "Expired records were not cleared"),
-    );
-  await sweep();
-  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS).unref();
+  const schedule = new RaceSchedule(context);
+  await addRoutes(app, { config, services: { context, schedule }, webRoot });
+  const stopJobs = await startJobs(context, schedule, app.log);
 
   return {
     app,
     context,
+    schedule,
     async listen() {
       await app.listen({ port: config.PORT, host: config.HOST });
       const { port } = app.server.address() as AddressInfo;
       return (localUrl = `http://${reachableHost(config.HOST)}:${port}`);
     },
     async close() {
-      clearInterval(sweeper);
-      await drain(app);
+      stopJobs();
+      await Promise.all([drain(app), schedule.stop()]);
       await context.db.destroy();
     },
   };
@@ -86,7 +82,7 @@ async function drain(app: FastifyInstance): Promise<void> {
 export function databaseOf({
   DATABASE_URL,
   DATA_DIR,
-}: Pick<Config, "DATABASE_URL" | "DATA_DIR">): DatabasePlace {
+}: Pick<Config, "DATABASE_URL" | "DATA_DIR">): DatabaseLocation {
   return DATABASE_URL
     ? { postgresUrl: DATABASE_URL }
     : { sqliteFile: dataFile(DATA_DIR, "rivalry.sqlite") };

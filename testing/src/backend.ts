@@ -11,20 +11,24 @@ export type BackendOptions = Omit<Dependencies, "now"> & {
   /** More settings, such as the `env` of an inbox or a provider. */
   env?: Environment;
   port?: number;
+  /** Where the server's clock starts. */
+  startAt?: number;
 };
 
 export type Backend = Listening & {
   faults: FaultSwitch;
   context: Server["context"];
-  /** Moves the server's clock on. It keeps ticking from there. */
-  advanceClock: (ms: number) => void;
+  /** Moves the server's clock on in one jump, as if it had been down, and judges what is then due. */
+  advanceClock: (ms: number) => Promise<void>;
+  /** Moves the clock on with the server up: it stops for every reading that falls due. */
+  runFor: (ms: number) => Promise<void>;
   /** Stops the server's clock at this moment, so that it can follow a test's fake clock. */
   setClock: (now: number) => void;
 };
 
 /** The real server in this process, on loopback and an in-memory database. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
-  const { hiscoresUrl, env, port = 0, ...deps } = options;
+  const { hiscoresUrl, env, port = 0, startAt, ...deps } = options;
   const config = readConfig({
     SECRET_KEY: randomUUID(),
     ...env,
@@ -32,7 +36,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     PORT: String(port),
     HISCORES_URL: hiscoresUrl,
   });
-  let aheadMs = 0;
+  let aheadMs = startAt === undefined ? 0 : startAt - Date.now();
   let stoppedAt: number | null = null;
   const server = await createServer(config, {
     database: { sqliteFile: ":memory:" },
@@ -40,11 +44,28 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ...deps,
   });
   const faults = new FaultSwitch(server.app);
+  const { db, now } = server.context;
+
+  async function advanceClock(ms: number): Promise<void> {
+    aheadMs += ms;
+    while ((await server.schedule.judgeDue()) > 0);
+  }
+
+  async function runFor(ms: number): Promise<void> {
+    const end = now() + ms;
+    do {
+      const races = await db.selectFrom("races").select(["dueAt", "nextJudgeAt"]).execute();
+      const times = races.map(({ dueAt, nextJudgeAt }) => Math.max(dueAt ?? end, nextJudgeAt));
+      await advanceClock(Math.max(0, Math.min(end, ...times) - now()));
+    } while (now() < end);
+  }
+
   return {
     url: await server.listen(),
     faults,
     context: server.context,
-    advanceClock: (ms) => void (aheadMs += ms),
+    advanceClock,
+    runFor,
     setClock: (now) => void (stoppedAt = now - aheadMs),
     close() {
       server.app.server.closeAllConnections();

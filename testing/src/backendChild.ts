@@ -38,12 +38,14 @@ const controls = {
     return (body as { token: string }).token;
   },
   codeFor: (email: string) => inbox.codeFor(email),
+  refuseMailTo: (email: string) => void inbox.refused.add(email),
   idToken: (claims: Record<string, unknown>) => provider?.idToken(claims),
   setFault: (fault: ApiFault) => backend.faults.set(fault),
   mend: () => backend.faults.mend(),
   /** The calls that reached the API since this was last asked. */
   takeCalls: () => backend.faults.calls.splice(0),
   advanceClock: (ms: number) => backend.advanceClock(ms),
+  runFor: (ms: number) => backend.runFor(ms),
   setClock: (now: number) => backend.setClock(now),
   /** Resolves when a fault next makes a request wait. */
   nextDelay: () => new Promise<void>((resolve) => (backend.faults.onDelay = resolve)),

@@ -14,6 +14,8 @@ export type Inbox = {
   codeFor: (email: string) => string;
   /** Mail to these addresses is refused. */
   refused: Set<string>;
+  /** While true, all mail is put off with a temporary failure. */
+  setDown: (isDown: boolean) => void;
   close: () => Promise<void>;
 };
 
@@ -21,11 +23,14 @@ export type Inbox = {
 export async function startInbox(): Promise<Inbox> {
   const mails: Mail[] = [];
   const refused = new Set<string>();
+  let isDown = false;
   const smtp = new SMTPServer({
     // The package's own certificate has expired.
     disabledCommands: ["STARTTLS", "AUTH"],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onMailFrom: (_from, _session, done) =>
+      done(isDown ? Object.assign(new Error("Try later"), { responseCode: 451 }) : null),
     onRcptTo: ({ address }, _session, done) =>
       done(refused.has(address) ? new Error(`No mailbox for ${address}`) : null),
     async onData(stream, { envelope }, done) {
@@ -43,6 +48,7 @@ export async function startInbox(): Promise<Inbox> {
     env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: "codes@rivalry.test" },
     mails,
     refused,
+    setDown: (value) => void (isDown = value),
     codeFor(email) {
       const mail = mails.findLast(({ to }) => to === email.trim().toLowerCase());
       const code = /code is (\d+)/.exec(mail?.raw ?? "")?.[1];

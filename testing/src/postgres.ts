@@ -1,14 +1,16 @@
-import { execFile, execFileSync } from "node:child_process";
+import { execFile, execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { once } from "node:events";
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
-import { listenOnLoopback } from "./loopback.ts";
+import { listenOnLoopback, type Listening } from "./loopback.ts";
 
 const DEBIAN_HOME = "/usr/lib/postgresql";
+export const PGBOUNCER = "/usr/sbin/pgbouncer";
 
 const runProgram = promisify(execFile);
 
@@ -30,9 +32,7 @@ export async function startCluster(): Promise<Cluster> {
     await runProgram(programPath(program), ["-D", folder, ...args], options);
   };
 
-  const probe = await listenOnLoopback(createServer());
-  await probe.close();
-  const { port } = new URL(probe.url);
+  const port = await freePort();
   const settings = `-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=200`;
   const start = (): Promise<void> => run("pg_ctl", "-o", settings, "-l", "server.log", "start");
   const stop = (): Promise<void> => run("pg_ctl", "-m", "immediate", "stop");
@@ -50,16 +50,62 @@ export async function startCluster(): Promise<Cluster> {
 /** A new, empty database on the server that the URL names. */
 export async function scratchDatabase(
   serverUrl: string,
-): Promise<{ url: string; drop: () => Promise<void> }> {
+): Promise<{
+  url: string;
+  execute: (statement: string) => Promise<void>;
+  drop: () => Promise<void>;
+}> {
   const name = `rivalry_${randomUUID().replaceAll("-", "")}`;
-  const execute = async (statement: string): Promise<void> => {
-    await runProgram(programPath("psql"), ["-X", "-c", statement, serverUrl]);
+  const execute = async (statement: string, on = serverUrl): Promise<void> => {
+    await runProgram(programPath("psql"), ["-X", "-c", statement, on]);
   };
   await execute(`create database ${name}`);
+  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
   return {
-    url: Object.assign(new URL(serverUrl), { pathname: name }).href,
+    url,
+    execute: (statement) => execute(statement, url),
     drop: () => execute(`drop database ${name} with (force)`),
   };
+}
+
+/** PgBouncer with its default settings, in front of a database that asks for no password. */
+export async function startPgBouncer(databaseUrl: string, poolMode: string): Promise<Listening> {
+  const url = new URL(databaseUrl);
+  const folder = mkdtempSync(join(tmpdir(), "rivalry-pgbouncer-"));
+  const owner = unprivilegedOwner();
+  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const port = await freePort();
+  const settings = [
+    "[databases]",
+    `* = host=${url.hostname} port=${url.port} user=${url.username}`,
+    "[pgbouncer]",
+    "listen_addr = 127.0.0.1",
+    `listen_port = ${port}`,
+    "unix_socket_dir =",
+    "auth_type = any",
+    `pool_mode = ${poolMode}`,
+  ];
+  writeFileSync(join(folder, "pgbouncer.ini"), settings.join("\n"));
+  const child = spawn(PGBOUNCER, ["pgbouncer.ini"], { cwd: folder, ...owner });
+  const exited = once(child, "exit");
+  await new Promise((resolve, reject) => {
+    child.stderr.on("data", (lines) => String(lines).includes("process up") && resolve(null));
+    exited.then(() => reject(new Error("PgBouncer did not start")), reject);
+  });
+  return {
+    url: Object.assign(url, { port }).href,
+    async close() {
+      child.kill("SIGKILL");
+      await exited;
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+async function freePort(): Promise<string> {
+  const probe = await listenOnLoopback(createServer());
+  await probe.close();
+  return new URL(probe.url).port;
 }
 
 /** Debian keeps the server's programs off the PATH. */

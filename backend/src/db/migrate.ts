@@ -1,10 +1,11 @@
 import { Migrator } from "kysely";
 
 import * as first from "./migrations/0001_first.ts";
+import * as raceSchedule from "./migrations/0002_race_schedule.ts";
 import type { Db } from "./schema.ts";
 
 /** Add to this list; never change a migration that has been released. */
-const MIGRATIONS = { "0001_first": first };
+const MIGRATIONS = { "0001_first": first, "0002_race_schedule": raceSchedule };
 
 /** All or nothing, and under a lock, so that several processes may start together. */
 export async function migrate(db: Db): Promise<void> {

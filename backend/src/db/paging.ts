@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from "@rivalry/core/api";
-import { sql, type SelectQueryBuilder } from "kysely";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 
 type Moment = "createdAt" | "occurredAt";
 
@@ -9,17 +9,19 @@ export function paged<Tables, Name extends keyof Tables, Row>(
   moment: Moment,
   { cursor, limit }: PageQuery,
 ): SelectQueryBuilder<Tables, Name, Row> {
-  const [time, id] = [sql.ref(moment), sql.ref("id")];
   // With the limit as a parameter, SQLite compiles the statement again on every run.
   const ordered = query
-    .orderBy(time, "desc")
-    .orderBy(id, "desc")
+    .orderBy(sql.ref(moment), "desc")
+    .orderBy(sql.ref("id"), "desc")
     .limit(sql.lit(limit + 1));
-  if (cursor === undefined) return ordered;
+  return cursor === undefined ? ordered : ordered.where(isAfterCursor(moment, "id", cursor));
+}
 
+export function isAfterCursor(moment: Moment, id: string, cursor?: string): RawBuilder<boolean> {
+  if (cursor === undefined) return sql`true`;
   const cut = cursor.indexOf("_");
   const [lastTime, lastId] = [Number(cursor.slice(0, cut)), cursor.slice(cut + 1)];
-  return ordered.where(sql<boolean>`(${time}, ${id}) < (${lastTime}, ${lastId})`);
+  return sql`(${sql.ref(moment)}, ${sql.ref(id)}) < (${lastTime}, ${lastId})`;
 }
 
 /** The page in the rows of a `paged` query. */

@@ -15,8 +15,8 @@ const WAL_ATTEMPTS = 50;
 const WAL_RETRY_MS = 100;
 const MAPPED_BYTES = 2 ** 30;
 const CHECKPOINT_PAGES = 100;
-/** Longer statements are rare, and there is one for every size of upload and count of partners. */
-const MAX_KEPT_SQL_LENGTH = 2_000;
+/** Longer statements are rare, and there is one for every size of upload. */
+const MAX_CACHED_SQL_LENGTH = 2_000;
 
 /** A deferred transaction that reads and then writes fails at once if another process wrote. */
 class ImmediateDriver extends SqliteDriver {
@@ -33,7 +33,7 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const config = { database: async () => keepingStatements(await openFile(file)) };
+  const config = { database: async () => withStatementCache(await openFile(file)) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new ImmediateDriver(config),
     createAdapter: () => new AtomicMigrationsAdapter(),
@@ -56,16 +56,16 @@ async function openFile(file: string): Promise<Sqlite.Database> {
 }
 
 /** Kysely would have SQLite compile each statement anew every time that it runs. */
-function keepingStatements(database: Sqlite.Database): SqliteDatabase {
-  const kept = new Map<string, Sqlite.Statement>();
+function withStatementCache(database: Sqlite.Database): SqliteDatabase {
+  const cache = new Map<string, Sqlite.Statement>();
   return {
     close: () => database.close(),
     get inTransaction() {
       return database.inTransaction;
     },
-    prepare(sql) {
-      const statement = kept.get(sql) ?? database.prepare(sql);
-      if (sql.length <= MAX_KEPT_SQL_LENGTH) kept.set(sql, statement);
+    prepare(text) {
+      const statement = cache.get(text) ?? database.prepare(text);
+      if (text.length <= MAX_CACHED_SQL_LENGTH) cache.set(text, statement);
       return statement;
     },
   };

@@ -8,7 +8,7 @@ import {
 
 import { mailCode, signInWithCode } from "../services/emailCodes.ts";
 import { offerProvider, signInWithProvider } from "../services/providerSignIn.ts";
-import { endSession } from "../services/sessions.ts";
+import { signOut } from "../services/sessions.ts";
 import { FAILURES, NO_CONTENT, SIGNED_IN, bearerToken, clientOf, type Router } from "./router.ts";
 
 const SESSION = { 200: sessionSchema, ...FAILURES };
@@ -50,7 +50,7 @@ export const authRouter: Router = async (app, { context }) => {
     "/auth/sign-out",
     { schema: { ...SIGNED_IN, summary: "End this session", response: NO_CONTENT } },
     async (request, reply) => {
-      await endSession(context, bearerToken(request));
+      await signOut(context, bearerToken(request));
       return reply.code(204).send();
     },
   );

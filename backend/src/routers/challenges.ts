@@ -1,16 +1,18 @@
 import {
-  ownPlayerSchema,
   challengeIdSchema,
   challengePageSchema,
   challengeSchema,
   challengeViewSchema,
+  endChallengeQuerySchema,
   newChallengeSchema,
+  ownPlayerSchema,
   pageQuerySchema,
 } from "@rivalry/core/api";
 import { z } from "zod";
 
-import { acceptChallenge, endChallenge, issueChallenge } from "../services/challenges.ts";
+import { acceptChallenge, endChallenge, createChallenge } from "../services/challenges.ts";
 import { listChallenges, readChallenge } from "../services/challengeViews.ts";
+import { renamePlayer } from "../services/rename.ts";
 import { FAILURES, NO_CONTENT, SIGNED_IN, userIfAny, type Router } from "./router.ts";
 
 const params = z.object({ id: challengeIdSchema });
@@ -27,7 +29,7 @@ export const challengesRouter: Router = async (app, { context }) => {
       },
     },
     async ({ userId, body }, reply) =>
-      reply.code(201).send(await issueChallenge(context, userId, body)),
+      reply.code(201).send(await createChallenge(context, userId, body)),
   );
 
   app.get(
@@ -69,18 +71,33 @@ export const challengesRouter: Router = async (app, { context }) => {
     ({ userId, params: { id }, body }) => acceptChallenge(context, userId, id, body.playerName),
   );
 
+  app.put(
+    "/challenges/:id/name",
+    {
+      schema: {
+        ...SIGNED_IN,
+        summary: "Rename my player in a challenge and its open races",
+        params,
+        body: ownPlayerSchema,
+        response: { 200: challengeSchema, ...FAILURES },
+      },
+    },
+    ({ userId, params: { id }, body }) => renamePlayer(context, userId, id, body.playerName),
+  );
+
   app.delete(
     "/challenges/:id",
     {
       schema: {
         ...SIGNED_IN,
-        summary: "Revoke a link, or end a partnership",
+        summary: "Revoke an open challenge, or end an accepted one",
         params,
+        querystring: endChallengeQuerySchema,
         response: NO_CONTENT,
       },
     },
-    async ({ userId, params: { id } }, reply) => {
-      await endChallenge(context, userId, id);
+    async ({ userId, params: { id }, query }, reply) => {
+      await endChallenge(context, userId, id, query);
       return reply.code(204).send();
     },
   );

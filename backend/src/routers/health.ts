@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 import { FAILURES, type Router } from "./router.ts";
 
 const HEALTHY = { status: "ok" } as const;
@@ -14,7 +14,7 @@ export const healthRouter: Router = async (app, { context }) => {
       await context.db.selectFrom("accounts").select("id").limit(1).execute();
       return HEALTHY;
     } catch (cause) {
-      throw new Refusal("unavailable", { cause });
+      throw new ApiError("unavailable", { cause });
     }
   });
 };

@@ -7,8 +7,8 @@ import {
 } from "@rivalry/core/api";
 import { z } from "zod";
 
-import { shareRace } from "../services/newRace.ts";
-import { judgeOnRequest, listRaces, readRace } from "../services/races.ts";
+import { requestJudgement, startRace } from "../services/races/requests.ts";
+import { listRaces, readRace } from "../services/races/views.ts";
 import { FAILURES, SIGNED_IN, type Router } from "./router.ts";
 
 const ONE_RACE = {
@@ -17,7 +17,7 @@ const ONE_RACE = {
   response: { 200: sharedRaceSchema, ...FAILURES },
 };
 
-export const racesRouter: Router = async (app, { context }) => {
+export const racesRouter: Router = async (app, { context, schedule }) => {
   app.post(
     "/races",
     {
@@ -28,7 +28,8 @@ export const racesRouter: Router = async (app, { context }) => {
         response: { 201: sharedRaceSchema, ...FAILURES },
       },
     },
-    async ({ userId, body }, reply) => reply.code(201).send(await shareRace(context, userId, body)),
+    async ({ userId, body }, reply) =>
+      reply.code(201).send(await startRace(context, schedule, userId, body)),
   );
 
   app.get(
@@ -51,6 +52,6 @@ export const racesRouter: Router = async (app, { context }) => {
   app.post(
     "/races/:id/judge",
     { schema: { ...ONE_RACE, summary: "Have the server read the hiscores and judge" } },
-    ({ userId, params }) => judgeOnRequest(context, userId, params.id),
+    ({ userId, params }) => requestJudgement(context, schedule, userId, params.id),
   );
 };

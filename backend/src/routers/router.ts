@@ -4,8 +4,9 @@ import type { FastifyRequest } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { z } from "zod";
 
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 import type { Context } from "../services/context.ts";
+import type { RaceSchedule } from "../services/races/schedule.ts";
 import { userOfToken } from "../services/sessions.ts";
 
 declare module "fastify" {
@@ -15,7 +16,8 @@ declare module "fastify" {
   }
 }
 
-export type Router = FastifyPluginAsyncZod<{ context: Context }>;
+export type Services = { context: Context; schedule: RaceSchedule };
+export type Router = FastifyPluginAsyncZod<Services>;
 
 /** Both documents a route as needing a session and makes `guardRoutes` demand one. */
 export const SIGNED_IN = { security: [{ session: [] }] };
@@ -27,7 +29,7 @@ export function guardRoutes(context: Context): (request: FastifyRequest) => Prom
   return async (request) => {
     if (!request.routeOptions.schema?.security) return;
     const userId = await userIfAny(context, request);
-    if (userId === null) throw new Refusal("signedOut");
+    if (userId === null) throw new ApiError("signedOut");
     request.userId = userId;
   };
 }

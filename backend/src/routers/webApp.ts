@@ -2,7 +2,7 @@ import fastifyStatic from "@fastify/static";
 import { RELAY_PATH } from "@rivalry/core/api";
 import type { FastifyPluginAsync } from "fastify";
 
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
 const SERVER_PATH = new RegExp(`^(/(auth|challenges|events|health|me|races)|${RELAY_PATH})(/|$)`);
@@ -22,7 +22,7 @@ export const webAppRouter: FastifyPluginAsync<{ root: string }> = async (app, { 
   app.setNotFoundHandler(({ method, url }, reply) => {
     const [path = ""] = url.split("?");
     const isRead = method === "GET" || method === "HEAD";
-    if (!isRead || path.includes(".") || SERVER_PATH.test(path)) throw new Refusal("notFound");
+    if (!isRead || path.includes(".") || SERVER_PATH.test(path)) throw new ApiError("notFound");
     return reply.sendFile("index.html");
   });
 };

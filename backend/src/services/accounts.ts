@@ -1,6 +1,7 @@
-import { Refusal } from "../errors.ts";
+import { scrubDeleted } from "../db/scrub.ts";
+import { ApiError } from "../errors.ts";
 import { inTransaction, type Context } from "./context.ts";
-import { forgetCount } from "./throttle.ts";
+import { resetRateLimit } from "./rateLimits.ts";
 
 /**
  * A transaction that holds the user's row, so that their limits hold under simultaneous requests
@@ -17,7 +18,7 @@ export function asUser<T>(
       .set((row) => ({ createdAt: row.ref("createdAt") }))
       .where("id", "=", userId)
       .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw new Refusal("signedOut");
+    if (numUpdatedRows === 0n) throw new ApiError("signedOut");
     return work(tx);
   });
 }
@@ -31,9 +32,9 @@ export async function setPushToken(
 }
 
 /** Sessions, events, races and the user's own challenges go with the account's row. */
-export function deleteAccount(context: Context, userId: string): Promise<void> {
-  return asUser(context, userId, async (tx) => {
-    // A link that the user accepted belongs to its challenger, and has to stay used.
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  await asUser(context, userId, async (tx) => {
+    // A challenge that the user accepted belongs to its challenger, and has to stay used.
     await tx.db
       .updateTable("challenges")
       .set((row) => ({
@@ -45,6 +46,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       .execute();
     await tx.db.deleteFrom("challenges").where("challengerUserId", "=", userId).execute();
     await tx.db.deleteFrom("accounts").where("id", "=", userId).execute();
-    await forgetCount(tx, "creationsPerUser", userId);
+    await resetRateLimit(tx, ["writesPerUser", userId]);
   });
+  await scrubDeleted(context);
 }

@@ -1,25 +1,40 @@
 import {
   LISTED_AFTER_END_MS,
-  partnershipOf,
+  sidesOf,
   type Challenge,
   type ChallengePreview,
+  type ChallengeSides,
   type ChallengeView,
   type Page,
   type PageQuery,
-  type Partnership,
 } from "@rivalry/core/api";
 import type { SelectQueryBuilder } from "kysely";
 
 import { pageOf, paged } from "../db/paging.ts";
 import type { ChallengeRow, Tables } from "../db/schema.ts";
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 import type { Context } from "./context.ts";
 
-export type Partner = Partnership & { challengeId: string; partnerId: string };
+export type Partner = ChallengeSides & { partnerId: string };
 
+const PARTNER_COLUMNS = [
+  "challengerUserId",
+  "challengerPlayerName",
+  "acceptedByUserId",
+  "acceptedPlayerName",
+  "acceptedAt",
+  "endedAt",
+] as const;
+
+function statusOf(row: ChallengeRow, now: number): Challenge["status"] {
+  return row.status === "open" && row.expiresAt <= now ? "expired" : row.status;
+}
+
+/** A link gets passed around, so it names the challenger only while it can be accepted. */
 export function previewOf(row: ChallengeRow, now: number): ChallengePreview {
-  const status = row.status === "open" && row.expiresAt <= now ? "expired" : row.status;
-  return { challengerPlayerName: row.challengerPlayerName, status, expiresAt: row.expiresAt };
+  const status = statusOf(row, now);
+  const challengerPlayerName = status === "open" ? row.challengerPlayerName : "";
+  return { challengerPlayerName, status, expiresAt: row.expiresAt };
 }
 
 export function isParty(row: ChallengeRow, userId: string): boolean {
@@ -28,19 +43,26 @@ export function isParty(row: ChallengeRow, userId: string): boolean {
 
 /** The challenge as one of its two parties sees it. */
 export function challengeFor(context: Context, userId: string, row: ChallengeRow): Challenge {
-  const { clientId, ...fields } = row;
   return {
-    ...fields,
-    ...previewOf(row, context.now()),
+    ...row,
+    status: statusOf(row, context.now()),
     url: `${context.publicUrl()}/challenge/${row.id}`,
-    role: row.challengerUserId === userId ? "challenger" : "acceptor",
+    role: roleOf(userId, row),
   };
 }
 
-export function partnerIn(context: Context, userId: string, row: ChallengeRow): Partner | null {
-  const partnership = partnershipOf(challengeFor(context, userId, row));
-  const partnerId = row.challengerUserId === userId ? row.acceptedByUserId : row.challengerUserId;
-  return partnership && partnerId ? { ...partnership, challengeId: row.id, partnerId } : null;
+function roleOf(userId: string, row: Pick<ChallengeRow, "challengerUserId">): Challenge["role"] {
+  return row.challengerUserId === userId ? "challenger" : "acceptor";
+}
+
+export function partnerIn(
+  userId: string,
+  row: Pick<ChallengeRow, (typeof PARTNER_COLUMNS)[number]>,
+): Partner | null {
+  const role = roleOf(userId, row);
+  const sides = sidesOf({ role, ...row });
+  const partnerId = role === "challenger" ? row.acceptedByUserId : row.challengerUserId;
+  return sides && partnerId ? { partnerId, ...sides } : null;
 }
 
 export function findChallenge({ db }: Context, id: string): Promise<ChallengeRow | undefined> {
@@ -53,7 +75,7 @@ export async function readChallenge(
   id: string,
 ): Promise<ChallengeView> {
   const row = await findChallenge(context, id);
-  if (!row) throw new Refusal("notFound");
+  if (!row) throw new ApiError("notFound");
   return userId !== null && isParty(row, userId)
     ? challengeFor(context, userId, row)
     : previewOf(row, context.now());
@@ -70,14 +92,15 @@ export async function listChallenges(
   return pageOf(challenges, "createdAt", page);
 }
 
-/** The user's open links and partnerships. */
+/** The user's open challenges, and the accepted ones that have not been ended. */
 export function liveChallenges(context: Context, userId: string): Promise<ChallengeRow[]> {
   return liveSince(context, userId, context.now()).where("endedAt", "is", null).execute();
 }
 
 export async function partnersOf(context: Context, userId: string): Promise<Partner[]> {
-  const rows = await liveChallenges(context, userId);
-  return rows.flatMap((row) => partnerIn(context, userId, row) ?? []);
+  const live = liveSince(context, userId, context.now());
+  const rows = await live.clearSelect().select(PARTNER_COLUMNS).execute();
+  return rows.flatMap((row) => partnerIn(userId, row) ?? []);
 }
 
 /** The user's challenges that had neither expired nor ended by that moment. */

@@ -7,23 +7,24 @@ import {
   type NewChallenge,
 } from "@rivalry/core/api";
 import { nameKeyOf } from "@rivalry/core/game";
+import { callOff } from "@rivalry/core/race";
 
 import type { ChallengeRow } from "../db/schema.ts";
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 import { asUser } from "./accounts.ts";
 import { challengeFor, isParty, liveChallenges, previewOf } from "./challengeViews.ts";
 import { inTransaction, type Context } from "./context.ts";
-import { callOffRaces } from "./raceRows.ts";
+import { updateOpenRaces } from "./races/rows.ts";
 import { randomText } from "./secrets.ts";
-import { spend } from "./throttle.ts";
+import { checkRateLimit } from "./rateLimits.ts";
 
-export const WHY_CLOSED = {
+export const ERROR_FOR_STATUS = {
   accepted: "challengeUsed",
   expired: "challengeExpired",
   revoked: "challengeRevoked",
 } as const satisfies Partial<Record<ChallengePreview["status"], ErrorCode>>;
 
-export function issueChallenge(
+export function createChallenge(
   context: Context,
   userId: string,
   { playerName, clientId }: NewChallenge,
@@ -40,7 +41,7 @@ export function issueChallenge(
     if (earlier) return challengeFor(tx, userId, earlier);
 
     await requireRoom(tx, userId);
-    await spend(tx, "creationsPerUser", userId);
+    await checkRateLimit(tx, ["writesPerUser", userId]);
     const createdAt = tx.now();
     const row = await tx.db
       .insertInto("challenges")
@@ -68,10 +69,10 @@ export function acceptChallenge(
   return asUser(context, userId, async (tx) => {
     const row = await lockChallenge(tx, id);
     const { status } = previewOf(row, tx.now());
-    if (status !== "open") throw new Refusal(WHY_CLOSED[status]);
-    if (row.challengerUserId === userId) throw new Refusal("ownChallenge");
+    if (status !== "open") throw new ApiError(ERROR_FOR_STATUS[status]);
+    if (row.challengerUserId === userId) throw new ApiError("ownChallenge");
     if (nameKeyOf(row.challengerPlayerName) === nameKeyOf(playerName)) {
-      throw new Refusal("samePlayer");
+      throw new ApiError("samePlayer");
     }
     await requireRoom(tx, userId);
 
@@ -86,12 +87,17 @@ export function acceptChallenge(
   });
 }
 
-/** Revokes an open link, or ends a partnership along with its open races. */
-export function endChallenge(context: Context, userId: string, id: string): Promise<void> {
+/** Revokes an open challenge, or ends an accepted one and calls off its open races. */
+export function endChallenge(
+  context: Context,
+  userId: string,
+  id: string,
+  { onlyIfOpen }: { onlyIfOpen: boolean },
+): Promise<void> {
   return inTransaction(context, async (tx) => {
-    const row = await lockChallenge(tx, id);
-    if (!isParty(row, userId)) throw new Refusal("notFound");
+    const row = await lockOwnChallenge(tx, userId, id);
     if (row.endedAt !== null) return;
+    if (onlyIfOpen && row.status === "accepted") throw new ApiError("challengeUsed");
 
     const status = row.status === "open" ? "revoked" : row.status;
     await tx.db
@@ -99,21 +105,33 @@ export function endChallenge(context: Context, userId: string, id: string): Prom
       .set({ status, endedAt: tx.now() })
       .where("id", "=", id)
       .execute();
-    await callOffRaces(tx, id);
+    await updateOpenRaces(tx, ["challengeId", id], (race) =>
+      callOff(race, "rivalryEnded", tx.now()),
+    );
   });
 }
 
+export async function lockOwnChallenge(
+  tx: Context,
+  userId: string,
+  id: string,
+): Promise<ChallengeRow> {
+  const row = await lockChallenge(tx, id);
+  if (!isParty(row, userId)) throw new ApiError("notFound");
+  return row;
+}
+
 /** An update that changes nothing holds the row to the end of the transaction, on both databases. */
-export function lockChallenge(tx: Context, id: string): Promise<ChallengeRow> {
+function lockChallenge(tx: Context, id: string): Promise<ChallengeRow> {
   return tx.db
     .updateTable("challenges")
     .set((row) => ({ createdAt: row.ref("createdAt") }))
     .where("id", "=", id)
     .returningAll()
-    .executeTakeFirstOrThrow(() => new Refusal("notFound"));
+    .executeTakeFirstOrThrow(() => new ApiError("notFound"));
 }
 
 async function requireRoom(tx: Context, userId: string): Promise<void> {
   const live = await liveChallenges(tx, userId);
-  if (live.length >= MAX_LIVE_CHALLENGES) throw new Refusal("tooManyChallenges");
+  if (live.length >= MAX_LIVE_CHALLENGES) throw new ApiError("tooManyChallenges");
 }

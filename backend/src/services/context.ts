@@ -1,19 +1,16 @@
-import type { HiscoreSource } from "@rivalry/core/hiscores";
-
-import type { Db } from "../db/schema.ts";
+import type { Database } from "../db/schema.ts";
+import type { HiscoresQueue } from "../hiscores/queue.ts";
 import type { IdentityProvider } from "./identityProvider.ts";
 import type { SendCode } from "./mailer.ts";
 import type { KeyedHash } from "./secrets.ts";
 
 /** What the services work with. */
-export type Context = {
-  db: Db;
+export type Context = Database & {
   now: () => number;
   hash: KeyedHash;
   sendCode: SendCode;
   provider: IdentityProvider | null;
-  /** A source whose look-ups all end by one deadline, counted from this call. */
-  openHiscores: () => HiscoreSource;
+  hiscores: HiscoresQueue;
   /** A function, since the default is known only once the server has its port. */
   publicUrl: () => string;
 };

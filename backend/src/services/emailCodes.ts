@@ -1,55 +1,86 @@
 import { randomInt } from "node:crypto";
 
-import { CODE_DIGITS, CODE_LIFETIME_MS, MAX_CODE_GUESSES, type Session } from "@rivalry/core/api";
+import { CODE_DIGITS, CODE_LIFETIME_MS, type Session } from "@rivalry/core/api";
 
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 import { inTransaction, type Context } from "./context.ts";
+import { checkRateLimit, refundRateLimit, resetRateLimit, type Counter } from "./rateLimits.ts";
 import { startSession } from "./sessions.ts";
-import { spend } from "./throttle.ts";
 
-/** A new code replaces the one before. The address is used to send it, and then forgotten. */
+/**
+ * A new code replaces only the one that the same client asked for, so a stranger's request does not
+ * end the owner's. The address is used to send it, and then forgotten.
+ */
 export async function mailCode(context: Context, email: string, client: string): Promise<void> {
-  await spend(context, "codesPerClient", client);
-  await spend(context, "codesPerAddress", email);
-  await spend(context, "dailyCodesPerAddress", email);
+  await checkRateLimit(context, ["signInStepsPerClient", client]);
+  const counters: Counter[] = [
+    ["codesPerClient", client],
+    ["dailyCodesPerAddress", email],
+    ["dailyCodesPerPair", email, client],
+    ["codesPerPair", email, client],
+  ];
+  await inTransaction(context, async (tx) => {
+    for (const counter of counters) await checkRateLimit(tx, counter);
+  });
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
-  const fresh = {
-    codeHash: context.hash("code", email, code),
-    guesses: 0,
-    expiresAt: context.now() + CODE_LIFETIME_MS,
-  };
-  await context.db
+  try {
+    await context.sendCode(email, code);
+  } catch (error) {
+    for (const counter of counters) await refundRateLimit(context, counter);
+    throw error;
+  }
+
+  const { db, hash, now } = context;
+  const fresh = { codeHash: hash("code", email, code), expiresAt: now() + CODE_LIFETIME_MS };
+  await db
     .insertInto("codes")
-    .values({ identityHash: context.hash("email", email), ...fresh })
-    .onConflict((conflict) => conflict.column("identityHash").doUpdateSet(fresh))
+    .values({
+      identityHash: hash("email", email),
+      clientHash: hash("client", email, client),
+      ...fresh,
+    })
+    .onConflict((conflict) => conflict.columns(["identityHash", "clientHash"]).doUpdateSet(fresh))
     .execute();
-  await context.sendCode(email, code);
+  await resetRateLimit(context, ["guessesPerPair", email, client]);
 }
 
+/** Any client may enter any of the address's codes, since a phone can change network meanwhile. */
 export async function signInWithCode(
   context: Context,
   { email, code }: { email: string; code: string },
   client: string,
 ): Promise<Session> {
-  await spend(context, "signInStepsPerClient", client);
+  await checkRateLimit(context, ["signInStepsPerClient", client]);
   const identityHash = context.hash("email", email);
+  const dailyCounters: Counter[] = [
+    ["dailyGuessesPerPair", email, client],
+    ["dailyGuessesPerAddress", email],
+  ];
 
   // A wrong guess returns rather than throws, since its count has to be committed.
   const session = await inTransaction(context, async (tx) => {
-    const pending = await tx.db
-      .updateTable("codes")
-      .set((row) => ({ guesses: row("guesses", "+", 1) }))
+    const codes = await tx.db
+      .selectFrom("codes")
+      .select("codeHash")
       .where("identityHash", "=", identityHash)
-      .where("guesses", "<", MAX_CODE_GUESSES)
       .where("expiresAt", ">", tx.now())
-      .returning("codeHash")
-      .executeTakeFirst();
-    if (pending?.codeHash !== tx.hash("code", email, code)) return null;
+      .execute();
+    if (codes.length === 0) return null;
 
-    await tx.db.deleteFrom("codes").where("identityHash", "=", identityHash).execute();
-    return startSession(tx, identityHash);
+    await checkRateLimit(tx, ["guessesPerPair", email, client]);
+    // A guess has a chance against each code, and is counted once for each.
+    for (const counter of dailyCounters) await checkRateLimit(tx, counter, codes.length);
+    const guessHash = tx.hash("code", email, code);
+    if (!codes.some(({ codeHash }) => codeHash === guessHash)) return null;
+
+    for (const counter of dailyCounters) await refundRateLimit(tx, counter, codes.length);
+    const { numDeletedRows } = await tx.db
+      .deleteFrom("codes")
+      .where("identityHash", "=", identityHash)
+      .executeTakeFirstOrThrow();
+    return numDeletedRows > 0n ? startSession(tx, identityHash) : null;
   });
-  if (!session) throw new Refusal("wrongCode");
+  if (!session) throw new ApiError("wrongCode");
   return session;
 }

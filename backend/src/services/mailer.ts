@@ -2,11 +2,14 @@ import { API_TIMEOUT_MS, CODE_LIFETIME_MS } from "@rivalry/core/api";
 import { MINUTE_MS } from "@rivalry/core/time";
 import { createTransport } from "nodemailer";
 
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 
 export type SendCode = (email: string, code: string) => Promise<void>;
 
+type SmtpError = { code?: string; command?: string; responseCode?: number; response?: string };
+
 const SMTP_TIMEOUT_MS = 0.8 * API_TIMEOUT_MS;
+const BAD_ADDRESS_CODES = [501, 550, 551, 553, 556];
 
 /** For someone who runs the server for themselves, with no mail sender. */
 export const printCode: SendCode = async (_email, code) => {
@@ -30,9 +33,18 @@ export function smtpMailer(url: string, from: string): SendCode {
       await transport.sendMail({ from, to, subject: "Your Rivalry Tracker code", text });
     } catch (error) {
       // A mail server's refusal quotes the address, so only its kind may reach the log.
-      const { code: kind, responseCode = "" } = error as { code?: string; responseCode?: number };
-      const cause = `SMTP ${kind} ${responseCode}`;
-      throw new Refusal("unavailable", { message: "The code could not be sent", cause });
+      const failure = error as SmtpError;
+      const cause = `SMTP ${failure.code} ${failure.responseCode ?? ""}`;
+      throw new ApiError(isAddressRefused(failure) ? "mailRefused" : "mailDown", { cause });
     }
   };
+}
+
+/** A status of 5.7.x is about policy, such as a sender who may not relay, and not about the address. */
+function isAddressRefused({ command, responseCode = 0, response = "" }: SmtpError): boolean {
+  return (
+    command === "RCPT TO" &&
+    BAD_ADDRESS_CODES.includes(responseCode) &&
+    !/^\d+[ -]5\.7\./.test(response)
+  );
 }

@@ -1,21 +1,21 @@
 import { CODE_LIFETIME_MS, type ProviderOffer, type Session } from "@rivalry/core/api";
 
-import { Refusal } from "../errors.ts";
+import { ApiError } from "../errors.ts";
 import { inTransaction, type Context } from "./context.ts";
 import type { IdentityProvider } from "./identityProvider.ts";
 import { randomText } from "./secrets.ts";
 import { startSession } from "./sessions.ts";
-import { spend } from "./throttle.ts";
+import { checkRateLimit } from "./rateLimits.ts";
 
 export async function offerProvider(context: Context, client: string): Promise<ProviderOffer> {
-  const { issuer, clientId } = await admit(context, client);
+  const { issuer, clientId, nativeClientIds } = await requireProvider(context, client);
   const nonce = randomText(16);
   const expiresAt = context.now() + CODE_LIFETIME_MS;
   await context.db
     .insertInto("nonces")
     .values({ nonceHash: context.hash("nonce", nonce), expiresAt })
     .execute();
-  return { issuer, clientId, nonce };
+  return { issuer, clientId, nativeClientIds, nonce };
 }
 
 export async function signInWithProvider(
@@ -23,7 +23,7 @@ export async function signInWithProvider(
   idToken: string,
   client: string,
 ): Promise<Session> {
-  const provider = await admit(context, client);
+  const provider = await requireProvider(context, client);
   const { sub, nonce } = await provider.verify(idToken);
   return inTransaction(context, async (tx) => {
     const { numDeletedRows } = await tx.db
@@ -31,13 +31,13 @@ export async function signInWithProvider(
       .where("nonceHash", "=", tx.hash("nonce", nonce))
       .where("expiresAt", ">", tx.now())
       .executeTakeFirstOrThrow();
-    if (numDeletedRows === 0n) throw new Refusal("providerRefused");
+    if (numDeletedRows === 0n) throw new ApiError("providerRefused");
     return startSession(tx, tx.hash("provider", provider.issuer, sub));
   });
 }
 
-async function admit(context: Context, client: string): Promise<IdentityProvider> {
-  if (!context.provider) throw new Refusal("notFound", { message: "No provider is set up" });
-  await spend(context, "signInStepsPerClient", client);
+async function requireProvider(context: Context, client: string): Promise<IdentityProvider> {
+  if (!context.provider) throw new ApiError("notFound", { message: "No provider is set up" });
+  await checkRateLimit(context, ["signInStepsPerClient", client]);
   return context.provider;
 }

@@ -39,6 +39,6 @@ export async function userOfToken(
   return session?.userId ?? null;
 }
 
-export async function endSession({ db, hash }: Context, token: string): Promise<void> {
+export async function signOut({ db, hash }: Context, token: string): Promise<void> {
   await db.deleteFrom("sessions").where("tokenHash", "=", hash("token", token)).execute();
 }

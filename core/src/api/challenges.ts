@@ -24,6 +24,7 @@ export const endChallengeQuerySchema = z.object({ onlyIfOpen: z.stringbool().def
 
 /** All that someone who merely holds the link may know. */
 export const challengePreviewSchema = z.object({
+  /** Empty in the preview of a challenge that is no longer open. */
   challengerPlayerName: z.string(),
   status: z.enum(["open", "accepted", "expired", "revoked"]),
   expiresAt: z.int(),
@@ -42,7 +43,7 @@ export const challengeSchema = challengePreviewSchema.extend({
   acceptedByUserId: z.string().nullable(),
   acceptedPlayerName: z.string().nullable(),
   acceptedAt: z.int().nullable(),
-  /** When the link was revoked or the partnership ended. */
+  /** When it was revoked or, once accepted, ended by either party. */
   endedAt: z.int().nullable(),
 });
 export type Challenge = z.infer<typeof challengeSchema>;
@@ -57,7 +58,12 @@ export const challengePageSchema = pageSchema(challengeSchema);
 export type ChallengeSides = { myName: string; partnerName: string; since: number };
 
 /** Null unless the challenge was accepted and neither party has ended it. */
-export function sidesOf(challenge: Challenge): ChallengeSides | null {
+export function sidesOf(
+  challenge: Pick<
+    Challenge,
+    "role" | "challengerPlayerName" | "acceptedPlayerName" | "acceptedAt" | "endedAt"
+  >,
+): ChallengeSides | null {
   const { challengerPlayerName, acceptedPlayerName, acceptedAt: since } = challenge;
   if (acceptedPlayerName === null || since === null || challenge.endedAt !== null) return null;
   return challenge.role === "challenger"

@@ -7,7 +7,7 @@ import { clientIdSchema, pageSchema } from "./common.ts";
 export const raceIdSchema = z.uuid();
 
 export const newRaceSchema = raceTermsSchema.extend({
-  /** The partnership, which names the two racers. */
+  /** The accepted challenge, which names the two racers. */
   challengeId: challengeIdSchema,
   clientId: clientIdSchema.optional(),
 });

@@ -3,7 +3,7 @@ import escapeHtml from "escape-html";
 import { z } from "zod";
 
 import { errorReply } from "../errors.ts";
-import { WHY_CLOSED } from "../services/challenges.ts";
+import { ERROR_FOR_STATUS } from "../services/challenges.ts";
 import { findChallenge, previewOf } from "../services/challengeViews.ts";
 import type { Router } from "./router.ts";
 
@@ -13,15 +13,21 @@ const expiryFormat = new Intl.DateTimeFormat("en-GB", {
   timeZone: "UTC",
 });
 
-/** What a challenge link shows where the browser build is not served. */
-export const challengePageRouter: Router = async (app, { context }) => {
+const HTML = "text/html; charset=utf-8";
+
+/** What the app's links show in a browser, where the browser build is not served. */
+export const linkPagesRouter: Router = async (app, { context }) => {
+  app.get("/provider-return", { schema: { hide: true } }, (_request, reply) =>
+    reply.type(HTML).send(page("<h1>Go back to the app to sign in</h1>")),
+  );
+
   const schema = { hide: true, params: z.object({ id: z.string() }) };
   app.get("/challenge/:id", { schema }, async ({ params: { id } }, reply) => {
     const row = challengeIdSchema.safeParse(id).success && (await findChallenge(context, id));
     const content = row ? describe(id, previewOf(row, context.now())) : closed("revoked");
     return reply
       .code(row ? 200 : 404)
-      .type("text/html; charset=utf-8")
+      .type(HTML)
       .send(page(content));
   });
 };
@@ -34,8 +40,8 @@ function describe(id: string, challenge: ChallengePreview): string {
 <a href="${APP_SCHEME}://challenge/${escapeHtml(id)}">Open in app</a>`;
 }
 
-function closed(status: keyof typeof WHY_CLOSED): string {
-  return `<h1>${errorReply(WHY_CLOSED[status]).error.message}</h1>`;
+function closed(status: keyof typeof ERROR_FOR_STATUS): string {
+  return `<h1>${errorReply(ERROR_FOR_STATUS[status]).error.message}</h1>`;
 }
 
 function page(content: string): string {
@@ -44,7 +50,7 @@ function page(content: string): string {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
-<title>Rivalry Tracker challenge</title>
+<title>Rivalry Tracker</title>
 <style>
 body { margin: 0; background: #0a0a0a; color: #fff; font: 17px/1.5 system-ui, sans-serif }
 main { max-width: 26rem; margin: 18vh auto 0; padding: 0 24px; text-align: center }

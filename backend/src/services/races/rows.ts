@@ -1,0 +1,47 @@
+import type { SharedRace } from "@rivalry/core/api";
+import type { RaceState } from "@rivalry/core/race";
+
+import type { RaceRow } from "../../db/schema.ts";
+import type { Context } from "../context.ts";
+import { stateColumns } from "./timing.ts";
+
+export function stateOf(row: RaceRow): RaceState {
+  return JSON.parse(row.state) as RaceState;
+}
+
+export function raceFor(userId: string, row: RaceRow): SharedRace {
+  const { id, challengeId, createdAt, nextJudgeAt } = row;
+  const isMine = row.creatorId === userId;
+  const clientId = isMine ? row.clientId : null;
+  return { id, challengeId, createdAt, isMine, clientId, nextJudgeAt, ...stateOf(row) };
+}
+
+/** One race, or all of a challenge's. */
+type RaceFilter = [column: "id" | "challengeId", id: string];
+
+/** Only open races are given, so a result that is stored never changes. */
+export function lockOpenRaces(tx: Context, [column, id]: RaceFilter): Promise<RaceRow[]> {
+  return tx.db
+    .updateTable("races")
+    .set((race) => ({ createdAt: race.ref("createdAt") }))
+    .where(column, "=", id)
+    .where("dueAt", "is not", null)
+    .returningAll()
+    .execute();
+}
+
+/** A race that is still open after the change is read as soon as it may be. */
+export async function updateOpenRaces(
+  tx: Context,
+  filter: RaceFilter,
+  change: (state: RaceState, row: RaceRow) => RaceState,
+): Promise<void> {
+  for (const row of await lockOpenRaces(tx, filter)) {
+    const columns = stateColumns(
+      change(stateOf(row), row),
+      { ...row, requestedAt: tx.now() },
+      tx.now(),
+    );
+    await tx.db.updateTable("races").set(columns).where("id", "=", row.id).execute();
+  }
+}
