@@ -70,5 +70,3 @@ export function sidesOf(
     ? { myName: challengerPlayerName, partnerName: acceptedPlayerName, since }
     : { myName: acceptedPlayerName, partnerName: challengerPlayerName, since };
 }
-
-export { sidesOf as partnershipOf, type ChallengeSides as Partnership };
