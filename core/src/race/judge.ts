@@ -22,7 +22,7 @@ export const MAX_VERDICT_WAIT_MS = HOUR_MS;
  * Moves a race on from both racers' newest readings. Call it once both look-ups have ended, so that
  * the order of the replies decides nothing. Gives back the same object when nothing changes.
  */
-export function judgeRace<T extends RaceState & { createdAt?: number }>(
+export function judgeRace<T extends RaceState & { createdAt: number }>(
   race: T,
   readings: RaceReadings,
   now: number,
@@ -37,7 +37,7 @@ export function judgeRace<T extends RaceState & { createdAt?: number }>(
 export function withProgress<T extends RaceState>(
   race: T,
   readings: RaceReadings,
-  now = Infinity,
+  now: number,
   graceMs = 0,
 ): T {
   const { status, startAt, endAt } = race;
@@ -74,17 +74,14 @@ export function restartRacer<T extends RaceState>(race: T, place: number): T {
   return mapRacers(race, (racer, at) => (at === place ? unreadRacer(racer.playerName) : racer));
 }
 
-function start<T extends RaceState & { createdAt?: number }>(
+function start<T extends RaceState & { createdAt: number }>(
   race: T,
   readings: RaceReadings,
   now: number,
 ): T {
-  const { createdAt = now - MINUTE_MS } = race;
-  const deadline = createdAt + START_WITHIN_MS;
+  const deadline = race.createdAt + START_WITHIN_MS;
   const counted = readings.map((reading) =>
-    reading &&
-    (reading.askedAt ?? reading.readAt) >= createdAt &&
-    reading.readAt <= Math.min(now, deadline)
+    reading && reading.askedAt >= race.createdAt && reading.readAt <= Math.min(now, deadline)
       ? reading
       : null,
   );

@@ -7,7 +7,7 @@ export type RacerReading = {
   /** The most XP that any earlier reading showed. A baseline is never set below it. */
   seenXp?: number;
   /** When the request left for the hiscores, and when its reply came. */
-  askedAt?: number;
+  askedAt: number;
   readAt: number;
 };
 

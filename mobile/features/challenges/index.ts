@@ -1,5 +1,5 @@
 export { AcceptScreen } from "./AcceptScreen";
 export { ChallengeButton } from "./components/ChallengeButton";
 export { WaitingChallenges } from "./components/WaitingChallenges";
-export { useSharing, useSharingRefresh } from "./hooks/useSharing";
+export { useSharing } from "./hooks/useSharing";
 export { shareInBackground } from "./utils/backgroundSharing";

@@ -27,10 +27,6 @@ export function useSharing(): void {
   }, []);
 }
 
-export function useSharingRefresh(): () => void {
-  return refreshFromServer;
-}
-
 function useUpdateToasts(): void {
   const updates = useTracker(({ sharing }) => sharing.unseenUpdates);
   const isInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
