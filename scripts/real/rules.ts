@@ -1,7 +1,7 @@
 import { readFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 
-import { clanTotals } from "@rivalry/core/clan";
+import { clanTotals } from "@rivalry/core/leaderboard";
 import {
   KNOWN_BOSSES,
   KNOWN_SKILLS,

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 
+import type { Competition } from "@rivalry/core/competition";
 import type { EventDraft } from "@rivalry/core/feed";
 import { nameKeyOf } from "@rivalry/core/game";
 import type { Snapshot } from "@rivalry/core/history";
@@ -29,6 +30,7 @@ export type SavedData = {
   me?: string;
   rivalries?: readonly (readonly [me: string, rival: string])[];
   clans?: readonly { name: string; members: readonly string[] }[];
+  competitions?: readonly Competition[];
   races?: readonly Race[];
   /** "earned" gives the events that the histories would have made. */
   events?: readonly EventDraft[] | "earned";
@@ -75,6 +77,7 @@ export function savedEntries(data: SavedData, hiscores?: HiscoresStandIn): Entry
     players,
     rivalries: byId((data.rivalries ?? []).map(([me, rival]) => rivalryOf(me, rival, players))),
     clans: byId(clans),
+    competitions: byId(data.competitions ?? []),
     races: byId(data.races ?? []),
     settings: { ...empty.settings, meId: data.me ? idOf(data.me) : null },
     feedPages: pages.size,

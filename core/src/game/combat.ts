@@ -1,6 +1,6 @@
 import { visibleSkill, type Stats } from "./stats.ts";
 
-const COMBAT_SKILLS = [
+export const COMBAT_SKILLS = [
   "attack",
   "strength",
   "defence",

@@ -8,7 +8,7 @@ import { deleteSnapshot } from "@/data/players/deleteSnapshots";
 import { countMergeLosses, mergePlayers } from "@/data/players/mergePlayers";
 import { planRename } from "@/data/players/planRename";
 import { renamePlayer } from "@/data/players/renamePlayer";
-import { createRace } from "@/data/races";
+import { createLocalRace } from "@/data/races";
 
 import {
   START,
@@ -44,7 +44,11 @@ const answer = (name, identity) => renamePlayer(player(name).id, name, player(na
 async function racingPhone() {
   const players = [saved(OTTER, buildStats({ baseLevel: 50 })), saved(HERON, novice())];
   const phone = await openPhone({ me: OTTER, players, rivalries: [[OTTER, HERON]] });
-  await createRace(idOf(OTTER, HERON), { skillKey: "attack", targetXp: 10_000, durationDays: 7 });
+  await createLocalRace(crypto.randomUUID(), idOf(OTTER, HERON), {
+    skillKey: "attack",
+    targetXp: 10_000,
+    durationDays: 7,
+  });
   await stayOpen(2_000);
   skip(DAY_MS);
   return phone;
@@ -168,7 +172,11 @@ describe("deleting a snapshot", () => {
   test("from before a race leaves the race alone", async () => {
     const players = [saved(OTTER, mining(0), mining(5)), saved(HERON, mining(0))];
     const phone = await openPhone({ players, rivalries: [[OTTER, HERON]] });
-    await createRace(idOf(OTTER, HERON), { skillKey: "mining", targetXp: 10_000, durationDays: 1 });
+    await createLocalRace(crypto.randomUUID(), idOf(OTTER, HERON), {
+      skillKey: "mining",
+      targetXp: 10_000,
+      durationDays: 1,
+    });
     await stayOpen(2_000);
     await phone.play(OTTER, mining(4_005));
     const before = race();

@@ -13,7 +13,7 @@ import { deleteSnapshot } from "@/data/players/deleteSnapshots";
 import { removePlayer } from "@/data/players/removePlayer";
 import { planRename } from "@/data/players/planRename";
 import { renamePlayer } from "@/data/players/renamePlayer";
-import { createRace } from "@/data/races";
+import { createLocalRace } from "@/data/races";
 import { startRivalry } from "@/data/rivalries";
 import { syncOnOpen } from "@/data/sync/automatic";
 import { syncPlayers } from "@/data/sync/syncPlayers";
@@ -195,7 +195,11 @@ class World {
   async race({ who, other }) {
     const rivalry = await startRivalry(this.tracked(who)?.id, this.tracked(other)?.id);
     if (rivalry)
-      await createRace(rivalry.id, { skillKey: "mining", targetXp: 30_000, durationDays: 1 });
+      await createLocalRace(crypto.randomUUID(), rivalry.id, {
+        skillKey: "mining",
+        targetXp: 30_000,
+        durationDays: 1,
+      });
   }
 
   async backUp() {

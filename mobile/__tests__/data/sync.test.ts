@@ -7,7 +7,7 @@ import { addMembers } from "@/data/clans";
 import { addPlayer } from "@/data/players/addPlayer";
 import { planRename } from "@/data/players/planRename";
 import { renamePlayer } from "@/data/players/renamePlayer";
-import { createRace } from "@/data/races";
+import { createLocalRace } from "@/data/races";
 import { startRivalry } from "@/data/rivalries";
 import { syncOnOpen } from "@/data/sync/automatic";
 import { subscribeToNews } from "@/data/sync/news";
@@ -344,7 +344,11 @@ test("correcting a racer's name does not win them the race before the other is r
     await phone.add("Tin Heron", mining(0)),
   ];
   const rivalry = await startRivalry(me.player.id, rival.player.id);
-  await createRace(rivalry.id, { skillKey: "mining", targetXp: 10_000, durationDays: 1 });
+  await createLocalRace(crypto.randomUUID(), rivalry.id, {
+    skillKey: "mining",
+    targetXp: 10_000,
+    durationDays: 1,
+  });
   await stayOpen(62_000);
 
   skip(10 * MINUTE_MS);

@@ -57,9 +57,10 @@ export async function restoreBackup(file: PickedFile): Promise<void> {
         throw cause instanceof StorageError ? cause : new BackupError("damaged", cause);
       });
     // Whether the server holds records of this phone's user is a fact about now, not about the backup.
-    const { account } = useTracker.getState().sharing;
+    const { account, userIds: ownIds } = useTracker.getState().sharing;
+    const userIds = [...new Set([...sharing.userIds, ...ownIds])];
     if (account !== "never")
-      await disk.apply([["sharing", JSON.stringify({ ...sharing, account })]]);
+      await disk.apply([["sharing", JSON.stringify({ ...sharing, account, userIds })]]);
   });
 }
 

@@ -39,7 +39,12 @@ export async function readHistories(
 
     const since = sinceFor(player, from);
     const chunks = await readArchive(db.disk, player, since);
-    const entry = { player, since, chunks, history: historyOf(chunks, player.latest) };
+    const entry = {
+      player,
+      since: Math.min(since, chunks[0]?.takenAt[0] ?? since),
+      chunks,
+      history: historyOf(chunks, player.latest),
+    };
     cache.delete(player.id);
     cache.set(player.id, entry);
     return [player.id, entry.history];

@@ -49,9 +49,13 @@ export function useHistory(
   return { ...status, history: histories?.get(player.id) ?? null };
 }
 
-/** A rolling range's window. It moves on each minute, at the same moment for every screen. */
+/** The start of this minute. It moves on at the same moment for every screen. */
+export function useMinute(): number {
+  return useSyncExternalStore(subscribeToMinutes, thisMinute);
+}
+
 export function useRangeWindow(range: Range): TimeWindow {
-  return rangeWindow(range, useSyncExternalStore(subscribeToMinutes, thisMinute));
+  return rangeWindow(range, useMinute());
 }
 
 function thisMinute(): number {

@@ -1,7 +1,7 @@
-import { exchange } from "@/data/sharing/exchange";
 import { startTracker } from "@/data/start";
 import { useTracker, type TrackerState } from "@/data/store";
 import { syncOnOpen } from "@/data/sync/automatic";
+import { shareInBackground } from "@/features/challenges";
 import { notificationsRaised, startNotifying } from "@/features/notifications";
 import { defineBackgroundTask, scheduleBackgroundTask } from "@/lib/backgroundTask";
 
@@ -31,7 +31,7 @@ async function syncInBackground(): Promise<boolean> {
   startNotifying();
   const outcome = await syncOnOpen();
   // Only the server can decide a shared race.
-  await exchange();
+  await shareInBackground();
   await notificationsRaised();
   return outcome !== "unfinished" && outcome !== "offline";
 }

@@ -1,1 +1,0 @@
-export { syncWithServerOnce as exchange } from "./serverQuery";
