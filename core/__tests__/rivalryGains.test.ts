@@ -146,7 +146,7 @@ describe("a contest of gains", () => {
           rowsOf(forward.gains).map((row) => [row.me, row.rival, row.gap]),
         );
         const [line, mirrored] = [forward, backward].map((each) =>
-          scoreOverTime(each.history, each.gains),
+          scoreOverTime(each.history, each.totals.skills, each.gains.covered.from),
         );
         expect(mirrored.xpGap.map(({ x, y }) => ({ x, y: 0 - y }))).toEqual(line.xpGap);
         expect(mirrored.skillsLed.me).toEqual(line.skillsLed.rival);
@@ -185,7 +185,7 @@ test("the score over time has one point for each sync that read both players", (
     [cooking(7, 100), cooking(6, 300), cooking(3, 5_000), cooking(SECOND, 6_000)],
     [cooking(7 - SECOND, 200), cooking(6 - SECOND, 400), cooking(0, 5_500)],
   );
-  const { xpGap, skillsLed } = scoreOverTime(history, gains);
+  const { xpGap, skillsLed } = scoreOverTime(history, gains.skills, gains.covered.from);
   expect(xpGap.map(({ y }) => y)).toEqual([-100, -100, 500]);
   expect(skillsLed.me.map(({ y }) => y)).toEqual([0, 0, 1]);
   expect(skillsLed.rival.map(({ y }) => y)).toEqual([1, 1, 0]);

@@ -1,18 +1,22 @@
-import { OVERALL_METRIC } from "../game/index.ts";
+import { OVERALL_METRIC, type SkillMetric } from "../game/index.ts";
 import { nearestKnown, pointAt, type Vertex } from "../history/index.ts";
 import { DAY_MS } from "../time/index.ts";
-import { readingsOf, type GainComparison, type PairHistory } from "./gains.ts";
+import { readingsOf, type PairHistory } from "./gains.ts";
 import { SIDES, type Side } from "./rivalry.ts";
 
 export type ScoreOverTime = { xpGap: Vertex[]; skillsLed: Record<Side, Vertex[]> };
 
-/** The totals' score at each moment, of those that `gains` covers, at which both players were read. */
-export function scoreOverTime(history: PairHistory, gains: GainComparison): ScoreOverTime {
+/** The totals' score at each moment since `from` at which both players were read. */
+export function scoreOverTime(
+  history: PairHistory,
+  metrics: readonly SkillMetric[],
+  from: number,
+): ScoreOverTime {
   const score: ScoreOverTime = { xpGap: [], skillsLed: { me: [], rival: [] } };
-  const [overall = [], ...skills] = [OVERALL_METRIC, ...gains.skills].map((metric) =>
+  const [overall = [], ...skills] = [OVERALL_METRIC, ...metrics].map((metric) =>
     SIDES.map((side) => history[side].series(metric)),
   );
-  for (const x of sharedMoments(history, gains.covered.from)) {
+  for (const x of sharedMoments(history, from)) {
     const [mine, theirs] = overall.map((series) => pointAt(series, x));
     if (mine && theirs) score.xpGap.push({ x, y: mine.value - theirs.value });
 

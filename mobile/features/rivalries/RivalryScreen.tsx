@@ -1,14 +1,11 @@
 import { OVERALL, OVERALL_METRIC, type Metric } from "@rivalry/core/game";
 import { RIVALRY_PERIODS, type Rivalry } from "@rivalry/core/rivalry";
 import { router } from "expo-router";
-import Share2 from "lucide-react-native/icons/share-2";
 import { useState, type ReactNode } from "react";
 
 import { PeriodPicker } from "@/components/game/PeriodPicker";
 import { MissingScreen } from "@/components/states/MissingScreen";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
-import { shareWithToast } from "@/components/ui/toast";
 import { refreshFromServer } from "@/data/sharing/serverQuery";
 import { useTracker } from "@/data/store";
 import { FixList } from "@/features/players";
@@ -24,13 +21,13 @@ import { RivalryMenu } from "./components/RivalryMenu";
 import { RowSheet } from "./components/RowSheet";
 import { ScoreHero } from "./components/ScoreHero";
 import { ScoreSheet } from "./components/ScoreSheet";
+import { ShareButton } from "./components/ShareButton";
 import { SinceLastLook } from "./components/SinceLastLook";
 import { SkillTiles } from "./components/SkillTiles";
 import { useLastLook } from "./hooks/useLastLook";
 import { useLiveSync } from "./hooks/useLiveSync";
 import { usePeriod } from "./hooks/usePeriod";
 import { contestOf } from "./utils/contest";
-import { scoreline } from "./utils/scoreline";
 
 export function RivalryScreen({ id }: { id: string }): ReactNode {
   const rivalry = useTracker((state) => state.rivalries.get(id));
@@ -91,12 +88,7 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
       title={t("rivalry.title")}
       actions={
         <>
-          <RoundButton
-            icon={Share2}
-            disabled={!contest}
-            label={t("rivalry.share.title")}
-            onPress={() => contest && shareWithToast(scoreline(contest))}
-          />
+          <ShareButton contest={contest} />
           <SyncButton sync={sync} />
           <RivalryMenu rivalry={rivalry} duel={duel} />
         </>

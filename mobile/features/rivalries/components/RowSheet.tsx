@@ -25,7 +25,12 @@ export function RowSheet({ contest, metric, onRace, onClose }: Props): ReactNode
           {overtakeText(duel, row)}
         </Txt>
       </SideBySide>
-      {row.kind === "skill" && <DuelChart me={duel.me} rival={duel.rival} skill={row.key} />}
+      <DuelChart
+        me={duel.me}
+        rival={duel.rival}
+        metric={metric}
+        range={contest.range ?? undefined}
+      />
       {row.kind === "skill" && (
         <Button
           testID="race-this-skill"

@@ -8,6 +8,7 @@ import { t } from "@/locales";
 import type { Contest } from "../utils/contest";
 import { describeGap, marked } from "../utils/rowText";
 import { Gap } from "./Gap";
+import { ScoreChart } from "./ScoreChart";
 import { SideBySide } from "./SideBySide";
 
 type Props = { contest: Contest; onClose: () => void };
@@ -27,6 +28,7 @@ export function ScoreSheet({ contest, onClose }: Props): ReactNode {
           </Gap>
         </Row>
       </SideBySide>
+      <ScoreChart duel={duel} firstRange={contest.range ?? "30d"} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { metricName, slugOf, type Metric, type SkillMetric } from "@rivalry/core/game";
-import { isUntouched, leaderOf, type ComparedRow } from "@rivalry/core/rivalry";
+import type { ComparedRow } from "@rivalry/core/rivalry";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
@@ -11,25 +11,17 @@ import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { usePageWidth } from "@/components/ui/usePageWidth";
 import { corner, gap, palette } from "@/constants/theme";
-import { favourTone } from "@/features/scores";
 import { t } from "@/locales";
-import { short } from "@/locales/format";
 
 import { hasFlipped, type Contest } from "../utils/contest";
 import { describeGap } from "../utils/rowText";
+import { tileLook, tiledSkills } from "../utils/tiles";
 import { Gap } from "./Gap";
 
 /** The least that four tiles need, at the usual text size. */
 const FOUR_COLUMNS_PT = 288;
-/** About a tenth, as the last two digits of a colour. */
-export const WASH_ALPHA = "1A";
 
 type Props = { contest: Contest; onOpenRow: (metric: Metric) => void };
-
-/** The skills that get a tile. Among gains, those in which neither has gained are no news. */
-export function tiledSkills({ basis, comparison }: Contest): ComparedRow<SkillMetric>[] {
-  return comparison.skills.filter((row) => basis === "totals" || !isUntouched(row));
-}
 
 /** Every lead and gap at a glance. A screen reader skips it, since the rows below say it all. */
 export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
@@ -76,7 +68,7 @@ type TileProps = Props & { row: ComparedRow<SkillMetric>; width: number; isNarro
 
 function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNode {
   const { duel, basis } = contest;
-  const color = palette[favourTone(duel, leaderOf(row.gap))];
+  const { tone, ground, figure, name } = tileLook(duel, row);
   const isFlipped = hasFlipped(contest, row);
   return (
     <Touchable
@@ -84,17 +76,19 @@ function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNod
       tabIndex={-1}
       label={`${metricName(row)}: ${describeGap(duel, row, basis)}`}
       onPress={() => onOpenRow(row)}
-      style={[styles.tile, { width, backgroundColor: color + WASH_ALPHA }]}
+      style={[styles.tile, { width, backgroundColor: ground }]}
     >
-      {isFlipped && <View testID="flip-mark" style={[styles.flipped, { borderColor: color }]} />}
+      {isFlipped && (
+        <View testID="flip-mark" style={[styles.flipped, { borderColor: palette[tone] }]} />
+      )}
       <View style={[styles.figure, !isNarrow && styles.roomy]}>
         <SkillIcon skill={row.key} size={isNarrow ? 12 : 16} />
         <Gap duel={duel} gap={row.gap} kind={isNarrow ? "small" : "label"}>
-          {row.gap === 0 ? t("rivalry.even") : short(Math.abs(row.gap))}
+          {figure}
         </Gap>
       </View>
       <Txt kind="tiny" tone="quiet" tight adjustsFontSizeToFit>
-        {row.isApproximate ? `≈ ${metricName(row)}` : metricName(row)}
+        {name}
       </Txt>
     </Touchable>
   );
