@@ -12,25 +12,30 @@ type Props = {
   testID?: string;
   title: string;
   message?: string;
-  /** Buttons. */
+  /** A quiet button beside the text. */
+  action?: ReactNode;
+  /** Buttons under it. */
   children?: ReactNode;
 };
 
 /** Something is wrong, but the screen around it still works. */
-export function Notice({ testID, title, message, children }: Props): ReactNode {
+export function Notice({ testID, title, message, action, children }: Props): ReactNode {
   useAnnouncement(title);
   return (
-    <Card testID={testID} role="alert" style={styles.card}>
+    <Card testID={testID} style={styles.card}>
       <Row space="ms" style={styles.top}>
         <TriangleAlert color={palette.trail} size={20} />
         <Column space="xs" grow>
-          <Txt kind="label">{title}</Txt>
+          <Txt kind="label" role="alert">
+            {title}
+          </Txt>
           {message ? (
             <Txt kind="small" tone="quiet">
               {message}
             </Txt>
           ) : null}
         </Column>
+        {action}
       </Row>
       {children ? <Row wrap>{children}</Row> : null}
     </Card>

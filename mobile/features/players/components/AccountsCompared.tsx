@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { combatText } from "@/components/game/labels";
 import { Column, Row, spokenAs } from "@/components/ui/layout";
+import { useIsNarrow } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { corner, gap, palette } from "@/constants/theme";
 import { t } from "@/locales";
@@ -22,6 +23,7 @@ export function AccountsCompared({ player, reading, doubt }: Props): ReactNode {
     saved: show(player.stats),
     new: show(reading.stats),
   });
+  const kind = useIsNarrow() ? "tiny" : "small";
   const sign = doubt === "lessXp" ? 1 : -1;
   const skills = compareStats(player.stats, reading.stats)
     .skills.filter((row) => sign * row.gap > 0 && !row.isApproximate)
@@ -49,10 +51,10 @@ export function AccountsCompared({ player, reading, doubt }: Props): ReactNode {
           <Txt kind="tiny" tone="quiet" tight style={styles.label}>
             {line.label}
           </Txt>
-          <Txt kind="small" align="right" tight grow>
+          <Txt kind={kind} align="right" tight grow>
             {line.saved}
           </Txt>
-          <Txt kind="small" align="right" tight grow>
+          <Txt kind={kind} align="right" tight grow>
             {line.new}
           </Txt>
         </Row>
@@ -78,5 +80,5 @@ function Heading({ title, at }: { title: string; at: number }): ReactNode {
 
 const styles = StyleSheet.create({
   table: { padding: gap.sm, borderRadius: corner.small, backgroundColor: palette.page },
-  label: { width: "26%" },
+  label: { width: "29%" },
 });

@@ -1,6 +1,6 @@
 import type { Doubt, Reading, TrackedPlayer } from "@rivalry/core/player";
 import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { ErrorText } from "@/components/ui/Field";
@@ -10,6 +10,8 @@ import { renamePlayer, type Identity } from "@/data/players/renamePlayer";
 import { t } from "@/locales";
 
 import { AccountsCompared } from "./AccountsCompared";
+
+const DOUBLE_TAP_MS = 400;
 
 type Props = {
   player: TrackedPlayer;
@@ -29,7 +31,6 @@ export function DoubtQuestion({ name, onChangedName, onAnswered, ...compared }: 
     mutationFn: (identity: Identity) => renamePlayer(player.id, name, reading, identity),
     onSuccess: (isDone) => isDone && onAnswered?.(),
   });
-  const snapshots = t("player.losses.snapshots", { count: player.snapshotCount });
   return (
     <Column space="ms">
       <Txt kind="small" tone="quiet">
@@ -39,17 +40,12 @@ export function DoubtQuestion({ name, onChangedName, onAnswered, ...compared }: 
       {answer.isError && <ErrorText message={t("storage.writeFailed.title")} />}
       {answer.data === false && <ErrorText message={t("player.alreadyTracked", { name })} />}
       {isConfirming ? (
-        <Column>
-          <Txt kind="note">{t("doubt.deletes", { name: player.name, snapshots })}</Txt>
-          <Button label={t("common.cancel")} onPress={() => setConfirming(false)} />
-          <Button
-            testID="answer-yes"
-            kind="danger"
-            label={t("doubt.startAnew")}
-            busy={answer.isPending}
-            onPress={() => answer.mutate("wrongPerson")}
-          />
-        </Column>
+        <StartAnew
+          player={player}
+          busy={answer.isPending}
+          onConfirm={() => answer.mutate("wrongPerson")}
+          onCancel={() => setConfirming(false)}
+        />
       ) : (
         <Row wrap>
           <Button
@@ -73,6 +69,37 @@ export function DoubtQuestion({ name, onChangedName, onAnswered, ...compared }: 
           />
         </Row>
       )}
+    </Column>
+  );
+}
+
+type StartAnewProps = {
+  player: TrackedPlayer;
+  busy: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+function StartAnew({ player, busy, onConfirm, onCancel }: StartAnewProps): ReactNode {
+  // The button appears under the finger, where a double tap would press it.
+  const [isReady, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const snapshots = t("player.losses.snapshots", { count: player.snapshotCount });
+  return (
+    <Column>
+      <Txt kind="note">{t("doubt.deletes", { name: player.name, snapshots })}</Txt>
+      <Button
+        testID="answer-yes"
+        kind="danger"
+        label={t("doubt.startAnew")}
+        busy={busy}
+        disabled={!isReady}
+        onPress={onConfirm}
+      />
+      <Button kind="quiet" label={t("common.cancel")} onPress={onCancel} />
     </Column>
   );
 }

@@ -55,15 +55,7 @@ export function SyncStatus({ sync, keepsCount = false }: Props): ReactNode {
           {t("sync.awaitsNetwork")}
         </Txt>
       )}
-      {showsWait && <Countdown players={unread} />}
-      {showsWait && isFailing && (
-        <Notice
-          title={t("sync.notAnswering")}
-          message={t(isPaused ? "sync.stopped" : "sync.savedStay")}
-        >
-          <Button grow label={t("common.retry")} onPress={sync.retry} />
-        </Notice>
-      )}
+      {showsWait && <Countdown players={unread} onRetry={isFailing ? sync.retry : null} />}
     </Column>
   );
 }
@@ -100,11 +92,19 @@ function Progress({ playerIds, unreadCount }: ProgressProps): ReactNode {
   );
 }
 
-function Countdown({ players }: { players: readonly TrackedPlayer[] }): ReactNode {
-  const wait = useWait(players);
-  return (
+type CountdownProps = { players: readonly TrackedPlayer[]; onRetry: (() => void) | null };
+
+function Countdown({ players, onRetry }: CountdownProps): ReactNode {
+  const countdown = t("sync.countdown", { wait: useWait(players) });
+  return onRetry ? (
+    <Notice
+      title={t("sync.notAnswering")}
+      message={countdown}
+      action={<Button kind="quiet" label={t("common.retry")} onPress={onRetry} />}
+    />
+  ) : (
     <Txt kind="small" tone="quiet" role="timer">
-      {t("sync.countdown", { wait })}
+      {countdown}
     </Txt>
   );
 }
