@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { achievementSchema, type Achievement } from "./achievements.ts";
+import { competitionResultSchema } from "./competitionResult.ts";
 import { leadChangeSchema } from "./leadChange.ts";
 import { raceResultSchema } from "./raceResult.ts";
 
@@ -9,10 +10,17 @@ export const eventPayloadSchema = z.discriminatedUnion("type", [
   achievementSchema,
   raceResultSchema,
   leadChangeSchema,
+  competitionResultSchema,
 ]);
 export type EventPayload = z.infer<typeof eventPayloadSchema>;
 
-export const EVENT_TYPES = ["levelUp", "milestone", "raceResult", "leadChange"] as const;
+export const EVENT_TYPES = [
+  "levelUp",
+  "milestone",
+  "raceResult",
+  "leadChange",
+  "competitionResult",
+] as const;
 export type EventType = EventPayload["type"];
 
 /** An event before it is stored and given an id. */

@@ -7,7 +7,13 @@ export type FeedRow = FeedEvent & { count: number };
 
 export type FeedFilter = "mine" | "everyone";
 
-const BY_NOTABILITY: readonly EventType[] = ["raceResult", "leadChange", "milestone", "levelUp"];
+const BY_NOTABILITY: readonly EventType[] = [
+  "raceResult",
+  "competitionResult",
+  "leadChange",
+  "milestone",
+  "levelUp",
+];
 
 /** My own achievements, and the races and rivalries that I am in. */
 export function isMyEvent(event: FeedEvent, meId: string | null): boolean {

@@ -1,7 +1,9 @@
 import type { EventType, FeedRow } from "@rivalry/core/feed";
 import { router } from "expo-router";
+import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { surfaces } from "@/components/ui/Card";
@@ -18,17 +20,22 @@ const EDGES: Record<EventType, Tone> = {
   milestone: "gold",
   raceResult: "lead",
   leadChange: "rival",
+  competitionResult: "gold",
 };
 
 export function EventCard({ row, when }: { row: FeedRow; when: string }): ReactNode {
   const path = useTracker((state) => pathOfRow(row, state));
-  const { title, detail } = describeRow(row);
+  const { title, detail } = useTracker(useShallow((state) => describeRow(row, state)));
   const label = `${title}. ${detail}, ${when}`;
   const frame = { testID: "feed-row", style: [surfaces.card, styles.card] };
   const content = (
     <>
       <View style={[styles.edge, { backgroundColor: palette[EDGES[row.type]] }]} />
-      <SkillIcon skill={row.skillKey} size={22} />
+      {"skillKey" in row ? (
+        <SkillIcon skill={row.skillKey} size={22} />
+      ) : (
+        <Trophy color={palette.gold} size={22} />
+      )}
       <Column space="none" grow>
         <Row style={styles.top}>
           <Txt kind="strong" grow>

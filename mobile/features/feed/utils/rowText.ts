@@ -2,12 +2,19 @@ import type { FeedRow } from "@rivalry/core/feed";
 import { skillName } from "@rivalry/core/game";
 
 import type { Records } from "@/data/storage/records";
+import { describeCompetitionResult } from "@/features/competitions";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
 export const FEED_PATH = "/feed";
 
-export function describeRow(row: FeedRow): { title: string; detail: string } {
+export function describeRow(
+  row: FeedRow,
+  { competitions }: Pick<Records, "competitions">,
+): { title: string; detail: string } {
+  if (row.type === "competitionResult")
+    return describeCompetitionResult(row.name, competitions.get(row.competitionId));
+
   const { count } = row;
   const words = { name: row.playerName, skill: skillName(row.skillKey) };
   switch (row.type) {
@@ -43,8 +50,10 @@ export function describeRow(row: FeedRow): { title: string; detail: string } {
 /** The race or rivalry while it lasts, and otherwise the skill's chart. A partner's event has none. */
 export function pathOfRow(
   row: FeedRow,
-  { races, rivalries }: Pick<Records, "races" | "rivalries">,
+  { races, rivalries, competitions }: Pick<Records, "races" | "rivalries" | "competitions">,
 ): string | null {
+  if (row.type === "competitionResult")
+    return competitions.has(row.competitionId) ? `/competition/${row.competitionId}` : null;
   if (row.type === "raceResult" && races.has(row.raceId)) return `/race/${row.raceId}`;
   if (row.type === "leadChange" && rivalries.has(row.rivalryId)) return `/rivalry/${row.rivalryId}`;
   return (

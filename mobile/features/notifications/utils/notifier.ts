@@ -32,9 +32,9 @@ function messageOf(events: readonly FeedEvent[]): PushMessage | null {
   const row = mostNotable(rows, state.settings.meId);
   if (!row) return null;
 
-  const { title, detail } = describeRow(row);
+  const { title, detail } = describeRow(row, state);
   const count = rows.length - 1;
-  const opensItself = count === 0 || row.type === "raceResult";
+  const opensItself = count === 0 || row.type === "raceResult" || row.type === "competitionResult";
   return {
     title,
     body: count === 0 ? detail : t("notify.more", { detail, count }),
