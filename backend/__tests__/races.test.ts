@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { buildStats } from "@rivalry/testing/stats";
 import { describe, expect, it } from "vitest";
 
-import { TERMS, allPages, outcomeOf, tally, times } from "./support/client.ts";
+import { allPages, outcomeOf, tally, times } from "./support/client.ts";
 import { holdReplies, startRacers } from "./support/race.ts";
 import { DATABASES, HERON, OTTER, START_XP } from "./support/world.ts";
 

@@ -3,7 +3,7 @@ import { buildStats } from "@rivalry/testing/stats";
 import { describe, expect, it } from "vitest";
 
 import { TERMS, partnerUp } from "./support/client.ts";
-import { gainsOf, relayed, startRacers } from "./support/race.ts";
+import { gainsOf, holdReplies, relayed, startRacers } from "./support/race.ts";
 import { DATABASES, HERON, OTTER, PIKE, START_XP } from "./support/world.ts";
 
 describe.each(DATABASES)("the server's own judging on %s", (database) => {
@@ -69,6 +69,20 @@ describe.each(DATABASES)("the server's own judging on %s", (database) => {
     await runFor(HOUR_MS);
     expect(await result()).toMatchObject({ status: "active" });
     hiscores.fail(HERON, null);
+    await runFor(MINUTE_MS);
+    expect(await result()).toMatchObject({ winnerName: HERON });
+  });
+
+  it("answers the phone, and gives no verdict, while a look-up is slow", async () => {
+    const { race, judge, stranger, hiscores, setMining, runFor, result } = await withRace();
+    await runFor(MINUTE_MS);
+    setMining(OTTER, START_XP + 10_000);
+    setMining(HERON, START_XP + 500_000);
+    await stranger().ok(relayed(OTTER));
+    const { release } = holdReplies(hiscores);
+    expect(await judge(race)).toMatchObject({ status: "active" });
+    release();
+    await runFor(0);
     await runFor(MINUTE_MS);
     expect(await result()).toMatchObject({ winnerName: HERON });
   });

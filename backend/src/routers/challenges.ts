@@ -10,7 +10,7 @@ import {
 } from "@rivalry/core/api";
 import { z } from "zod";
 
-import { acceptChallenge, endChallenge, createChallenge } from "../services/challenges.ts";
+import { acceptChallenge, endChallenge, issueChallenge } from "../services/challenges.ts";
 import { listChallenges, readChallenge } from "../services/challengeViews.ts";
 import { renamePlayer } from "../services/rename.ts";
 import { FAILURES, NO_CONTENT, SIGNED_IN, userIfAny, type Router } from "./router.ts";
@@ -29,7 +29,7 @@ export const challengesRouter: Router = async (app, { context }) => {
       },
     },
     async ({ userId, body }, reply) =>
-      reply.code(201).send(await createChallenge(context, userId, body)),
+      reply.code(201).send(await issueChallenge(context, userId, body)),
   );
 
   app.get(

@@ -24,7 +24,7 @@ export const ERROR_FOR_STATUS = {
   revoked: "challengeRevoked",
 } as const satisfies Partial<Record<ChallengePreview["status"], ErrorCode>>;
 
-export function createChallenge(
+export function issueChallenge(
   context: Context,
   userId: string,
   { playerName, clientId }: NewChallenge,

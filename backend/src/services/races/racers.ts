@@ -46,7 +46,7 @@ export async function saveAccount(
 
 /** The most XP that any recent race has read under this name. */
 export async function highestXpSeen(
-  { db }: Context,
+  { db, now }: Context,
   name: string,
   skillKey: SkillKey,
 ): Promise<number> {
@@ -54,6 +54,7 @@ export async function highestXpSeen(
     .selectFrom("racers")
     .selectAll()
     .where("nameKey", "=", nameKeyOf(name))
+    .where("expiresAt", ">", now())
     .orderBy("expiresAt", "desc")
     .limit(RECENT_RACES)
     .execute();
