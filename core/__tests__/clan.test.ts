@@ -1,8 +1,11 @@
-import { findExcess, isClanNameTaken, namesThatFit } from "@rivalry/core/clan";
-import { nameKeyOf } from "@rivalry/core/game";
-import { inventNames } from "@rivalry/testing/histories";
+import { findExcess, findRenames, isClanNameTaken, namesThatFit } from "@rivalry/core/clan";
+import { KNOWN_SKILLS, nameKeyOf } from "@rivalry/core/game";
+import { newPlayer } from "@rivalry/core/player";
+import { DAY_MS } from "@rivalry/core/time";
+import { inventHistory, inventNames } from "@rivalry/testing/histories";
+import { buildStats } from "@rivalry/testing/stats";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 const NAMES = inventNames(400);
 const occupancy = (memberCount, trackedCount) => ({
@@ -41,4 +44,48 @@ test("a clan's name is taken whatever its case and spacing, but not by itself", 
   expect(isClanNameTaken(" bog\u00a0 LANTERNS", clans)).toBe(true);
   expect(isClanNameTaken("BOG LANTERNS", clans, "a")).toBe(false);
   expect(isClanNameTaken("Bog Lanterns 2", clans)).toBe(false);
+});
+
+describe("name changes", () => {
+  const leaver = (name, stats) => ({ ...newPlayer(name, name, 0), stats, lastSyncedAt: 0 });
+  const joiner = (name, stats) => ({ name, stats, readAt: 7 * DAY_MS });
+  const miner = (mining, more = {}) => buildStats({ baseLevel: 60, xp: { mining }, ...more });
+  const pairs = (leavers, joiners) =>
+    findRenames(leavers, joiners).map((pair) => [pair.leaver.name, pair.joiner.name]);
+
+  test("the closest pair goes first, and nobody is paired twice", () => {
+    const leavers = [leaver("Far", miner(300_000)), leaver("Near", miner(500_000))];
+    const joiners = [joiner("High", miner(900_000)), joiner("Low", miner(510_000))];
+    expect(pairs(leavers, joiners)).toEqual([
+      ["Near", "Low"],
+      ["Far", "High"],
+    ]);
+  });
+
+  test.each([
+    ["less XP", miner(499_999)],
+    ["more XP than the time allows", buildStats({ baseLevel: 99 })],
+    [
+      "nearly every skill hidden",
+      miner(500_000, { hidden: ["overall", ...KNOWN_SKILLS.slice(2)] }),
+    ],
+  ])("a joiner with %s is someone else", (_, stats) => {
+    expect(
+      pairs([leaver("Gone", miner(500_000)), leaver("Unread", null)], [joiner("New", stats)]),
+    ).toEqual([]);
+  });
+
+  test("among strangers, each renamed member is found after a week of play", () => {
+    fc.assert(
+      fc.property(fc.uniqueArray(fc.nat(10_000), { minLength: 9, maxLength: 9 }), (seeds) => {
+        const lives = seeds.map((seed) => inventHistory({ seed, count: 8, endAt: 7 * DAY_MS }));
+        const leavers = lives.map((life, i) => leaver(`Old ${i}`, life[0].stats)).slice(0, 6);
+        const joiners = lives.map((life, i) => joiner(`New ${i}`, life[7].stats)).slice(3);
+        expect(pairs(leavers, joiners).sort()).toEqual(
+          [3, 4, 5].map((i) => [`Old ${i}`, `New ${i}`]),
+        );
+      }),
+      { numRuns: 50 },
+    );
+  });
 });

@@ -1,5 +1,12 @@
+import { sum } from "d3-array";
+
 import { KNOWN_SKILLS, visibleSkill, type Stats } from "../game/index.ts";
 import { findDoubt, type TrackedPlayer } from "../player/index.ts";
+
+/** Below this, two players often have the very same XP in a skill, from the same quests. */
+const MIN_TELLING_XP = 10_000;
+/** With every skill trained, the share by which an account may have grown and still be recognised. */
+const MAX_GROWTH = 0.1;
 
 /** A name that is new to the roster, and what the hiscores said of it. */
 export type Joiner = { name: string; stats: Stats; readAt: number; trackedSince?: number };
@@ -29,12 +36,17 @@ export function findRenames(
   return renames;
 }
 
-/** Null where most skills show in only one of the two, since hidden skills would fit anybody. */
+/**
+ * Null unless the readings look like one account's. The test for a doubtful reading is too lenient
+ * alone: at the top rates, a week turns most accounts into some stronger stranger.
+ */
 function xpBetween(before: Stats | null, after: Stats): number | null {
-  const shown = KNOWN_SKILLS.map((key) => [
-    visibleSkill(before, key),
-    visibleSkill(after, key),
-  ]).filter((pair) => pair.some(Boolean));
-  const gains = shown.flatMap(([from, to]) => (from && to ? to.xp - from.xp : []));
-  return 2 * gains.length > shown.length ? gains.reduce((sum, gain) => sum + gain, 0) : null;
+  const shown = KNOWN_SKILLS.map((key) => [visibleSkill(before, key), visibleSkill(after, key)]);
+  const both = shown.flatMap(([from, to]) => (from && to ? { from: from.xp, to: to.xp } : []));
+  // Hidden skills would fit anybody.
+  if (2 * both.length <= shown.filter((pair) => pair.some(Boolean)).length) return null;
+
+  const gained = sum(both, ({ from, to }) => to - from);
+  const hasUntouchedSkill = both.some(({ from, to }) => from === to && from >= MIN_TELLING_XP);
+  return hasUntouchedSkill || gained <= MAX_GROWTH * sum(both, ({ from }) => from) ? gained : null;
 }

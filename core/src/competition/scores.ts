@@ -1,6 +1,5 @@
 import { greatest, max, min, sum } from "d3-array";
 
-import { rankPlayers } from "../clan/index.ts";
 import {
   gainBetween,
   pointAt,
@@ -8,6 +7,7 @@ import {
   type Series,
   type TimeWindow,
 } from "../history/index.ts";
+import { rankBy } from "../leaderboard/index.ts";
 import { DAY_MS } from "../time/index.ts";
 import { ONE_SYNC_MS, type Competition, type Score } from "./competition.ts";
 import type { Competitor } from "./entrants.ts";
@@ -29,9 +29,9 @@ export function scoresAt(
     scores.set(player.id, { playerId: player.id, name: player.name, gain: null, ...score });
   }
   const players = competitors.map(({ player }) => player);
-  return rankPlayers(players, { kind: "xp" })
-    .flatMap(({ player }) => scores.get(player.id) ?? [])
-    .sort((one, other) => (other.gain ?? -1) - (one.gain ?? -1));
+  return rankBy(players, ({ id }) => scores.get(id)?.gain ?? null).flatMap(
+    ({ player }) => scores.get(player.id) ?? [],
+  );
 }
 
 /** What one player gained inside the window. No reading from outside it counts. */

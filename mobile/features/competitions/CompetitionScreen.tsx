@@ -3,23 +3,23 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { FlatList } from "react-native";
 
+import { Podium } from "@/components/game/standings/Podium";
+import { StandingRow } from "@/components/game/standings/StandingRow";
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { EmptyCard, ErrorCard, LoadingCard } from "@/components/states/StateCard";
 import { Column } from "@/components/ui/layout";
 import { usePageProps } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
-import { Txt } from "@/components/ui/Txt";
 import { useTracker } from "@/data/store";
-import { FixList } from "@/features/players";
+import { FixList, openPlayer } from "@/features/players";
 import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
-import { signed } from "@/locales/format";
 
 import { ClosingChoice, FinishWithoutUnread } from "./components/ClosingChoice";
 import { CompetitionHero } from "./components/CompetitionHero";
 import { CompetitionMenu } from "./components/CompetitionMenu";
+import { useEntries } from "./hooks/useEntries";
 import { useStandings, type Standings } from "./hooks/useStandings";
-import { countedText } from "./utils/competitionText";
 
 export function CompetitionScreen({ id }: { id: string }): ReactNode {
   const competition = useTracker((state) => state.competitions.get(id));
@@ -29,6 +29,7 @@ export function CompetitionScreen({ id }: { id: string }): ReactNode {
 
 function CompetitionDetail({ competition }: { competition: Competition }): ReactNode {
   const standings = useStandings(competition);
+  const entries = useEntries(competition, standings);
   const { phase, players } = standings;
   const isLive = phase !== "finished" && phase !== "overdue";
   const sync = useSync(players.map(({ id }) => id));
@@ -46,10 +47,9 @@ function CompetitionDetail({ competition }: { competition: Competition }): React
     >
       <FlatList
         {...pageProps}
-        data={standings.scores}
-        renderItem={({ item }) => (
-          <Txt>{[item.name, signed(item.gain ?? 0), countedText(item)].join(" ")}</Txt>
-        )}
+        data={entries.filter(({ medal }) => !medal)}
+        renderItem={({ item }) => <StandingRow entry={item} onOpen={openPlayer} />}
+        windowSize={3}
         ListHeaderComponent={
           <Column space="ms">
             <CompetitionHero {...parts} />
@@ -57,7 +57,11 @@ function CompetitionDetail({ competition }: { competition: Competition }): React
             {isLive && <FixList players={players} sync={sync} />}
             {phase === "closing" && <FinishWithoutUnread {...parts} />}
             {phase === "overdue" && <ClosingChoice {...parts} />}
-            <NoStandings standings={standings} />
+            {entries.length > 0 ? (
+              <Podium entries={entries} onOpen={openPlayer} />
+            ) : (
+              <NoStandings standings={standings} />
+            )}
           </Column>
         }
       />
@@ -72,7 +76,6 @@ function NoStandings({
 }): ReactNode {
   if (hasFailed) return <ErrorCard title={t("competitions.unreadable")} onRetry={retry} />;
   if (!scores) return <LoadingCard />;
-  if (scores.length > 0) return null;
   return phase === "finished" || phase === "overdue" ? (
     <EmptyCard icon={Trophy} title={t("competitions.nobodyGained")} />
   ) : (
