@@ -16,6 +16,7 @@ test.each([
   ["numbers", rows((name, i) => `${i + 1}) ${name}`)],
   ["bullets", rows((name) => `• ${name}`)],
   ["quotes", rows((name) => `“${name}”`)],
+  ["a spreadsheet's mark for text", rows((name) => `'${name}`)],
   ["trailing commas", rows((name) => `${name},`)],
   ["a byte-order mark and a header", `\ufeffUSERNAME\n\n${rows((name) => ` ${name} `)}`],
   ["a title above the header", `Our clan, January\nRSN\n${rows((name) => name)}`],

@@ -49,6 +49,6 @@ export function tidyCell(cell: string): string {
     .trim()
     .replace(/^([#(]?\d{1,4}(\.?\)|\.(?!\d))|#\d{1,4}\s|[-*•–>]\s)\s*/, "")
     .replace(/^[*`"'“‘]{1,3}(.+?)[*`"'”’]{1,3}$/, "$1")
-    .replace(/^@|\\(?=[_-])/g, "")
+    .replace(/^[@']|\\(?=[_-])/g, "")
     .trim();
 }

@@ -1,4 +1,5 @@
-import { clanTotals, type Clan } from "@rivalry/core/clan";
+import type { Clan } from "@rivalry/core/clan";
+import { clanTotals } from "@rivalry/core/leaderboard";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Users from "lucide-react-native/icons/users";
