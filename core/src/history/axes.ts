@@ -19,10 +19,12 @@ export type ValueAxis = {
   decimals: number;
 };
 
-/** Fitted to the data, with a flat line in the middle. It passes zero only if the data does. */
+/** Fitted to the data, and below zero only where that is. A flat line lies in the middle. */
 export function valueAxis([lowest, highest]: Span): ValueAxis {
-  const flatMargin = Math.max(VALUE_TICKS, highest / 100);
-  const margin = lowest === highest ? flatMargin : Math.max(2, (highest - lowest) * MARGIN_SHARE);
+  if (lowest === highest)
+    return { span: [lowest && lowest - 0.5, lowest + 0.5], ticks: [lowest], unit: 1, decimals: 0 };
+
+  const margin = Math.max(1, (highest - lowest) * MARGIN_SHARE);
   const floor = lowest < 0 ? -Infinity : 0;
   const span = [Math.max(floor, lowest - margin), highest + margin] as const;
   const step = Math.max(1, tickStep(...span, VALUE_TICKS));
@@ -30,7 +32,7 @@ export function valueAxis([lowest, highest]: Span): ValueAxis {
   const decimals = Math.max(0, Math.round(Math.log10(unit)) - Math.floor(Math.log10(step) + 1e-9));
   return {
     span,
-    ticks: lowest || highest ? ticks(...span, VALUE_TICKS).filter(Number.isInteger) : [0],
+    ticks: ticks(...span, VALUE_TICKS).filter(Number.isInteger),
     ...(decimals <= MAX_DECIMALS ? { unit, decimals } : { unit: 1, decimals: 0 }),
   };
 }
@@ -41,8 +43,8 @@ export function timeAxis([first, last]: Span, maxTicks: number): { span: Span; t
 
   const [from, to] = [new Date(first), new Date(last)];
   // The library's steps of two days start afresh each month, which spaces them unevenly.
-  const isFewDays = last - first > 2 * DAY_MS && last - first < 21 * DAY_MS;
-  const all = isFewDays ? timeDay.range(from, to) : timeTicks(from, to, maxTicks);
+  const isFewDays = last - first > 2 * DAY_MS && last - first < 28 * DAY_MS;
+  const all = isFewDays ? timeDay.range(from, to) : timeTicks(from, to, maxTicks + 1);
   const stride = Math.ceil(all.length / maxTicks);
   const spaced = all.filter((_, index) => index % stride === 0).map(Number);
   return { span: [first, last], ticks: spaced.length > 0 ? spaced : [first] };
