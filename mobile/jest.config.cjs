@@ -16,6 +16,9 @@ const PACKAGES_TO_TRANSFORM = [
 /** The screens' tests, once as each phone platform sees the code. */
 module.exports = {
   testTimeout: 180_000,
+  // Each file leaves a whole app behind as garbage. A worker that has gathered gigabytes of it takes
+  // longer to exit than the half second that jest allows.
+  workerIdleMemoryLimit: "512MB",
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
