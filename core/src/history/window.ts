@@ -35,3 +35,8 @@ export function usualDates(gains: readonly TimeWindow[]): TimeWindow | null {
   const to = gains.map((gain) => gain.to).sort((a, b) => b - a)[middle];
   return from === undefined || to === undefined ? null : { from: Math.min(from, to), to };
 }
+
+/** The shortest range that shows a moment, and the day that led up to it. */
+export function rangeHolding(moment: number, now: number): Range {
+  return RANGES.find((range) => rangeWindow(range, now).from <= moment - DAY_MS) ?? "all";
+}
