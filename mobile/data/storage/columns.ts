@@ -66,23 +66,39 @@ export function unpackStats(packed: StatColumns, length: number): Stats[] {
     activities: {},
   }));
   for (const kind of METRIC_KINDS) {
-    const columns = packed[`${kind}Columns`];
+    const columns = packed[`${kind}Columns`] ?? [];
+    const lists = readings.map((stats): Record<string, Row> => stats[STATS_FIELDS[kind]]);
     let next = 0;
     for (const name of packed[STATS_FIELDS[kind]] ?? []) {
-      const levels = kind === "skill" ? columns?.[next++] : undefined;
-      const [values, ranks] = [columns?.[next++], columns?.[next++]];
-      let [level, value, rank] = [0, 0, 0];
-      readings.forEach((stats, index) => {
-        level += levels?.[index] ?? 0;
-        value += values?.[index] ?? 0;
-        rank += ranks?.[index] ?? 0;
-        if (value === ABSENT) return;
-        if (kind === "skill") stats.skills[name] = { level, xp: value, rank };
-        else stats[STATS_FIELDS[kind]][name] = { count: value, rank };
-      });
+      const levels = kind === "skill" ? columns[next++] : undefined;
+      unpackRow(lists, name, levels, columns[next++], columns[next++]);
     }
   }
   return readings;
+}
+
+/** Launch does this for every row of every player, so readings in which a row is the same share it. */
+function unpackRow(
+  lists: Record<string, Row>[],
+  name: string,
+  levels?: Column,
+  values: Column = [],
+  ranks: Column = [],
+): void {
+  let level = 0;
+  let value = 0;
+  let rank = 0;
+  let row: Row | undefined;
+  for (let i = 0; i < lists.length; i++) {
+    if (!row || values[i] || ranks[i] || levels?.[i]) {
+      level += levels?.[i] ?? 0;
+      value += values[i] ?? 0;
+      rank += ranks[i] ?? 0;
+      row = levels ? { level, xp: value, rank } : { count: value, rank };
+    }
+    const list = lists[i];
+    if (list && value !== ABSENT) list[name] = row;
+  }
 }
 
 /** One metric's value in each reading, or null where it is hidden. Other rows stay packed. */
