@@ -6,6 +6,10 @@ import { Platform } from "react-native";
 import { isExpoGo } from "./expoGo";
 import type { FileFiller, PickedFile } from "./fileAccess";
 
+// The type decides which apps the share sheet offers.
+const CSV = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
+const ANY_DATA = { mimeType: "application/octet-stream", UTI: "public.data" };
+
 /** Writes a file and offers it in the share sheet. */
 export async function offerFile(name: string, fill: FileFiller): Promise<void> {
   // The receiving app may read it after the sheet has closed, so it stays until the next one.
@@ -18,7 +22,7 @@ export async function offerFile(name: string, fill: FileFiller): Promise<void> {
     file.delete();
     throw error;
   }
-  await shareAsync(file.uri, { mimeType: "application/octet-stream", UTI: "public.data" });
+  await shareAsync(file.uri, name.endsWith(".csv") ? CSV : ANY_DATA);
 }
 
 export function forgetOfferedFiles(): void {
