@@ -1,5 +1,5 @@
 import { mkdir, writeFile } from "node:fs/promises";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 
 import {
   AndroidConfig,
@@ -12,12 +12,17 @@ import {
 // Android takes only what the rules include. RKStorage is AsyncStorage's database, so the sign-in
 // token stays behind. The database goes to Google only where the phone encrypts it end to end.
 const RULES = {
-  // Android 11 and earlier. A rule with two flags would need both.
-  backup_rules: `<full-backup-content>
+  // Android 8 and earlier cannot encrypt it, nor tell a transfer from a backup.
+  "xml/backup_rules.xml": `<full-backup-content>
+  <include domain="database" path="RKStorage" />
+  <exclude domain="database" path="RKStorage" />
+</full-backup-content>`,
+  // Android 9 to 11. A rule with two flags would need both.
+  "xml-v28/backup_rules.xml": `<full-backup-content>
   <include domain="database" path="RKStorage" requireFlags="clientSideEncryption" />
   <include domain="database" path="RKStorage" requireFlags="deviceToDeviceTransfer" />
 </full-backup-content>`,
-  data_extraction_rules: `<data-extraction-rules>
+  "xml/data_extraction_rules.xml": `<data-extraction-rules>
   <cloud-backup disableIfNoEncryptionCapabilities="true">
     <include domain="database" path="RKStorage" />
   </cloud-backup>
@@ -43,10 +48,11 @@ const withSystemBackup: ConfigPlugin = (config) => {
   return withDangerousMod(config, [
     "android",
     async (project) => {
-      const folder = join(project.modRequest.platformProjectRoot, "app/src/main/res/xml");
-      await mkdir(folder, { recursive: true });
-      for (const [name, xml] of Object.entries(RULES))
-        await writeFile(join(folder, `${name}.xml`), xml);
+      for (const [name, xml] of Object.entries(RULES)) {
+        const file = join(project.modRequest.platformProjectRoot, "app/src/main/res", name);
+        await mkdir(dirname(file), { recursive: true });
+        await writeFile(file, xml);
+      }
       return project;
     },
   ]);

@@ -59,7 +59,7 @@ const IN_EVERY_BUILD = {
     ],
   },
   // The sign-in token is in the shared preferences.
-  [`${ANDROID}/res/xml/backup_rules.xml`]: { has: [HISTORY], lacks: ["sharedpref"] },
+  [`${ANDROID}/res/xml-v28/backup_rules.xml`]: { has: [HISTORY], lacks: ["sharedpref"] },
   [`${ANDROID}/res/xml/data_extraction_rules.xml`]: { has: [HISTORY], lacks: ["sharedpref"] },
   "android/app/build.gradle": { has: ["applicationId 'com.example.rivalry'", "versionCode 42"] },
   "android/gradle.properties": { has: ["AsyncStorage_db_size_in_MB=512"] },
