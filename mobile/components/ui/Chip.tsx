@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { corner, gap } from "@/constants/theme";
+import { corner, gap, palette } from "@/constants/theme";
 
 import { surfaces } from "./Card";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 6,
     paddingHorizontal: gap.ms,
+    // A sheet is of the same colour as a chip.
+    borderColor: palette.hairline,
     borderRadius: corner.pill,
   },
   text: { flexShrink: 1 },

@@ -34,10 +34,15 @@ export function Segments<Value extends string>({
           textKind={isCrowded ? "tiny" : "label"}
           chosen={own === value}
           onPress={() => onChange(own)}
-          style={styles.segment}
+          style={[styles.segment, count !== undefined && styles.counted]}
           after={
             count !== undefined && (
-              <Txt kind="small" tone={own === value ? "goldLight" : "quiet"} tight>
+              <Txt
+                kind="small"
+                tone={own === value ? "goldLight" : "quiet"}
+                tight
+                style={styles.count}
+              >
                 {count}
               </Txt>
             )
@@ -51,4 +56,6 @@ export function Segments<Value extends string>({
 const styles = StyleSheet.create({
   row: { gap: 6 },
   segment: { flex: 1, paddingHorizontal: 2 },
+  counted: { paddingHorizontal: 6, gap: 4 },
+  count: { flexShrink: 0 },
 });

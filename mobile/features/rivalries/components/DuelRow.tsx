@@ -22,33 +22,8 @@ type Props = { contest: Contest; row: ComparedRow; height: number; onPress: (row
 /** Each player's figures on their side, around the gap and the way that it is moving. */
 export function DuelRow({ contest, row, height, onPress }: Props): ReactNode {
   const { duel, basis } = contest;
-  const format = useIsNarrow() && basis === "totals" ? short : exact;
+  const isNarrow = useIsNarrow();
   const note = noteOf(contest, row);
-  const hasLevels = row.kind === "skill" && basis === "totals";
-
-  const level = (side: Side): ReactNode =>
-    hasLevels && (
-      <Txt
-        kind="figure"
-        tone={sideTone(duel, side)}
-        align={SIDE_ALIGN[side]}
-        tight
-        style={styles.side}
-      >
-        {exact(row[side].level)}
-      </Txt>
-    );
-  const value = (side: Side): ReactNode => (
-    <Txt
-      kind={hasLevels ? "tiny" : "label"}
-      tone={hasLevels || !row[side].value ? "quiet" : sideTone(duel, side)}
-      align={SIDE_ALIGN[side]}
-      tight
-      style={styles.side}
-    >
-      {valueText(row[side].value, basis, format)}
-    </Txt>
-  );
   return (
     <Touchable
       testID={`rivalry-row-${slugOf(row.key)}`}
@@ -56,24 +31,58 @@ export function DuelRow({ contest, row, height, onPress }: Props): ReactNode {
       onPress={() => onPress(row)}
       style={[styles.row, surfaces.ruled, { height }]}
     >
-      <View style={styles.line}>
-        {level("me")}
+      <SideFigures contest={contest} row={row} side="me" isNarrow={isNarrow} />
+      <View style={styles.middle}>
         <Txt kind="label" tone={isUntouched(row) ? "quiet" : "ink"} tight style={styles.name}>
           {metricName(row)}
         </Txt>
         <Gap duel={duel} gap={row.gap}>
           {row.gap === 0 ? t("rivalry.level") : marked(row, exact(Math.abs(row.gap)))}
         </Gap>
-        {level("rival")}
+        {note && (
+          <Txt
+            kind="tiny"
+            tone={favourTone(duel, note.favours)}
+            align="center"
+            tight
+            style={styles.note}
+          >
+            {note.text}
+          </Txt>
+        )}
       </View>
-      <View style={styles.line}>
-        {value("me")}
-        <Txt kind="tiny" tone={favourTone(duel, note?.favours ?? null)} tight style={styles.note}>
-          {note?.text}
-        </Txt>
-        {value("rival")}
-      </View>
+      <SideFigures contest={contest} row={row} side="rival" isNarrow={isNarrow} />
     </Touchable>
+  );
+}
+
+type SideProps = Pick<Props, "contest" | "row"> & { side: Side; isNarrow: boolean };
+
+function SideFigures({ contest: { duel, basis }, row, side, isNarrow }: SideProps): ReactNode {
+  const { value, level } = row[side];
+  const isSkill = row.kind === "skill";
+  const amount = valueText(value, basis, isSkill && isNarrow ? short : exact);
+  const width = isSkill && !isNarrow ? styles.wideSide : styles.side;
+  const align = SIDE_ALIGN[side];
+  return isSkill && basis === "totals" ? (
+    <View style={width}>
+      <Txt kind="figure" tone={sideTone(duel, side)} align={align} tight>
+        {exact(level)}
+      </Txt>
+      <Txt kind="tiny" tone="quiet" align={align} tight>
+        {amount}
+      </Txt>
+    </View>
+  ) : (
+    <Txt
+      kind="label"
+      tone={value ? sideTone(duel, side) : "quiet"}
+      align={align}
+      tight
+      style={width}
+    >
+      {amount}
+    </Txt>
   );
 }
 
@@ -98,9 +107,17 @@ function noteOf(
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: "center" },
-  line: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: gap.xs },
-  side: { flexGrow: 1, flexShrink: 0 },
+  row: { flexDirection: "row", alignItems: "center" },
+  side: { minWidth: 46 },
+  wideSide: { minWidth: 76 },
+  middle: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: gap.xs,
+  },
   name: { flexShrink: 1, paddingRight: gap.xs },
-  note: { flexShrink: 1 },
+  note: { width: "100%" },
 });

@@ -3,7 +3,6 @@ import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { datesText } from "@/components/game/periodText";
 import { Column, Row } from "@/components/ui/layout";
 import { Segments } from "@/components/ui/Segments";
 import { Touchable } from "@/components/ui/Touchable";
@@ -71,11 +70,9 @@ export function RowControls({ contest, choice, onChange }: Props): ReactNode {
         </Touchable>
         <SideName duel={duel} side="rival" grow />
       </Row>
-      {gains && (
+      {basis === "totals" && gains && (
         <Txt kind="tiny" tone="quiet" align="center" style={styles.dates}>
-          {basis === "gains"
-            ? t("rivalry.gains.covered", { dates: datesText(gains.covered) })
-            : t("rivalry.trend.covered", { when: weekText(gains.covered) })}
+          {t("rivalry.trend.covered", { when: weekText(gains.covered) })}
         </Txt>
       )}
     </Column>
