@@ -33,5 +33,5 @@ async function syncInBackground(): Promise<boolean> {
   // Only the server can decide a shared race.
   await shareInBackground();
   await notificationsRaised();
-  return outcome !== "unfinished" && outcome !== "offline";
+  return outcome === "changed" || outcome === "unchanged" || outcome === "fresh";
 }
