@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Flag from "lucide-react-native/icons/flag";
 import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import Trophy from "lucide-react-native/icons/trophy";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -50,6 +51,7 @@ export function ClanMenu({ clan }: { clan: Clan }): ReactNode {
       onPress: () => setSheet("members"),
     },
     { icon: Pencil, label: t("clans.rename"), onPress: () => setSheet("rename") },
+    { icon: Plus, label: t("clans.addAnother"), onPress: () => router.navigate("/clan/new") },
     {
       icon: Trash,
       label: t("clans.delete"),
