@@ -9,13 +9,14 @@ import { serveHiscores } from "@rivalry/testing/hiscoresServer";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { listenOnLoopback } from "@rivalry/testing/loopback";
 import { savedEntries } from "@rivalry/testing/savedData";
-import { showcase } from "@rivalry/testing/showcase";
+import { SHOWCASE_QUIET, showcase } from "@rivalry/testing/showcase";
 import { buildStats } from "@rivalry/testing/stats";
 
 /** Its own port gives it its own storage in the browser, apart from that of `npm start`. */
 const PORT = Number(process.env.DEMO_PORT ?? 8090);
 const PLAY_EVERY_MS = 30_000;
 const NAMES = inventNames(140);
+const ACTIVE = NAMES.filter((name) => !SHOWCASE_QUIET.includes(name));
 
 const hiscores = new HiscoresStandIn();
 hiscores.delayMs = () => 300 + 900 * Math.random();
@@ -24,7 +25,7 @@ NAMES.forEach((name, seed) =>
 );
 const entries = JSON.stringify(savedEntries(showcase(Date.now()), hiscores));
 
-/** Everyone trains a little, so that a sync has something to find. */
+/** A little more XP, so that a sync has something to find. */
 function trained({ skills, ...counts }: Stats): Stats {
   const gain = (): number => (Math.random() < 0.08 ? Math.floor(12_000 * Math.random()) : 0);
   const xp = Object.fromEntries(
@@ -32,7 +33,7 @@ function trained({ skills, ...counts }: Stats): Stats {
   );
   return { skills: buildStats({ xp }).skills, ...counts };
 }
-setInterval(() => NAMES.forEach((name) => hiscores.update(name, trained)), PLAY_EVERY_MS);
+setInterval(() => ACTIVE.forEach((name) => hiscores.update(name, trained)), PLAY_EVERY_MS);
 
 const { url: hiscoresUrl } = await serveHiscores(hiscores);
 const backend = await startBackend({

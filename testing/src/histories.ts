@@ -29,11 +29,13 @@ export type PlayStyle = {
   xpPerDay?: number;
   /** The share of bosses that the player has killed. */
   bossShare?: number;
+  /** A boss that the player kills on most days, whatever else they do. */
+  regularBoss?: string;
 };
 
 /** Months of plausible play: a few skills at a time, bursts and lulls, and ranks that drift. */
 export function inventHistory(style: PlayStyle): Reading[] {
-  const { seed, count, endAt, spanMs = (count - 1) * DAY_MS } = style;
+  const { seed, count, endAt, regularBoss, spanMs = (count - 1) * DAY_MS } = style;
   const random = randomLcg(seed);
   // The first draws from neighbouring seeds are alike.
   Array.from({ length: 4 }, random);
@@ -63,7 +65,9 @@ export function inventHistory(style: PlayStyle): Reading[] {
     }
     const boss = bosses.length > 0 && random() < 0.4 ? pick(bosses) : null;
     if (boss) kills[boss] = (kills[boss] ?? 0) + Math.ceil(15 * random());
-    rankDrift += Math.floor(150 * random());
+    const luck = random();
+    rankDrift += Math.floor(150 * luck);
+    if (regularBoss) kills[regularBoss] = (kills[regularBoss] ?? 5) + Math.floor(25 * luck ** 3);
 
     const stepsLeft = count - 1 - index;
     const jitter = stepsLeft > 0 && index > 0 ? 0.3 * (random() - 0.5) : 0;

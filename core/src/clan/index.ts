@@ -2,5 +2,3 @@ export * from "./clan.ts";
 export * from "./limits.ts";
 export * from "./roster.ts";
 export * from "./rosterRenames.ts";
-export * from "./standings.ts";
-export * from "./totals.ts";

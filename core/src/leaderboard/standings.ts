@@ -1,4 +1,5 @@
 import { OVERALL, visibleSkill } from "../game/index.ts";
+import type { Gain } from "../history/index.ts";
 import { byName, type TrackedPlayer } from "../player/index.ts";
 
 const MEDALS = ["gold", "silver", "bronze"] as const;
@@ -12,15 +13,20 @@ export type Standing = {
   medal: Medal | null;
 };
 
-/** Greatest value first. Ties break by total XP, then total level, then name. */
+/**
+ * Greatest value first. Ties break by total XP, then total level, then name. To rank as of an earlier
+ * moment, `gainedSince` gives the Overall gain to take off those totals.
+ */
 export function rankBy(
   players: readonly TrackedPlayer[],
   valueOf: (player: TrackedPlayer) => number | null,
+  gainedSince?: (player: TrackedPlayer) => Gain | null,
 ): Standing[] {
   return players
     .map((player) => {
       const { xp = -1, level = -1 } = visibleSkill(player.stats, OVERALL) ?? {};
-      return { player, value: valueOf(player), xp, level };
+      const { amount = 0, levels = 0 } = gainedSince?.(player) ?? {};
+      return { player, value: valueOf(player), xp: xp - amount, level: level - levels };
     })
     .sort(
       (one, other) =>

@@ -1,13 +1,21 @@
-import { sum } from "d3-array";
+import { range, sum } from "d3-array";
 
-import { OVERALL, OVERALL_METRIC, countMaxedSkills, visibleSkill } from "../game/index.ts";
-import { gainBetween, usualDates, type History, type TimeWindow } from "../history/index.ts";
+import { OVERALL, OVERALL_METRIC, visibleSkill } from "../game/index.ts";
+import {
+  gainBetween,
+  gainPath,
+  heldAt,
+  usualDates,
+  type History,
+  type TimeWindow,
+  type Vertex,
+} from "../history/index.ts";
 import type { TrackedPlayer } from "../player/index.ts";
+import { rankBy } from "./standings.ts";
 
 export type ClanTotals = {
   level: number;
   xp: number;
-  maxedCount: number;
   /** Over the counted members. */
   averageLevel: number | null;
   /** Members who have a total. The others add nothing. */
@@ -20,7 +28,6 @@ export function clanTotals(members: readonly Pick<TrackedPlayer, "stats">[]): Cl
   return {
     level,
     xp: sum(overalls, (overall) => overall.xp),
-    maxedCount: sum(members, ({ stats }) => (stats ? countMaxedSkills(stats) : 0)),
     averageLevel: overalls.length > 0 ? Math.round(level / overalls.length) : null,
     counted: overalls.length,
   };
@@ -54,4 +61,35 @@ export function clanGain(
       played: gains.filter((gain) => gain.amount > 0).length,
     }
   );
+}
+
+/** Each member's XP gained over time, the greatest gain first. */
+export function gainPaths(
+  members: readonly TrackedPlayer[],
+  histories: ReadonlyMap<string, History>,
+  window: TimeWindow,
+): { name: string; path: Vertex[] }[] {
+  const pathOf = ({ id }: TrackedPlayer): Vertex[] => {
+    const series = histories.get(id)?.series(OVERALL_METRIC) ?? [];
+    const gain = gainBetween(series, window);
+    return gain ? gainPath(series, gain) : [];
+  };
+  return rankBy(members, (member) => pathOf(member).at(-1)?.y ?? null).map(({ player }) => ({
+    name: player.name,
+    path: pathOf(player),
+  }));
+}
+
+/** Members are read at different moments, so their sum is drawn at this many even steps. */
+const PATH_STEPS = 60;
+
+/** The members' gains over time, added up. */
+export function sumOfPaths(paths: readonly Vertex[][]): Vertex[] {
+  const from = Math.min(...paths.flatMap((path) => path[0]?.x ?? []));
+  const to = Math.max(...paths.flatMap((path) => path.at(-1)?.x ?? []));
+  if (from > to) return [];
+  return range(PATH_STEPS + 1).map((step) => {
+    const x = Math.round(from + ((to - from) * step) / PATH_STEPS);
+    return { x, y: sum(paths, (path) => heldAt(path, x)?.y) };
+  });
 }

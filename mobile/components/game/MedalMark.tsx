@@ -11,11 +11,19 @@ export const MEDAL_TONES: Record<Medal, Tone> = {
 };
 const NUMBERS: Record<Medal, number> = { gold: 1, silver: 2, bronze: 3 };
 
-/** A medal on its ribbon. It carries its number, so that colour is not all there is to go by. */
 export function MedalMark({ medal, size }: { medal: Medal; size: number }): ReactNode {
-  const color = palette[MEDAL_TONES[medal]];
   return (
     <Svg aria-hidden width={size} height={size * 1.2} viewBox="0 0 40 48">
+      <MedalShape medal={medal} />
+    </Svg>
+  );
+}
+
+/** A medal on its ribbon, 40 by 48. It carries its number, so that colour is not all there is to go by. */
+export function MedalShape({ medal }: { medal: Medal }): ReactNode {
+  const color = palette[MEDAL_TONES[medal]];
+  return (
+    <>
       <Path d="M7 0h10l8 16H15z" fill={color} fillOpacity={0.35} />
       <Path d="M33 0H23l-8 16h10z" fill={color} fillOpacity={0.6} />
       <Circle cx={20} cy={30} r={17.5} fill={color} />
@@ -38,6 +46,6 @@ export function MedalMark({ medal, size }: { medal: Medal; size: number }): Reac
       >
         {NUMBERS[medal]}
       </Text>
-    </Svg>
+    </>
   );
 }

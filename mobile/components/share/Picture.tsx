@@ -60,9 +60,6 @@ type TextProps = {
   children: string;
 };
 
-/** An SVG cannot measure its text, so this is a generous width of a letter, in ems. */
-const LETTER_WIDTHS = { display: 0.68, bold: 0.6, medium: 0.54, regular: 0.54 };
-
 export function PictureText({
   size,
   face = "bold",
@@ -75,10 +72,18 @@ export function PictureText({
   return (
     <Text
       fontFamily={typeface[face]}
-      fontSize={Math.min(size, room / (rest.children.length * LETTER_WIDTHS[face]))}
+      fontSize={Math.min(size, room / emsOf(rest.children, face))}
       fill={palette[tone]}
       textAnchor={anchor}
       {...rest}
     />
   );
+}
+
+const LETTER_EMS = { display: 0.68, bold: 0.58, medium: 0.52, regular: 0.52 };
+
+/** An SVG cannot measure its text, so this is a generous estimate of its width. */
+function emsOf(text: string, face: keyof typeof typeface): number {
+  const count = (letters: RegExp): number => text.match(letters)?.length ?? 0;
+  return LETTER_EMS[face] * (text.length + 0.25 * count(/[A-Z]/g) + 0.6 * count(/[mw]/gi));
 }

@@ -1,23 +1,17 @@
 import type { Clan } from "@rivalry/core/clan";
-import Pencil from "lucide-react-native/icons/pencil";
-import Users from "lucide-react-native/icons/users";
-import { useMemo, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
-import { EmptyCard } from "@/components/states/StateCard";
-import { Button } from "@/components/ui/Button";
-import { Page } from "@/components/ui/Page";
-import { RoundButton } from "@/components/ui/RoundButton";
-import { Screen } from "@/components/ui/Screen";
 import { membersOf } from "@/data/clans";
 import { useTracker } from "@/data/store";
-import { Leaderboard, ShareLeaderboardButton, useLeaderboard } from "@/features/leaderboard";
+import { CompetitionLine } from "@/features/competitions";
+import { EmptyClan, LeaderboardView } from "@/features/leaderboard";
 import { FixList } from "@/features/players";
-import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { ClanHero } from "./components/ClanHero";
-import { ManageSheet } from "./components/ManageSheet";
+import { ClanMenu } from "./components/ClanMenu";
 
 export function ClanScreen({ id }: { id: string }): ReactNode {
   const clan = useTracker((state) => state.clans.get(id));
@@ -26,45 +20,23 @@ export function ClanScreen({ id }: { id: string }): ReactNode {
 
 function ClanDetail({ clan }: { clan: Clan }): ReactNode {
   const players = useTracker((state) => state.players);
-  const members = useMemo(() => membersOf(clan, players), [clan, players]);
-  const board = useLeaderboard(members);
+  const members = membersOf(clan, players);
   const sync = useSync(clan.memberIds);
-  const [isManaging, setManaging] = useState(false);
-
   return (
-    <Screen
-      title={clan.name}
-      actions={
+    <LeaderboardView
+      name={clan.name}
+      players={members}
+      sync={sync}
+      menu={<ClanMenu clan={clan} />}
+      empty={<EmptyClan clanId={clan.id} />}
+      header={
         <>
-          <RoundButton icon={Pencil} label={t("clans.manage")} onPress={() => setManaging(true)} />
-          <ShareLeaderboardButton title={clan.name} board={board} />
-          <SyncButton sync={sync} />
+          {members.length > 0 && <ClanHero name={clan.name} members={members} />}
+          <CompetitionLine clanId={clan.id} />
+          <SyncStatus keepsCount sync={sync} />
+          <FixList players={members} sync={sync} />
         </>
       }
-    >
-      {members.length === 0 ? (
-        <Page>
-          <EmptyCard icon={Users} title={t("clans.noMembers")}>
-            <Button kind="main" label={t("clans.manage")} onPress={() => setManaging(true)} />
-          </EmptyCard>
-        </Page>
-      ) : (
-        <Leaderboard
-          board={board}
-          scope={clan.id}
-          refresh={sync}
-          header={
-            <>
-              <ClanHero members={members} />
-              <SyncStatus keepsCount sync={sync} />
-              <FixList players={members} sync={sync} />
-            </>
-          }
-        />
-      )}
-      {isManaging && (
-        <ManageSheet clan={clan} members={members} onClose={() => setManaging(false)} />
-      )}
-    </Screen>
+    />
   );
 }

@@ -1,4 +1,4 @@
-export { Leaderboard } from "./components/Leaderboard";
-export { ShareLeaderboardButton } from "./components/ShareLeaderboardButton";
-export { useLeaderboard } from "./hooks/useLeaderboard";
+export { EmptyClan } from "./components/EmptyClan";
+export { LeaderboardView } from "./components/LeaderboardView";
+export { StandingsShareSheet } from "./components/StandingsShareSheet";
 export { LeaderboardScreen } from "./LeaderboardScreen";

@@ -71,7 +71,7 @@ function Step({ place, entry, onOpen }: StepProps): ReactNode {
           </Txt>
           {note ? (
             <Txt kind="tiny" tone={noteTone} align="center" tight numberOfLines={2}>
-              {note}
+              {note.replace(" · ", "\n")}
             </Txt>
           ) : null}
         </View>

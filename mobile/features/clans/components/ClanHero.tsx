@@ -1,75 +1,111 @@
-import { clanTotals } from "@rivalry/core/clan";
+import { fillsRange } from "@rivalry/core/history";
+import { clanTotals, type ClanGain } from "@rivalry/core/leaderboard";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import type { ReactNode } from "react";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { datesText } from "@/components/game/periodText";
 import { Hero } from "@/components/ui/Card";
-import { FigureStrip } from "@/components/ui/FigureStrip";
-import { Column, spokenAs } from "@/components/ui/layout";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row, spokenAs } from "@/components/ui/layout";
 import { useIsNarrow } from "@/components/ui/Screen";
+import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { useNow } from "@/components/ui/useNow";
-import { gap, palette } from "@/constants/theme";
-import { AGE_REFRESH_MS } from "@/features/sync";
+import { gap, palette, type Tone } from "@/constants/theme";
 import { t } from "@/locales";
-import { ago, exact, spoken } from "@/locales/format";
+import { exact, short, signed, spoken } from "@/locales/format";
 
-export function ClanHero({ members }: { members: readonly TrackedPlayer[] }): ReactNode {
-  const { level, xp, maxedCount, averageLevel, counted, oldestReadingAt } = clanTotals(members);
-  const now = useNow(AGE_REFRESH_MS);
-  const isNarrow = useIsNarrow();
+import { useClanGain } from "../hooks/useClanGain";
+import { ClanGainSheet } from "./ClanGainSheet";
+
+type Props = { name: string; members: readonly TrackedPlayer[] };
+
+export function ClanHero({ name, members }: Props): ReactNode {
+  const { level, xp, averageLevel, counted } = clanTotals(members);
+  const { gain, histories } = useClanGain(members, "7d");
+  const [showsChart, setShowsChart] = useState(false);
   const total = members.length;
+  const [headline, detail] = weekLines(gain, short);
   return (
-    <Hero>
-      <Column space="xs">
-        <Column
-          space="none"
-          testID="clan-total-level"
-          {...spokenAs(`${t("clans.combinedLevel")}: ${exact(level)}`)}
-        >
-          <Txt kind="caps" tone="quiet" align="center">
-            {t("clans.combinedLevel")}
-          </Txt>
-          <Txt kind="score" tone="gold" align="center" tight adjustsFontSizeToFit>
-            {exact(level)}
-          </Txt>
-        </Column>
-        <Column
-          space="none"
-          testID="clan-total-xp"
-          {...spokenAs(`${t("clans.combinedXp")}: ${exact(xp)}`)}
-        >
-          <Txt kind="caps" tone="quiet" align="center">
-            {t("clans.combinedXp")}
-          </Txt>
-          <Txt kind={isNarrow ? "figure" : "heading"} align="center" tight adjustsFontSizeToFit>
-            {exact(xp)}
+    <Hero style={styles.hero}>
+      <Row style={styles.totals}>
+        <Column space="none">
+          <Total
+            testID="clan-total-level"
+            label={t("clanTotals.level")}
+            value={level}
+            tone="gold"
+          />
+          <Txt kind="tiny" tone="quiet" tight>
+            {t("clanTotals.levels", { average: spoken(averageLevel) })}
           </Txt>
         </Column>
-      </Column>
-      <Column style={styles.foot}>
-        <FigureStrip
-          kind="figure"
-          figures={[
-            { label: t("clans.members"), value: exact(total) },
-            {
-              label: t("clans.averageLevel"),
-              value: exact(averageLevel),
-              spoken: spoken(averageLevel),
-            },
-            { label: t("clans.maxed"), value: exact(maxedCount) },
-          ]}
-        />
-        <Txt kind="tiny" tone="quiet" align="center">
-          {counted < total && <Txt kind="tiny">{t("clans.counted", { counted, total })}</Txt>}
-          {counted < total && oldestReadingAt !== null && " · "}
-          {oldestReadingAt !== null && t("clans.oldest", { ago: ago(oldestReadingAt, now) })}
-        </Txt>
-      </Column>
+        <Column space="none" style={styles.xp}>
+          <Total testID="clan-total-xp" label={t("clanTotals.xp")} value={xp} tone="ink" />
+          <Txt kind="tiny" tone="quiet" tight>
+            {t("clanTotals.xpUnit")}
+            <Txt kind="tiny" tone={counted < total ? "ink" : "quiet"}>
+              {counted < total
+                ? t("leaderboard.counted", { counted, total })
+                : t("clanTotals.members", { count: total })}
+            </Txt>
+          </Txt>
+        </Column>
+      </Row>
+      <Touchable
+        testID="clan-week"
+        label={[...weekLines(gain, exact), t("clanTotals.chart")].join(". ")}
+        onPress={() => setShowsChart(true)}
+        style={styles.week}
+      >
+        <Column space="none" grow>
+          <Txt kind="label">{histories ? headline : " "}</Txt>
+          <Txt kind="small" tone="quiet">
+            {histories ? detail : " "}
+          </Txt>
+        </Column>
+        <Icon icon={ChartLine} color={palette.gold} size={20} />
+      </Touchable>
+      {showsChart && (
+        <ClanGainSheet name={name} members={members} onClose={() => setShowsChart(false)} />
+      )}
     </Hero>
   );
 }
 
+type TotalProps = { testID: string; label: string; value: number; tone: Tone };
+
+function Total({ testID, label, value, tone }: TotalProps): ReactNode {
+  return (
+    <Column testID={testID} {...spokenAs(`${label}: ${exact(value)}`)}>
+      <Txt kind={useIsNarrow() ? "strong" : "heading"} tone={tone} tight adjustsFontSizeToFit>
+        {exact(value)}
+      </Txt>
+    </Column>
+  );
+}
+
+function weekLines(gain: ClanGain | null, show: (value: number) => string): [string, string] {
+  if (!gain) return [t("clanTotals.noWeek"), t("clanTotals.noWeekDetail")];
+  const { levels, xp, played, counted } = gain;
+  const when = fillsRange(gain, "7d") ? t("clanTotals.thisWeek") : datesText(gain);
+  return [
+    t("clanTotals.gained", { count: levels, levels: signed(levels), xp: signed(xp, show) }),
+    t("clanTotals.played", { when, played, counted }),
+  ];
+}
+
 const styles = StyleSheet.create({
-  foot: { paddingTop: gap.ms, borderTopWidth: 1, borderTopColor: palette.hairline },
+  hero: { gap: gap.sm, paddingTop: gap.ms, paddingBottom: 0 },
+  totals: { justifyContent: "space-between" },
+  xp: { flexShrink: 1, alignItems: "flex-end" },
+  week: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: gap.sm,
+    paddingVertical: gap.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
 });

@@ -1,92 +1,89 @@
-import type { Measure, Standing } from "@rivalry/core/clan";
-import {
-  figuresOf,
-  metricName,
-  skillName,
-  totalLevel,
-  totalXp,
-  visibleSkill,
-} from "@rivalry/core/game";
-import type { Gain } from "@rivalry/core/history";
+import { OVERALL, metricName, progressToMax, visibleSkill } from "@rivalry/core/game";
+import { forecastOf } from "@rivalry/core/history";
+import { metricOf, type Leaderboard, type Measure, type Standing } from "@rivalry/core/leaderboard";
+import type { TrackedPlayer } from "@rivalry/core/player";
+import { DAY_MS } from "@rivalry/core/time";
+import { format } from "date-fns/format";
 
-import { amountText, combatText, rankText } from "@/components/game/labels";
+import { amountText, combatText } from "@/components/game/labels";
 import { t } from "@/locales";
-import { NO_VALUE, day, exact, ordinal, short, signed } from "@/locales/format";
+import { NO_VALUE, day, exact, ordinal, signed } from "@/locales/format";
+
+/** A forecast further off than this gives only its month. */
+const NEAR_FORECAST_MS = 60 * DAY_MS;
+
+export function joined(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
 
 export function measureName(measure: Measure): string {
-  if (measure.kind === "gain")
-    return t("board.gainOf", {
-      skill: skillName(measure.key),
-      range: t(`ranges.${measure.range}`),
-    });
-  return "key" in measure ? metricName(measure) : t(`board.sorts.${measure.kind}`);
+  return "key" in measure ? metricName(measure) : t(`leaderboard.measures.${measure.kind}`);
 }
 
-/** A standing's figure, without its unit. */
-export function valueText(
-  { player, value }: Standing,
-  measure: Measure,
-  show: (value: number) => string = exact,
-): string {
-  if (value === null) return NO_VALUE;
-  if (measure.kind === "combat") return combatText(player.stats);
-  return measure.kind === "gain" ? signed(value, show) : show(value);
-}
-
-/** A second fact about the player, which the figure does not already give. */
-export function detailText(
-  { player: { stats, table } }: Standing,
-  measure: Measure,
-  gain: Gain | undefined,
-): string {
-  if (!stats) return t("sync.never");
-  switch (measure.kind) {
-    case "level":
-      return t("game.xp", { amount: short(totalXp(stats)) });
-    case "skill":
-      return t("game.level", { level: exact(visibleSkill(stats, measure.key)?.level) });
-    case "boss":
-      return rankText(figuresOf(stats, measure).rank, table);
-    case "gain":
-      return gain ? t("rivalry.trend.since", { day: day(gain.from) }) : "";
-    default:
-      return t("board.totalLevel", { level: exact(totalLevel(stats)) });
-  }
+/** "Mining", or "Mining XP gained". */
+export function titleOf({ measure, period }: Leaderboard): string {
+  const name = measureName(measure);
+  return period === "total" ? name : t(`leaderboard.gained.${measure.kind}`, { name });
 }
 
 /** "14 levels", "3 kills". */
-function unitText(measure: Measure, count: number): string {
+export function unitText(measure: Measure, count: number): string {
   const amount = exact(count);
   if (measure.kind === "level" || measure.kind === "combat")
-    return t("board.levels", { count, amount });
-  if (measure.kind === "99s") return t("board.maxed", { count, amount });
-  return amountText(measure.kind === "boss" ? "boss" : "skill", count);
+    return t("leaderboard.levels", { count, amount });
+  if (measure.kind === "99s") return t("leaderboard.skillsAt99", { count, amount });
+  return amountText(metricOf(measure).kind, count);
 }
 
-/** A row as one sentence, with its place and medal. */
-export function describeStanding(standing: Standing, measure: Measure): string {
-  const { player, place, medal } = standing;
-  if (place === null) return t("board.spokenUnplaced", { name: player.name });
-  const placing = medal ? t("board.withMedal", { place: ordinal(place), medal }) : ordinal(place);
-  return `${placing}, ${player.name}, ${measureName(measure)} ${valueText(standing, measure)}`;
-}
-
-/** "12th, 14 levels behind 11th". The leader is measured against the runner-up. */
-export function describeMyPlace(
-  standings: readonly Standing[],
-  mine: Standing,
-  measure: Measure,
+/** A row's figure, without its unit. */
+export function figureText(
+  { measure, period }: Leaderboard,
+  { player: { stats }, value }: Standing,
+  show: (value: number) => string,
 ): string {
-  if (mine.place === null || mine.value === null) return t("board.noPlace");
-  const place = ordinal(mine.place);
-  const neighbour = standings[mine.place === 1 ? 1 : mine.place - 2];
-  if (!neighbour || neighbour.place === null || neighbour.value === null) return place;
+  if (value === null || !stats) return NO_VALUE;
+  if (period !== "total") return signed(value, show);
+  if (measure.kind === "combat") return combatText(stats);
+  if (measure.kind !== "xpToMax") return show(value);
 
-  const facts = {
-    place,
-    other: ordinal(neighbour.place),
-    amount: unitText(measure, Math.abs(neighbour.value - mine.value)),
-  };
-  if (neighbour.value === mine.value) return t("board.myPlace.tied", facts);
-  return t(mine.place === 1 ? "board.myPlace.ahead" : "board.myPlace.behind", facts);
+  const { xpLeft, isUpperBound } = progressToMax(stats);
+  return xpLeft === 0 ? t("leaderboard.maxed") : `${isUpperBound ? "≤" : ""}${show(xpLeft)}`;
+}
+
+/** A second fact, for the totals that mean little without one. */
+export function detailText(
+  { measure, period, histories, now }: Leaderboard,
+  { id, stats }: TrackedPlayer,
+): string | undefined {
+  if (period !== "total" || !stats) return undefined;
+  const skill = measure.kind === "skill" && visibleSkill(stats, measure.key);
+  if (skill) return t("game.level", { level: exact(skill.level) });
+  if (measure.kind !== "xpToMax") return undefined;
+
+  const { maxedCount, skillCount } = progressToMax(stats);
+  const history = histories?.get(id);
+  const forecast = history && forecastOf(OVERALL, stats, history, now);
+  const held = t("leaderboard.held99s", { maxedCount, skillCount });
+  if (forecast?.goal.kind !== "max") return held;
+
+  const { reachedAt } = forecast;
+  const date = reachedAt - now < NEAR_FORECAST_MS ? day(reachedAt) : format(reachedAt, "MMM yyyy");
+  return joined(held, t("leaderboard.maxBy", { date }));
+}
+
+/** "12th, 14 levels behind Oak Vole". The leader is measured against the runner-up. */
+export function myPlaceText(
+  { rows, measure }: Leaderboard,
+  meId: string | null,
+): string | undefined {
+  const mine = rows.find(({ player }) => player.id === meId);
+  if (!mine?.place || !mine.value) return undefined;
+  const place = ordinal(mine.place);
+  const next = rows[mine.place === 1 ? 1 : mine.place - 2];
+  if (!next || next.value === null) return place;
+
+  const gap = mine.value - next.value;
+  const facts = { place, name: next.player.name, amount: unitText(measure, Math.abs(gap)) };
+  if (gap === 0) return t("leaderboard.myPlace.tied", facts);
+  return t(gap > 0 ? "leaderboard.myPlace.ahead" : "leaderboard.myPlace.behind", facts);
 }

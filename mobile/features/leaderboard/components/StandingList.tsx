@@ -1,0 +1,110 @@
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, type ViewToken } from "react-native";
+
+import { PODIUM_PT, Podium } from "@/components/game/standings/Podium";
+import { STANDING_ROW_PT, StandingRow } from "@/components/game/standings/StandingRow";
+import { Column } from "@/components/ui/layout";
+import { usePageProps } from "@/components/ui/Page";
+import { Txt } from "@/components/ui/Txt";
+import { useFixedRows, useRowScale } from "@/components/ui/useFixedRows";
+import { gap } from "@/constants/theme";
+import { useTracker } from "@/data/store";
+import { openPlayer } from "@/features/players";
+import { useIsSyncing, type Sync } from "@/features/sync";
+import { t } from "@/locales";
+
+import { useSteadyOrder } from "../hooks/useSteadyOrder";
+import type { Listing } from "../utils/listing";
+import { listItems, searchItems, type ListItem } from "../utils/listItems";
+import { FoldRow } from "./FoldRow";
+import { MyPlace } from "./MyPlace";
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 60 };
+
+type Props = {
+  listing: Listing | null;
+  /** A change sorts the rows even during a sync. */
+  orderKey: string;
+  search: string | null;
+  sync: Sync;
+  isTab: boolean;
+  /** The list's header. */
+  children: ReactNode;
+};
+
+export function StandingList(props: Props): ReactNode {
+  const { listing, orderKey, search, sync, isTab, children } = props;
+  const ranked = listing?.rows ?? [];
+  const meId = useTracker((state) => state.settings.meId);
+  const [openFolds, setOpenFolds] = useState({ noGain: false, unranked: false, noHistory: true });
+  const firstScreenful = isTab ? 8 : 6;
+  const [inView, setInView] = useState({ first: 0, last: firstScreenful });
+  const list = useRef<FlatList<ListItem>>(null);
+
+  // Nothing moves under the thumb during a sync. A new clan has no order yet, and fills in sorted.
+  const isSyncing = useIsSyncing(sync.playerIds);
+  const hasOrder =
+    ranked.length > 0 && ranked.every(({ player }) => player.stats || player.syncState !== "ok");
+  const rows = useSteadyOrder(ranked, isSyncing && hasOrder ? orderKey : undefined);
+  const podium = ranked.filter(({ medal }) => medal);
+  const items = search === null ? listItems(podium, rows, openFolds) : searchItems(rows, search);
+
+  const scale = useRowScale();
+  const heightOf = ({ kind }: ListItem): number =>
+    scale * (kind === "podium" ? PODIUM_PT : STANDING_ROW_PT);
+  const draw = (item: ListItem): ReactElement => {
+    if (item.kind === "fold") {
+      const toggle = (): void => setOpenFolds((open) => ({ ...open, [item.fold]: !item.isOpen }));
+      return <FoldRow {...item} onPress={toggle} />;
+    }
+    if (item.kind === "row") return <StandingRow entry={item.row.toEntry()} onOpen={openPlayer} />;
+    return <Podium entries={item.rows.map((row) => row.toEntry())} onOpen={openPlayer} />;
+  };
+  const { listProps, onHeaderLayout } = useFixedRows(items, heightOf, draw);
+
+  const myIndex = Math.max(
+    0,
+    items.findIndex((item) => item.kind === "row" && item.row.player.id === meId),
+  );
+  const isPinned = search === null && (myIndex < inView.first || myIndex > inView.last);
+  const [onViewable] = useState(() => ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    const indexes = viewableItems.map(({ index }) => index ?? 0);
+    setInView({ first: Math.min(...indexes), last: Math.max(...indexes) });
+  });
+
+  return (
+    <>
+      <FlatList
+        {...usePageProps(sync)}
+        {...listProps}
+        ref={list}
+        initialNumToRender={firstScreenful + 1}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={onViewable}
+        ListHeaderComponent={
+          <Column onLayout={onHeaderLayout} style={styles.header}>
+            {children}
+          </Column>
+        }
+        ListFooterComponent={
+          <Txt kind="note" tone="quiet" style={styles.footer}>
+            {search && items.length === 0 ? t("leaderboard.noMatch") : ""}
+          </Txt>
+        }
+      />
+      {isPinned && listing?.myPlace && (
+        <MyPlace
+          text={listing.myPlace}
+          isAboveTabs={isTab}
+          onPress={() => list.current?.scrollToIndex({ index: myIndex, viewPosition: 0.5 })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: gap.sm },
+  // Lets the last row scroll clear of my pinned place.
+  footer: { minHeight: gap.xl, paddingTop: gap.sm },
+});

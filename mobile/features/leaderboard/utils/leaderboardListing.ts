@@ -1,0 +1,128 @@
+import { fillsRange, haveSameDates } from "@rivalry/core/history";
+import {
+  buildLeaderboard,
+  olderGain,
+  olderPeriod,
+  rangeOf,
+  valueOf,
+  type Leaderboard,
+  type LeaderboardRow,
+} from "@rivalry/core/leaderboard";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
+
+import { coveredText, datesText, sinceText } from "@/components/game/periodText";
+import type { StandingEntry } from "@/components/game/standings/entry";
+import { t } from "@/locales";
+import { dayAndTime, exact, short, signed } from "@/locales/format";
+
+import { leaderboardCsv } from "./csv";
+import type { Fold, Listing, Viewer } from "./listing";
+import { detailText, figureText, joined, myPlaceText, titleOf, unitText } from "./measureText";
+import type { Post } from "./postText";
+import { staleNote } from "./staleness";
+
+export function leaderboardListing(leaderboard: Leaderboard, viewer: Viewer): Listing {
+  const { rows, measure, period, dates, total } = leaderboard;
+  const since = olderPeriod(leaderboard);
+  const listing = {
+    rows: rows.map((row) => ({
+      player: row.player,
+      medal: row.medal,
+      fold: foldOf(leaderboard, row),
+      toEntry: () => entryOf(leaderboard, row, viewer, short),
+    })),
+    typical: viewer.typical,
+    since,
+    myPlace: myPlaceText(leaderboard, viewer.meId),
+    toPost: total > 0 ? () => postOf(leaderboard, viewer) : undefined,
+  };
+  if (period === "total")
+    return measure.kind === "xpToMax"
+      ? { ...listing, caption: t("leaderboard.aboutMax") }
+      : listing;
+  if (!dates) {
+    const message = t(rangeOf(period) ? "leaderboard.noGainsYet" : "leaderboard.noGainsThen");
+    return { ...listing, rows: [], empty: { title: t("leaderboard.noGains"), message } };
+  }
+  return {
+    ...listing,
+    periodText:
+      rangeOf(period) && !isFullRange(leaderboard)
+        ? formatDistanceStrict(dates.from, dates.to, { roundingMethod: "floor" })
+        : undefined,
+    total: totalText(leaderboard),
+    caption: joined(datesText(dates), countedText(leaderboard)),
+  };
+}
+
+function foldOf({ period, measure }: Leaderboard, { player, value }: LeaderboardRow): Fold | null {
+  if (period === "total" || value) return null;
+  if (value === 0) return "noGain";
+  return player.stats && valueOf(player.stats, measure) === null ? "unranked" : "noHistory";
+}
+
+function entryOf(
+  leaderboard: Leaderboard,
+  row: LeaderboardRow,
+  viewer: Viewer,
+  show: (value: number) => string,
+): StandingEntry {
+  const { player, place, medal, moved } = row;
+  const dates = ownDatesText(leaderboard, row);
+  return {
+    playerId: player.id,
+    name: player.name,
+    place,
+    medal,
+    moved,
+    isMe: player.id === viewer.meId,
+    figure: figureText(leaderboard, row, show),
+    spokenFigure: place
+      ? `${titleOf(leaderboard)} ${figureText(leaderboard, row, exact)}`
+      : t("leaderboard.noPlace"),
+    note: dates ?? detailText(leaderboard, player),
+    ...staleNote(player, viewer, dates),
+  };
+}
+
+/** For a gain that covers other dates than the list's. With none, it gives the one that is known. */
+function ownDatesText(leaderboard: Leaderboard, row: LeaderboardRow): string | undefined {
+  const { gain, player } = row;
+  if (gain) return haveSameDates(gain, leaderboard.dates ?? gain) ? undefined : datesText(gain);
+  const older = olderGain(leaderboard, player);
+  return older ? `${sinceText(older.from)}: ${signed(older.amount, short)}` : undefined;
+}
+
+function postOf(leaderboard: Leaderboard, viewer: Viewer): Omit<Post, "title"> {
+  const { rows, period, dates } = leaderboard;
+  const since = olderPeriod(leaderboard);
+  const older = since && totalText(buildLeaderboard({ ...leaderboard, period: since }));
+  const range = dates && isFullRange(leaderboard) && coveredText(dates, rangeOf(period));
+  const when = dates ? datesText(dates) : dayAndTime(viewer.typical?.lastSyncedAt ?? viewer.now);
+  return {
+    subtitle: joined(titleOf(leaderboard), range, when),
+    summary: [
+      joined(totalText(leaderboard), countedText(leaderboard)),
+      since ? `${sinceText(since.from)}: ${older}` : "",
+    ].filter(Boolean),
+    entries: rows.filter((row) => row.value).map((row) => entryOf(leaderboard, row, viewer, exact)),
+    csv: () => leaderboardCsv(leaderboard),
+  };
+}
+
+function isFullRange({ period, dates }: Leaderboard): boolean {
+  const range = rangeOf(period);
+  return range !== null && dates !== null && fillsRange(dates, range);
+}
+
+/** Combat levels and distances to max add up to nothing that a player would use. */
+function totalText({ measure, period, total }: Leaderboard): string | undefined {
+  const amount = unitText(measure, total);
+  if (period !== "total") return t("leaderboard.together", { amount: `+${amount}` });
+  const addsUp = measure.kind !== "combat" && measure.kind !== "xpToMax";
+  return addsUp ? t("leaderboard.together", { amount }) : undefined;
+}
+
+function countedText({ counted, rows }: Leaderboard): string | null {
+  return counted < rows.length ? t("leaderboard.counted", { counted, total: rows.length }) : null;
+}
