@@ -61,7 +61,7 @@ test("rows hold every event once, newest first, and join only one sync's levels 
   fc.assert(
     fc.property(fc.array(anyEvent.map(event), { maxLength: 40 }), (events) => {
       const rows = feedRows(events);
-      expect(rows.reduce((sum, row) => sum + row.count, 0)).toBe(events.length);
+      expect(rows.reduce((sum, row) => sum + (row.levels || 1), 0)).toBe(events.length);
       rows.forEach((row, i) => {
         expect(row.occurredAt).toBeLessThanOrEqual(rows[i - 1]?.occurredAt ?? Infinity);
         const alike = events.filter((other) =>
@@ -69,11 +69,20 @@ test("rows hold every event once, newest first, and join only one sync's levels 
             ? ["playerId", "type", "skillKey", "occurredAt"].every((key) => other[key] === row[key])
             : other.id === row.id,
         );
-        expect([row.count, row.level]).toEqual([
+        expect([row.levels || 1, row.level]).toEqual([
           alike.length,
           Math.max(...alike.map(({ level }) => level)),
         ]);
       });
+    }),
+  );
+});
+
+test("a 99 and the levels that led to it are one row, in whatever order they come", () => {
+  const events = between("fishing", at(10_000_000), at(13_034_431)).map(event);
+  fc.assert(
+    fc.property(fc.shuffledSubarray(events, { minLength: events.length }), (shuffled) => {
+      expect(feedRows(shuffled)).toMatchObject([{ kind: "maxLevel", level: 99, levels: 3 }]);
     }),
   );
 });

@@ -1,5 +1,6 @@
 import { KNOWN_SKILLS } from "@rivalry/core/game";
-import { levelBands } from "@rivalry/core/guide";
+import { bandsAround, levelBands } from "@rivalry/core/guide";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 
 test.each(KNOWN_SKILLS)(
@@ -18,3 +19,21 @@ test.each(KNOWN_SKILLS)(
     }
   },
 );
+
+test("at any level every band shows once, and the first has the highest method that is open", () => {
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...KNOWN_SKILLS),
+      fc.integer({ min: 10, max: 99 }),
+      (skill, level) => {
+        const { onward, earlier } = bandsAround(skill, level);
+        const all = levelBands(skill);
+        expect([...earlier.toReversed(), ...onward]).toEqual(all);
+        const highest = all
+          .flatMap(({ methods }) => methods)
+          .findLast(({ minLevel }) => minLevel <= level);
+        expect(onward[0].methods).toContain(highest);
+      },
+    ),
+  );
+});

@@ -1,9 +1,12 @@
 import { nameKeyOf } from "../game/index.ts";
-import { compactAchievement } from "./achievements.ts";
+import { compactAchievement, type Achievement } from "./achievements.ts";
 import { isAchievement, playerIdsOf, type EventType, type FeedEvent } from "./event.ts";
 
-/** An event as it is shown. One skill's levels from one sync share a row, that of the highest. */
-export type FeedRow = FeedEvent & { count: number };
+/**
+ * An event as it is shown. One skill's levels from one sync share a row: that of the highest or, at
+ * 99, of the milestone.
+ */
+export type FeedRow = FeedEvent & { levels: number };
 
 export type FeedFilter = "mine" | "everyone";
 
@@ -24,16 +27,22 @@ export function isMyEvent(event: FeedEvent, meId: string | null): boolean {
 export function feedRows(events: readonly FeedEvent[]): FeedRow[] {
   const rows = new Map<string, FeedRow>();
   for (const event of events) {
-    if (event.type !== "levelUp") {
-      rows.set(event.id, { ...event, count: 1 });
-      continue;
-    }
-    const key = `${event.playerId ?? event.playerName}|${event.skillKey}|${event.occurredAt}`;
+    const key = isLevel(event)
+      ? `${event.playerId ?? event.playerName}|${event.skillKey}|${event.occurredAt}`
+      : event.id;
     const row = rows.get(key);
-    const highest = row?.type === "levelUp" && row.level > event.level ? row : event;
-    rows.set(key, { ...highest, count: (row?.count ?? 0) + 1 });
+    const shown = row && heightOf(row) > heightOf(event) ? row : event;
+    rows.set(key, { ...shown, levels: (row?.levels ?? 0) + Number(event.type === "levelUp") });
   }
   return [...rows.values()].sort((one, other) => other.occurredAt - one.occurredAt);
+}
+
+function isLevel(event: FeedEvent): event is FeedEvent & Achievement {
+  return event.type === "levelUp" || (event.type === "milestone" && event.kind === "maxLevel");
+}
+
+function heightOf(event: FeedEvent): number {
+  return event.type === "levelUp" ? event.level : Infinity;
 }
 
 /** The partners' events that `known` lacks. Each phone dates an achievement by its own sync. */
@@ -52,7 +61,8 @@ export function withoutKnown(
 
 /** The row that a notification leads with: the user's own first, then the rarest kind. */
 export function mostNotable(rows: readonly FeedRow[], meId: string | null): FeedRow | undefined {
+  const isOwn = (row: FeedRow): boolean => row.type === "competitionResult" || isMyEvent(row, meId);
   const place = (row: FeedRow): number =>
-    BY_NOTABILITY.indexOf(row.type) + (isMyEvent(row, meId) ? 0 : BY_NOTABILITY.length);
+    BY_NOTABILITY.indexOf(row.type) + (isOwn(row) ? 0 : BY_NOTABILITY.length);
   return [...rows].sort((one, other) => place(one) - place(other))[0];
 }

@@ -29,3 +29,14 @@ export function levelBands(skill: KnownSkill): LevelBand[] {
     methods: METHODS[skill].filter(({ minLevel }) => from <= minLevel && minLevel <= to),
   })).filter(({ methods }) => methods.length > 0);
 }
+
+/** The bands from the highest with a method open at this level, and those below it, nearest first. */
+export function bandsAround(
+  skill: KnownSkill,
+  level: number,
+): Record<"onward" | "earlier", LevelBand[]> {
+  const bands = levelBands(skill);
+  const opened = bands.filter(({ methods }) => methods.some(({ minLevel }) => minLevel <= level));
+  const current = Math.max(0, opened.length - 1);
+  return { onward: bands.slice(current), earlier: bands.slice(0, current).reverse() };
+}

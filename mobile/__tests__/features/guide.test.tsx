@@ -14,16 +14,34 @@ test("a skill's page has my progress, methods by band and the whole XP table", a
   expect(screen.getByText("37,627 XP to level 70")).toBeOnTheScreen();
   expect(screen.getByText("Unlocked at 50–69")).toBeOnTheScreen();
   expect(
-    screen.getByLabelText("Level 62, Monkfish, About 36,000 to 42,000 XP/h"),
+    screen.getByLabelText("Level 62, Monkfish, About 36,000 to 42,000 XP/h, You can do this now"),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText("Level 1, Netting shrimp and anchovies")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Level 82, Minnows, .*13 levels to go$/)).toBeOnTheScreen();
   expect(await screen.findByLabelText("Level 99: 13,034,431 XP")).toBeOnTheScreen();
   expect(screen.getByLabelText("Level 69, your level: 668,051 XP")).toBeOnTheScreen();
 });
 
+test("at 93 the methods start from the top band, and the starter quest comes last", async () => {
+  await launch("/guide/attack", me({ levels: { attack: 93 } }));
+  const bands = screen.getAllByText(/^Unlocked at/).map((band) => band.props.children);
+  expect(bands).toEqual(
+    ["70–99", "50–69", "30–49", "1–29"].map((levels) => `Unlocked at ${levels}`),
+  );
+});
+
+test("a hidden skill marks no method as open or locked", async () => {
+  await launch("/guide/mining", me({ hidden: ["mining"] }));
+  expect(screen.getByLabelText("Level 15, Iron ore")).toBeOnTheScreen();
+  expect(screen.queryByText("For you now")).toBeNull();
+});
+
 test.each([
   ["runs on to 200M at 99", { xp: { mining: 150_000_000 } }, "50,000,000 XP to 200M"],
-  ["is not made up for a hidden skill", { hidden: ["mining"] }, /show no Mining XP for Moss Otter/],
+  [
+    "is not made up for a hidden skill",
+    { hidden: ["mining"] },
+    /do not show Moss Otter's Mining level/,
+  ],
 ])("progress %s", async (_, recipe, text) => {
   await launch("/guide/mining", me(recipe));
   expect(screen.getByText(text)).toBeOnTheScreen();

@@ -81,7 +81,7 @@ describe("with permission", () => {
   test("a sync raises one notification for all its events, and a tap opens the feed", async () => {
     await launch("/", rivals());
     await syncWith(740_000, 2_200_000);
-    expect(raised()).toEqual(["Mining 70: Moss Otter gained a level. 1 more event in the feed."]);
+    expect(raised()).toEqual(["Moss Otter: Mining 70. 1 more event in the feed."]);
     await act(async () => router.navigate("/guide"));
     await act(async () => tapNotification(phone.notifications[0]));
     expect(await screen.findByText("Mining 81")).toBeOnTheScreen();
@@ -111,7 +111,7 @@ describe("with permission", () => {
     await restart();
     await syncWith(740_000);
     await syncWith(1_000_000);
-    expect(raised()).toEqual(["1M Mining XP: Moss Otter reached a milestone"]);
+    expect(raised()).toEqual(["Moss Otter: 1M Mining XP"]);
   });
 });
 
@@ -128,7 +128,7 @@ describe("background sync", () => {
     skip(HOUR_MS);
 
     expect(await runTask()).toBe(1);
-    expect(raised()).toEqual(["Mining 81: Tin Heron gained a level"]);
+    expect(raised()).toEqual(["Tin Heron: Mining 81"]);
     expect(world.hiscores.requests.map(({ nameKey }) => nameKey)).toEqual([
       "moss otter",
       "tin heron",

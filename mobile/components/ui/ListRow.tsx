@@ -14,6 +14,8 @@ type Props = Omit<TouchableProps, "children" | "label"> & {
   title: string;
   detail?: string;
   detailTone?: Tone;
+  /** Lines of its own, between the title and the detail. */
+  children?: ReactNode;
   /** Defaults to the title and the detail. */
   label?: string;
   before?: ReactNode;
@@ -29,6 +31,7 @@ export function ListRow({
   before,
   after,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   return (
@@ -40,6 +43,7 @@ export function ListRow({
       {before}
       <Column space="none" grow>
         <Txt kind="strong">{title}</Txt>
+        {children}
         {detail ? (
           <Txt kind="small" tone={detailTone}>
             {detail}

@@ -1,5 +1,4 @@
 import type { FeedFilter } from "@rivalry/core/feed";
-import { DAY_MS } from "@rivalry/core/time";
 import Newspaper from "lucide-react-native/icons/newspaper";
 import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
@@ -10,29 +9,27 @@ import { Column } from "@/components/ui/layout";
 import { usePageProps } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { Segments } from "@/components/ui/Segments";
-import { useNow } from "@/components/ui/useNow";
 import { gap } from "@/constants/theme";
+import { useMinute } from "@/data/history/useHistory";
 import { useTracker, type TrackerState } from "@/data/store";
 import { priorityPlayerIds } from "@/data/sync/priorities";
-import { AGE_REFRESH_MS, SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
-import { ago, day } from "@/locales/format";
 
+import { DayHeading } from "./components/DayHeading";
 import { EventCard } from "./components/EventCard";
 import { useFeed, type Feed } from "./hooks/useFeed";
 
 const FILTERS = ["mine", "everyone"] as const;
-const SHOWS_AGE_FOR_MS = 7 * DAY_MS;
 
 export function FeedScreen(): ReactNode {
   const [filter, setFilter] = useState<FeedFilter>("everyone");
   const feed = useFeed(filter);
-  const now = useNow(AGE_REFRESH_MS);
+  const now = useMinute();
   const sync = useSync(
     useTracker(useShallow((state) => playerIdsIn(state, filter))),
     feed.refreshPartners,
   );
-  const when = (at: number): string => (now - at < SHOWS_AGE_FOR_MS ? ago(at, now) : day(at));
 
   return (
     <Screen isTab title={t("tabs.feed")} actions={<SyncButton sync={sync} />}>
@@ -53,7 +50,12 @@ export function FeedScreen(): ReactNode {
         key={filter}
         {...usePageProps(sync)}
         data={feed.rows}
-        renderItem={({ item }) => <EventCard row={item} when={when(item.occurredAt)} />}
+        renderItem={({ item, index }) => (
+          <>
+            <DayHeading at={item.occurredAt} after={feed.rows[index - 1]?.occurredAt} now={now} />
+            <EventCard row={item} now={now} />
+          </>
+        )}
         initialNumToRender={9}
         maxToRenderPerBatch={6}
         windowSize={5}

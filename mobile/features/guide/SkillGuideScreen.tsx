@@ -24,7 +24,7 @@ export function SkillGuideScreen({ skill }: { skill: string }): ReactNode {
 
   const mine = visibleSkill(me?.stats ?? null, skill);
   const lack = me
-    ? t("guide.noValue", { skill: skillName(skill), name: me.name })
+    ? t("guide.hidden", { skill: skillName(skill), name: me.name })
     : t("guide.noPlayer");
   return (
     <Screen title={skillName(skill)}>

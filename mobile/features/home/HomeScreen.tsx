@@ -1,9 +1,10 @@
+import { IsRestoringProvider } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Settings from "lucide-react-native/icons/settings";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, type ScrollView } from "react-native";
 
 import { Monogram } from "@/components/game/Monogram";
 import { ListRow } from "@/components/ui/ListRow";
@@ -11,13 +12,14 @@ import { usePageProps } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
+import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
 import { gap, palette } from "@/constants/theme";
 import { useMe, useTracker } from "@/data/store";
-import { PlayerRow, openPlayer } from "@/features/players";
 import { SyncButton, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { HomeHeader } from "./components/HomeHeader";
+import { TrackedRow } from "./components/TrackedRow";
 import { listHomeItems, type HomeItem } from "./utils/homeItems";
 
 export function HomeScreen(): ReactNode {
@@ -25,21 +27,21 @@ export function HomeScreen(): ReactNode {
   const players = useTracker((state) => state.players);
   const clans = useTracker((state) => state.clans);
   const [unfoldedIds, setUnfoldedIds] = useState<readonly string[]>([]);
-  const items = useMemo(
-    () => listHomeItems({ players, clans }, me?.id, unfoldedIds),
-    [players, clans, me?.id, unfoldedIds],
-  );
+  const items = listHomeItems({ players, clans }, me?.id, unfoldedIds);
   const sync = useSync([...players.keys()]);
+  const hasPainted = useHasPainted();
+  const [isTyping, setTyping] = useState(false);
+  const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard(isTyping);
 
   function renderItem({ item }: { item: HomeItem }): ReactElement {
-    if (item.kind === "player") return <PlayerRow player={item.player} onPress={openPlayer} />;
+    if (item.kind === "player") return <TrackedRow player={item.player} />;
 
     const { clan, foldedCount, isUnfolded } = item;
     const Chevron = isUnfolded ? ChevronUp : ChevronDown;
     return (
       <ListRow
-        title={clan.name}
-        detail={t("home.folded", { count: foldedCount })}
+        title={t("home.folded", { count: foldedCount })}
+        detail={clan.name}
         aria-expanded={isUnfolded}
         before={<Monogram name={clan.name} tone="gold" />}
         after={<Chevron color={palette.quiet} size={18} />}
@@ -67,26 +69,44 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      <FlatList
-        {...usePageProps(sync)}
-        data={items}
-        renderItem={renderItem}
-        initialNumToRender={8}
-        maxToRenderPerBatch={6}
-        windowSize={5}
-        ListHeaderComponent={
-          <HomeHeader me={me} otherCount={players.size - (me ? 1 : 0)} sync={sync} />
-        }
-        ListEmptyComponent={
-          me && (
-            <Txt kind="note" tone="quiet" style={styles.hint}>
-              {t("home.noOthers")}
-            </Txt>
-          )
-        }
-      />
+      {/* It holds back the queries inside it, so that launch waits for no history. */}
+      <IsRestoringProvider value={!hasPainted}>
+        <FlatList
+          ref={(list) => void (pageRef.current = list?.getNativeScrollRef() as ScrollView | null)}
+          {...usePageProps(sync)}
+          data={items}
+          renderItem={renderItem}
+          initialNumToRender={me ? 3 : 6}
+          maxToRenderPerBatch={6}
+          windowSize={5}
+          ListHeaderComponent={
+            <HomeHeader
+              me={me}
+              sync={sync}
+              onFieldFocus={setTyping}
+              onFieldLayout={onFieldsLayout}
+            />
+          }
+          ListEmptyComponent={
+            me && (
+              <Txt kind="note" tone="quiet" style={styles.hint}>
+                {t("home.noOthers")}
+              </Txt>
+            )
+          }
+        />
+      </IsRestoringProvider>
     </Screen>
   );
+}
+
+function useHasPainted(): boolean {
+  const [hasPainted, setPainted] = useState(false);
+  useEffect(() => {
+    const callback = requestAnimationFrame(() => startTransition(() => setPainted(true)));
+    return () => cancelAnimationFrame(callback);
+  }, []);
+  return hasPainted;
 }
 
 const styles = StyleSheet.create({ hint: { paddingTop: gap.sm } });

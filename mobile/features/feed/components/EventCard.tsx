@@ -1,4 +1,5 @@
 import type { EventType, FeedRow } from "@rivalry/core/feed";
+import { lightFormat } from "date-fns/lightFormat";
 import { router } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
@@ -7,7 +8,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { surfaces } from "@/components/ui/Card";
-import { Column, Row, spokenAs } from "@/components/ui/layout";
+import { Column, spokenAs } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette, type Tone } from "@/constants/theme";
@@ -15,40 +16,37 @@ import { useTracker } from "@/data/store";
 
 import { describeRow, pathOfRow } from "../utils/rowText";
 
-const EDGES: Record<EventType, Tone> = {
-  levelUp: "outline",
-  milestone: "gold",
-  raceResult: "lead",
-  leadChange: "rival",
-  competitionResult: "gold",
+const TONES: Record<EventType, Record<"edge" | "detail", Tone>> = {
+  levelUp: { edge: "outline", detail: "ink" },
+  milestone: { edge: "gold", detail: "goldLight" },
+  raceResult: { edge: "gold", detail: "quiet" },
+  leadChange: { edge: "rival", detail: "quiet" },
+  competitionResult: { edge: "gold", detail: "quiet" },
 };
 
-export function EventCard({ row, when }: { row: FeedRow; when: string }): ReactNode {
-  const path = useTracker((state) => pathOfRow(row, state));
+export function EventCard({ row, now }: { row: FeedRow; now: number }): ReactNode {
+  const path = useTracker((state) => pathOfRow(row, state, now));
   const { title, detail } = useTracker(useShallow((state) => describeRow(row, state)));
-  const label = `${title}. ${detail}, ${when}`;
+  const when = lightFormat(row.occurredAt, "HH:mm");
+  const label = `${title}: ${detail}, ${when}`;
   const frame = { testID: "feed-row", style: [surfaces.card, styles.card] };
   const content = (
     <>
-      <View style={[styles.edge, { backgroundColor: palette[EDGES[row.type]] }]} />
+      <View style={[styles.edge, { backgroundColor: palette[TONES[row.type].edge] }]} />
       {"skillKey" in row ? (
         <SkillIcon skill={row.skillKey} size={22} />
       ) : (
         <Trophy color={palette.gold} size={22} />
       )}
       <Column space="none" grow>
-        <Row style={styles.top}>
-          <Txt kind="strong" grow>
-            {title}
-          </Txt>
-          <Txt kind="tiny" tone="quiet" tight>
-            {when}
-          </Txt>
-        </Row>
-        <Txt kind="small" tone="quiet">
+        <Txt kind="strong">{title}</Txt>
+        <Txt kind="note" tone={TONES[row.type].detail}>
           {detail}
         </Txt>
       </Column>
+      <Txt kind="tiny" tone="quiet" tight>
+        {when}
+      </Txt>
     </>
   );
   return path === null ? (
@@ -72,6 +70,5 @@ const styles = StyleSheet.create({
     marginBottom: gap.sm,
     overflow: "hidden",
   },
-  top: { alignItems: "baseline" },
   edge: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3 },
 });

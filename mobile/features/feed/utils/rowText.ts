@@ -1,6 +1,8 @@
-import type { FeedRow } from "@rivalry/core/feed";
-import { skillName } from "@rivalry/core/game";
+import type { Achievement, FeedRow } from "@rivalry/core/feed";
+import { OVERALL, skillName } from "@rivalry/core/game";
+import { rangeHolding } from "@rivalry/core/history";
 
+import { chartPath } from "@/components/game/chartPath";
 import type { Records } from "@/data/storage/records";
 import { describeCompetitionResult } from "@/features/competitions";
 import { t } from "@/locales";
@@ -15,24 +17,11 @@ export function describeRow(
   if (row.type === "competitionResult")
     return describeCompetitionResult(row.name, competitions.get(row.competitionId));
 
-  const { count } = row;
   const words = { name: row.playerName, skill: skillName(row.skillKey) };
   switch (row.type) {
     case "levelUp":
-      return {
-        title:
-          count === 1
-            ? t("feed.level", { ...words, level: row.level })
-            : t("feed.levels", { ...words, first: row.level - count + 1, last: row.level }),
-        detail: t("feed.gained", { ...words, count }),
-      };
-    case "milestone": {
-      const amount = row.kind === "xp" ? { millions: row.xp / 1e6 } : { value: exact(row.level) };
-      return {
-        title: t(`feed.milestone.${row.kind}`, { ...words, ...amount }),
-        detail: t("feed.reached", words),
-      };
-    }
+    case "milestone":
+      return { title: row.playerName, detail: describeAchievement(row) };
     case "raceResult": {
       const facts = { ...words, opponent: row.opponent.name, value: exact(row.gainXp) };
       return {
@@ -47,16 +36,28 @@ export function describeRow(
   }
 }
 
+function describeAchievement(row: FeedRow & Achievement): string {
+  const skill = skillName(row.skillKey);
+  if ("xp" in row) return t("feed.milestone.xp", { skill, millions: row.xp / 1e6 });
+  if (row.skillKey === OVERALL) return t("feed.milestone.totalLevel", { value: exact(row.level) });
+
+  const levels =
+    row.levels > 1
+      ? t("feed.levels", { skill, first: row.level - row.levels + 1, last: row.level })
+      : t("feed.level", { skill, level: row.level });
+  return row.type === "milestone" ? t("feed.milestone.maxLevel", { levels }) : levels;
+}
+
 /** The race or rivalry while it lasts, and otherwise the skill's chart. A partner's event has none. */
 export function pathOfRow(
   row: FeedRow,
   { races, rivalries, competitions }: Pick<Records, "races" | "rivalries" | "competitions">,
+  now: number,
 ): string | null {
   if (row.type === "competitionResult")
     return competitions.has(row.competitionId) ? `/competition/${row.competitionId}` : null;
   if (row.type === "raceResult" && races.has(row.raceId)) return `/race/${row.raceId}`;
   if (row.type === "leadChange" && rivalries.has(row.rivalryId)) return `/rivalry/${row.rivalryId}`;
-  return (
-    row.playerId && `/player/${row.playerId}/progress?skill=${encodeURIComponent(row.skillKey)}`
-  );
+  const range = rangeHolding(row.occurredAt, now);
+  return row.playerId && chartPath(row.playerId, { kind: "skill", key: row.skillKey }, { range });
 }

@@ -10,36 +10,36 @@ import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette } from "@/constants/theme";
 import { PlayerFigures, describePlayer, openPlayer, playerTestId } from "@/features/players";
-import { LastSynced, useStaleness } from "@/features/sync";
+import { LastSynced, StaleNote, useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 
+import { MyWeek } from "./MyWeek";
+
 export function MyCard({ me }: { me: TrackedPlayer }): ReactNode {
-  const trouble = useStaleness()(me)?.text;
+  const stale = useStaleness()(me);
+  const label = t("home.meSpoken", { player: describePlayer(me) });
   return (
-    <Touchable
-      testID={playerTestId(me)}
-      label={t("home.meSpoken", { player: describePlayer(me) })}
-      onPress={() => openPlayer(me)}
-    >
-      <Hero style={styles.card}>
+    <Hero>
+      <MyWeek me={me} />
+      <Touchable
+        testID={playerTestId(me)}
+        label={stale ? `${label}. ${stale.text}` : label}
+        onPress={() => openPlayer(me)}
+        style={styles.account}
+      >
         <Row space="ms">
-          <Crest size={48} />
+          <Crest size={36} />
           <Column space="none" grow>
-            <Txt kind="heading" tight adjustsFontSizeToFit>
+            <Txt kind="strong" tight>
               {me.name}
             </Txt>
-            {!trouble && <LastSynced at={me.lastSyncedAt} />}
-            {trouble ? (
-              <Txt kind="small" tone="trail">
-                {trouble}
-              </Txt>
-            ) : null}
+            {stale ? <StaleNote players={[me]} /> : <LastSynced at={me.lastSyncedAt} />}
           </Column>
-          <ChevronRight color={palette.quiet} size={20} />
+          <ChevronRight color={palette.quiet} size={18} />
         </Row>
-        <PlayerFigures stats={me.stats} />
-      </Hero>
-    </Touchable>
+        <PlayerFigures stats={me.stats} kind="figure" />
+      </Touchable>
+    </Hero>
   );
 }
 
@@ -58,6 +58,6 @@ export function WelcomeCard({ hasPlayers }: { hasPlayers: boolean }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: gap.md },
+  account: { gap: gap.sm, paddingTop: gap.ms, borderTopWidth: 1, borderTopColor: palette.hairline },
   welcome: { alignItems: "center", gap: gap.sm, paddingVertical: gap.lg },
 });

@@ -38,6 +38,6 @@ function messageOf(events: readonly FeedEvent[]): PushMessage | null {
   return {
     title,
     body: count === 0 ? detail : t("notify.more", { detail, count }),
-    path: (opensItself && pathOfRow(row, state)) || FEED_PATH,
+    path: (opensItself && pathOfRow(row, state, Date.now())) || FEED_PATH,
   };
 }

@@ -1,9 +1,10 @@
-import { OVERALL, OVERALL_METRIC, figuresOf } from "@rivalry/core/game";
+import { OVERALL_METRIC, figuresOf } from "@rivalry/core/game";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { openChart } from "@/components/game/chartPath";
 import { Hero } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { Column, Row } from "@/components/ui/layout";
@@ -13,7 +14,6 @@ import { LastSynced, StaleNote, useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
-import { openProgress } from "../utils/navigation";
 import { PlayerFigures } from "./PlayerFigures";
 
 export function PlayerHero({ player }: { player: TrackedPlayer }): ReactNode {
@@ -34,7 +34,7 @@ export function PlayerHero({ player }: { player: TrackedPlayer }): ReactNode {
           testID="overall-chart"
           label={t("player.chart")}
           before={<ChartLine color={palette.gold} size={16} />}
-          onPress={() => openProgress(player.id, OVERALL)}
+          onPress={() => openChart(player.id, OVERALL_METRIC)}
         />
       </Row>
     </Hero>

@@ -6,15 +6,22 @@ import { Monogram } from "@/components/game/Monogram";
 import { Column } from "@/components/ui/layout";
 import { ListRow } from "@/components/ui/ListRow";
 import { Txt } from "@/components/ui/Txt";
+import type { Tone } from "@/constants/theme";
 import { useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 import { exact, short } from "@/locales/format";
 
 import { describePlayer, playerTestId } from "../utils/playerText";
 
-type Props = { player: TrackedPlayer; onPress: (player: TrackedPlayer) => void; testID?: string };
+type Props = {
+  player: TrackedPlayer;
+  onPress: (player: TrackedPlayer) => void;
+  testID?: string;
+  /** One line under the name, and the same with its figures in full. */
+  note?: { text: string; spoken: string; tone: Tone };
+};
 
-export function PlayerRow({ player, onPress, testID }: Props): ReactNode {
+export function PlayerRow({ player, onPress, testID, note }: Props): ReactNode {
   const stale = useStaleness()(player);
   return (
     <ListRow
@@ -22,7 +29,7 @@ export function PlayerRow({ player, onPress, testID }: Props): ReactNode {
       title={player.name}
       detail={stale?.text}
       detailTone={stale?.tone}
-      label={stale ? `${describePlayer(player)}. ${stale.text}` : describePlayer(player)}
+      label={[describePlayer(player), note?.spoken, stale?.text].filter(Boolean).join(". ")}
       onPress={() => onPress(player)}
       before={<Monogram name={player.name} />}
       after={
@@ -35,6 +42,12 @@ export function PlayerRow({ player, onPress, testID }: Props): ReactNode {
           </Txt>
         </Column>
       }
-    />
+    >
+      {note && (
+        <Txt kind="small" tone={note.tone} tight>
+          {note.text}
+        </Txt>
+      )}
+    </ListRow>
   );
 }

@@ -1,15 +1,8 @@
-import {
-  levelProgress,
-  metricsOf,
-  skillName,
-  slugOf,
-  visibleSkill,
-  type SkillStat,
-  type Stats,
-} from "@rivalry/core/game";
+import { levelProgress, skillName, slugOf } from "@rivalry/core/game";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { rankText } from "@/components/game/labels";
 import { SkillIcon, skillTint } from "@/components/game/SkillIcon";
 import { surfaces } from "@/components/ui/Card";
 import { Grid } from "@/components/ui/Grid";
@@ -17,43 +10,38 @@ import { Ring } from "@/components/ui/Ring";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { gap } from "@/constants/theme";
+import { gap, type Tone } from "@/constants/theme";
 import { t } from "@/locales";
-import { exact, spoken } from "@/locales/format";
+import { exact, short, signed, spoken } from "@/locales/format";
 
-import { rankText } from "@/components/game/labels";
-import { openProgress } from "../utils/navigation";
+import { withGainSpoken, type StatRow } from "../utils/statRows";
 
-type Props = { playerId: string; stats: Stats; limit?: number };
+type Props = { rows: readonly StatRow<"skill">[]; gainTone: Tone };
 
-export function SkillGrid({ playerId, stats, limit }: Props): ReactNode {
+export function SkillGrid({ rows, gainTone }: Props): ReactNode {
   return (
     <Grid columns={useIsNarrow() ? 2 : 3}>
-      {metricsOf("skill", [stats])
-        .map(({ key }) => key)
-        .slice(0, limit)
-        .map((key) => (
-          <SkillTile key={key} playerId={playerId} skill={key} stat={visibleSkill(stats, key)} />
-        ))}
+      {rows.map((row) => (
+        <SkillTile key={row.metric.key} row={row} gainTone={gainTone} />
+      ))}
     </Grid>
   );
 }
 
-type TileProps = { playerId: string; skill: string; stat: SkillStat | null };
-
-function SkillTile({ playerId, skill, stat }: TileProps): ReactNode {
+function SkillTile({ row, gainTone }: { row: StatRow<"skill">; gainTone: Tone }): ReactNode {
+  const { metric, value: xp, level, rank, gain } = row;
+  const skill = metric.key;
   const name = skillName(skill);
-  const rank = stat && stat.rank > 0 ? stat.rank : null;
-  const progress = stat && levelProgress(stat.xp);
+  const progress = xp === null ? null : levelProgress(xp);
   const isMaxed = progress?.nextLevel === null;
-  const label = stat
-    ? t("player.skillSpoken", { name, level: stat.level, xp: exact(stat.xp), rank: spoken(rank) })
+  const label = progress
+    ? t("player.skillSpoken", { name, level, xp: exact(xp), rank: spoken(rank) })
     : t("player.skillHidden", { name });
   return (
     <Touchable
       testID={`skill-${slugOf(skill)}`}
-      label={label}
-      onPress={() => openProgress(playerId, skill)}
+      label={withGainSpoken(label, gain)}
+      onPress={row.open}
       style={[surfaces.card, styles.tile]}
     >
       <View style={styles.top}>
@@ -61,14 +49,19 @@ function SkillTile({ playerId, skill, stat }: TileProps): ReactNode {
           <SkillIcon skill={skill} size={17} />
         </Ring>
         <Txt kind="heading" tone={isMaxed ? "gold" : "ink"} tight>
-          {exact(stat?.level)}
+          {exact(level)}
         </Txt>
+        {gain && (
+          <Txt kind="tiny" tone={gainTone} tight style={styles.gain}>
+            {t("game.xp", { amount: signed(gain.amount, short) })}
+          </Txt>
+        )}
       </View>
       <Txt kind="label" tight>
         {name}
       </Txt>
       <Txt kind="tiny" tone="quiet" tight>
-        {t("game.xp", { amount: exact(stat?.xp) })}
+        {t("game.xp", { amount: exact(xp) })}
       </Txt>
       <Txt kind="tiny" tone="quiet" tight>
         {rankText(rank)}
@@ -81,8 +74,10 @@ const styles = StyleSheet.create({
   tile: { padding: 10 },
   top: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     justifyContent: "space-between",
     marginBottom: gap.sm,
   },
+  // Out of the flow, so that nothing moves when it arrives.
+  gain: { position: "absolute", right: 0, bottom: -8 },
 });
