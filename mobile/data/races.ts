@@ -9,8 +9,8 @@ import {
   type Race,
   type RaceTerms,
 } from "@rivalry/core/race";
-import { isBetween } from "@rivalry/core/rivalry";
 
+import { isAnotherAccountsRace } from "./sharing/selectors";
 import type { Records } from "./storage/records";
 import { useTracker } from "./store";
 import { syncPlayers } from "./sync/syncPlayers";
@@ -63,16 +63,9 @@ export async function createLocalRace(
   return null;
 }
 
-/** False where the race's rivalry is local, or is shared by another account than the last one used. */
-export function isRivalryShared({ rivalries }: Records, race: Race): boolean {
-  return [...rivalries.values()].some(
-    (rivalry) => rivalry.remoteId !== null && isBetween(rivalry, ...race.playerIds),
-  );
-}
-
 /** An open shared race belongs to both parties. */
 export function canDeleteRace(records: Records, race: Race): boolean {
-  return race.remoteId === null || !isRaceOpen(race) || !isRivalryShared(records, race);
+  return race.remoteId === null || !isRaceOpen(race) || isAnotherAccountsRace(records, race);
 }
 
 export function deleteRace(id: string): Promise<void> {

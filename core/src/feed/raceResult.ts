@@ -11,7 +11,7 @@ export const raceResultSchema = z.object({
   opponent: z.object({ id: z.string(), name: z.string() }),
   skillKey: z.string(),
   gainXp: z.int(),
-  outcome: z.enum(["won", "deadHeat", "expired"]),
+  outcome: z.enum(["won", "deadHeat", "expired", "calledOff"]),
 });
 type RaceResult = z.infer<typeof raceResultSchema>;
 
@@ -35,6 +35,7 @@ export function raceResultEvent(race: Race, now: number): RaceResult & { occurre
 }
 
 function outcomeOf(race: Race): RaceResult["outcome"] {
+  if (race.calledOff) return "calledOff";
   if (race.status === "expired") return "expired";
   return race.winnerName === null ? "deadHeat" : "won";
 }

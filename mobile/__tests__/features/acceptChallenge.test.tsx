@@ -9,7 +9,6 @@ import { selectMe } from "@/data/store";
 import { tap as tapWithoutWaiting } from "../support/app";
 import {
   becomeRivals,
-  calm,
   enterCode,
   fisher,
   foreground,
@@ -131,7 +130,7 @@ test("a slow server is given up on after ten seconds", async () => {
   await settle(9 * SECOND_MS);
   expect(screen.getByText("Loading…")).toBeOnTheScreen();
   await settle(SECOND_MS);
-  await calm();
+  await settle();
   expect(screen.getByText(/The server is not answering/)).toBeOnTheScreen();
   await tap("Retry");
   expect(screen.getByText("Reed Pike challenges you")).toBeOnTheScreen();
@@ -219,12 +218,12 @@ test("a signed-out phone sends the server nothing until a link is opened", async
     await act(async () => router.navigate(path));
     await settle(30 * SECOND_MS);
   }
-  await calm();
+  await settle();
   expect(stored().feedPages).toBe(1);
   expect(await server.takeCalls()).toEqual([]);
 
   await act(async () => router.navigate(`/challenge/${id}`));
-  await calm();
+  await settle();
   expect(screen.getByText("Reed Pike challenges you")).toBeOnTheScreen();
   expect(await server.takeCalls()).toEqual(["GET /challenges/:id"]);
 });

@@ -116,6 +116,14 @@ describe("challenging a friend", () => {
     expect((await pike.call(`GET /challenges/${id}`)).endedAt).toBeNull();
   });
 
+  test("carries my new name where I am renamed before it is accepted", async () => {
+    const { id } = await makeLink();
+    await editName(stored().settings.meId, "Tin Heron");
+    await (await friend("Reed Pike")).accept(id);
+    await foreground();
+    expect(rivalries()).toEqual(["Tin Heron v Reed Pike (shared)"]);
+  });
+
   test("its creator cannot accept it", async () => {
     const { id } = await makeLink();
     await restart(`/challenge/${id}`);

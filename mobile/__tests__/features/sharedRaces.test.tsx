@@ -68,6 +68,19 @@ describe("a shared race", () => {
     expect(await results()).toMatchObject([{ playerId: stored().settings.meId }]);
   });
 
+  test("costs one call a minute and no write while nothing happens", async () => {
+    await becomeRivals();
+    await startRace();
+    await settle(MINUTE_MS);
+    const { sharing, races, rivalries: before } = stored();
+    await server.takeCalls();
+    await settle(MINUTE_MS);
+    expect(await server.takeCalls()).toEqual(["GET /me/shared"]);
+    expect(stored().sharing).toBe(sharing);
+    expect(stored().races).toBe(races);
+    expect(stored().rivalries).toBe(before);
+  });
+
   test("counts a hidden skill from its first real value", async () => {
     world.hiscores.set("Reed Pike", buildStats({ baseLevel: 50, hidden: ["fishing"] }));
     await becomeRivals();
@@ -135,7 +148,7 @@ describe("a racer who passes the target wins", () => {
   test("after a rename, which the server hears of once it is answering", async () => {
     const { pike } = await becomeRivals();
     await startRace();
-    world.hiscores.fail("Moss Otter", { status: 404 }).set("Fen Otter", fisher());
+    world.hiscores.set("Fen Otter", fisher()).fail("Moss Otter", { status: 404 });
     await server.setFault({ route: "PUT /challenges/:id/name", refuse: "unavailable" });
     await editName(stored().settings.meId, "Fen Otter");
     await server.mend();
@@ -148,7 +161,7 @@ describe("a racer who passes the target wins", () => {
   test("after a rename on the other phone, which this one follows", async () => {
     const { pike, id } = await becomeRivals();
     await startRace();
-    world.hiscores.fail("Reed Pike", { status: 404 }).set("Bog Pike", fisher());
+    world.hiscores.set("Bog Pike", fisher()).fail("Reed Pike", { status: 404 });
     await pike.call(`PUT /challenges/${id}/name`, { playerName: "Bog Pike" });
     await foreground();
     expect(screen.getByText("Reed Pike is now called Bog Pike")).toBeOnTheScreen();

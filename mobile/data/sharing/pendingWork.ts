@@ -1,9 +1,10 @@
 import { nameKeyOf } from "@rivalry/core/game";
+import type { TrackedPlayer } from "@rivalry/core/player";
 import type { Race } from "@rivalry/core/race";
 
 import type { Records } from "../storage/records";
 import { withOwnReadings } from "../sync/judgeRaces";
-import { acceptedChallenges, openSharedRaces, playersOf } from "./selectors";
+import { acceptedChallenges, openChallenges, openSharedRaces, playersOf } from "./selectors";
 
 export type Work =
   | { kind: "endChallenge" | "readRacers"; id: string }
@@ -11,16 +12,23 @@ export type Work =
 
 /** What the server has yet to be told. It follows from stored data, so no failure or kill loses it. */
 export function pendingWork(records: Records, userId?: string): Work[] {
-  const forChallenges = acceptedChallenges(records, userId).flatMap((challenge): Work[] => {
+  const forOpen = openChallenges(records).flatMap(({ id, player }) =>
+    player ? renameIfChanged(id, player.name, records.players.get(player.id)) : [],
+  );
+  const forAccepted = acceptedChallenges(records, userId).flatMap((challenge): Work[] => {
     const { id, rivalryId, myName } = challenge;
     const me = playersOf(records, challenge)?.[0];
-    if (!me) return rivalryId === null ? [] : [{ kind: "endChallenge", id }];
-    return me.nameKey === nameKeyOf(myName) ? [] : [{ kind: "rename", id, name: me.name }];
+    const isRivalryDeleted = rivalryId !== null && !me;
+    return isRivalryDeleted ? [{ kind: "endChallenge", id }] : renameIfChanged(id, myName, me);
   });
   const forRaces = openSharedRaces(records)
     .filter((race) => isServerBehind(records, race))
     .map((race): Work => ({ kind: "readRacers", id: race.remoteId ?? "" }));
-  return [...forChallenges, ...forRaces];
+  return [...forOpen, ...forAccepted, ...forRaces];
+}
+
+function renameIfChanged(id: string, agreedName: string, me: TrackedPlayer | undefined): Work[] {
+  return me && me.nameKey !== nameKeyOf(agreedName) ? [{ kind: "rename", id, name: me.name }] : [];
 }
 
 /** The phone has seen a racer pass the target, or a hidden skill appear, and the server has not. */

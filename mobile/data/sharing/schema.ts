@@ -5,6 +5,8 @@ const openChallengeSchema = z.object({
   status: z.literal("open"),
   url: z.string(),
   expiresAt: z.int(),
+  /** The challenger, with the name on which phone and server last agreed. */
+  player: z.object({ id: z.string(), name: z.string() }).optional(),
 });
 export type OpenChallenge = z.infer<typeof openChallengeSchema>;
 

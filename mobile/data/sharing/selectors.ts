@@ -3,7 +3,11 @@ import { isRaceOpen, type Race } from "@rivalry/core/race";
 
 import { findByName } from "../players/addPlayer";
 import type { Records } from "../storage/records";
-import type { AcceptedChallenge } from "./schema";
+import type { AcceptedChallenge, OpenChallenge } from "./schema";
+
+export function openChallenges({ sharing }: Records): OpenChallenge[] {
+  return sharing.challenges.filter((challenge) => challenge.status === "open");
+}
 
 /** One account's, or those of all the accounts that this phone has used. */
 export function acceptedChallenges({ sharing }: Records, userId?: string): AcceptedChallenge[] {
@@ -20,6 +24,20 @@ export function playersOf(
   const [me, rival] = [players.get(rivalry?.meId ?? ""), players.get(rivalry?.rivalId ?? "")];
   if (!me || !rival) return null;
   return challenge?.mySide === "me" ? [me, rival] : [rival, me];
+}
+
+/** The accepted challenges between a race's two players, whichever account they belong to. */
+export function challengesOfRace(records: Records, { playerIds }: Race): AcceptedChallenge[] {
+  return acceptedChallenges(records).filter((challenge) =>
+    playersOf(records, challenge)?.every(({ id }) => playerIds.includes(id)),
+  );
+}
+
+/** Its rivalry is shared, but not by the account that was last signed in. */
+export function isAnotherAccountsRace(records: Records, race: Race): boolean {
+  return challengesOfRace(records, race).some(
+    ({ rivalryId }) => records.rivalries.get(rivalryId ?? "")?.remoteId === null,
+  );
 }
 
 export function hasRoomFor(records: Records, names: readonly string[]): boolean {

@@ -7,8 +7,8 @@ import { findByName, trackInDraft } from "../players/addPlayer";
 import { renameInDraft } from "../players/renamePlayer";
 import { rivalryInDraft } from "../rivalries";
 import type { Draft } from "../transact";
-import type { AcceptedChallenge, StoredChallenge } from "./schema";
-import { acceptedChallenges, hasRoomFor, playersOf } from "./selectors";
+import type { AcceptedChallenge, OpenChallenge, StoredChallenge } from "./schema";
+import { acceptedChallenges, hasRoomFor, openChallenges, playersOf } from "./selectors";
 
 /** Stores a challenge that the user has just made or accepted. */
 export function storeChallenge(draft: Draft, challenge: Challenge): void {
@@ -41,19 +41,25 @@ export function storeChallenges(draft: Draft, userId: string, listed: readonly C
 
 /** Null for a challenge that is over. An accepted one gets its rivalry, once. */
 function toStored(draft: Draft, challenge: Challenge): StoredChallenge | null {
-  const { id, status, url, expiresAt, role } = challenge;
-  if (status === "open") return { id, status, url, expiresAt };
+  const { id, status, role } = challenge;
+  const open = openChallenges(draft).find((other) => other.id === id);
+  if (status === "open") return toOpen(draft, challenge, open?.player);
   const sides = sidesOf(challenge);
   const userId = role === "challenger" ? challenge.challengerUserId : challenge.acceptedByUserId;
   if (!sides || userId === null) return null;
 
   const known = acceptedChallenges(draft, userId).find((other) => other.id === id);
   if (known?.rivalryId) return withRenames(draft, known, sides);
-  if (draft.sharing.challenges.some((other) => other.id === id && other.status === "open")) {
-    draft.sharing.unseenUpdates.push({ kind: "accepted", name: sides.partnerName });
-  }
+  if (open) draft.sharing.unseenUpdates.push({ kind: "accepted", name: sides.partnerName });
   const made = makeRivalry(draft, id, [sides.myName, sides.partnerName]);
   return { id, status: "accepted", userId, ...sides, rivalryId: null, mySide: "me", ...made };
+}
+
+function toOpen(draft: Draft, challenge: Challenge, known: OpenChallenge["player"]): OpenChallenge {
+  const { id, url, expiresAt, challengerPlayerName: name } = challenge;
+  const me = known ? draft.players.get(known.id) : findByName(draft, name);
+  const player = me && { id: me.id, name: followRename(draft, me, known?.name ?? name, name) };
+  return { id, status: "open", url, expiresAt, player };
 }
 
 function makeRivalry(

@@ -12,7 +12,7 @@ import { accountSender, isSignedIn, markSignedIn, type Sender } from "./account"
 import { calls } from "./calls";
 import { refreshPartnerEvents } from "./partnerEvents";
 import { pendingWork, type Work } from "./pendingWork";
-import { acceptedChallenges, openSharedRaces, playersOf } from "./selectors";
+import { challengesOfRace, openSharedRaces } from "./selectors";
 import { sendEvents } from "./sendEvents";
 import { storeSharedRace } from "./sharedRaces";
 import { storeChallenge, storeChallenges } from "./storeChallenges";
@@ -77,17 +77,13 @@ async function readUnlistedRaces(
   { db, send, userId }: SyncContext,
   listed: readonly SharedRace[],
 ): Promise<void> {
-  for (const { id, remoteId, playerIds } of openSharedRaces(useTracker.getState())) {
+  for (const { id, remoteId } of openSharedRaces(useTracker.getState())) {
     if (remoteId === null || listed.some((race) => race.id === remoteId)) continue;
     const shared = await send(calls.race(remoteId)).catch(nullOn("notFound"));
     await transact((draft) => {
       const copy = draft.races.get(id);
       if (!copy || !isRaceOpen(copy)) return;
-      const isAnotherAccounts = acceptedChallenges(draft).some(
-        (challenge) =>
-          challenge.userId !== userId &&
-          playersOf(draft, challenge)?.every((player) => playerIds.includes(player.id)),
-      );
+      const isAnotherAccounts = challengesOfRace(draft, copy).some((one) => one.userId !== userId);
       if (shared) storeSharedRace(draft, shared);
       else if (!isAnotherAccounts) putRace(draft, callOff(copy, "rivalryEnded", Date.now()));
     }, db);

@@ -10,7 +10,7 @@ import { t } from "@/locales";
 const RECIPIENTS =
   Platform.OS === "web"
     ? (["relay", "server"] as const)
-    : (["hiscores", "server", "crashes"] as const);
+    : (["hiscores", "server", "backup", "crashes"] as const);
 
 export function PrivacyNotes(): ReactNode {
   return (
