@@ -28,7 +28,8 @@ export function valueAxis([lowest, highest]: Span): ValueAxis {
   const floor = lowest < 0 ? -Infinity : 0;
   const span = [Math.max(floor, lowest - margin), highest + margin] as const;
   const step = Math.max(1, tickStep(...span, VALUE_TICKS));
-  const unit = [1e9, 1e6, 1e3].find((size) => span[1] >= size && (size > 1e3 || step >= size)) ?? 1;
+  const largest = Math.max(-span[0], span[1]);
+  const unit = [1e9, 1e6, 1e3].find((size) => largest >= size && (size > 1e3 || step >= size)) ?? 1;
   const decimals = Math.max(0, Math.round(Math.log10(unit)) - Math.floor(Math.log10(step) + 1e-9));
   return {
     span,

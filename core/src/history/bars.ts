@@ -9,7 +9,6 @@ import type { TimeWindow } from "./window.ts";
 
 /** After a longer time with no reading, nobody knows on which day a gain was made. */
 const MAX_SURE_GAP_MS = 36 * HOUR_MS;
-const MAX_DAILY_BARS = 62;
 const CALENDAR = { day: timeDay, week: timeMonday };
 
 export type BarUnit = keyof typeof CALENDAR;
@@ -22,10 +21,6 @@ export type GainBar = TimeWindow & {
   /** The known moments between which its gains were found. Null where it has none. */
   found: TimeWindow | null;
 };
-
-export function barUnitFor({ from, to }: TimeWindow): BarUnit {
-  return to - from > MAX_DAILY_BARS * DAY_MS ? "week" : "day";
-}
 
 /** A gain, split by the calendar. The bars always add up to it. */
 export function gainBars(series: Series, gain: Gain, unit: BarUnit): GainBar[] {

@@ -1,8 +1,10 @@
 import { bisector } from "d3-array";
 import { timeDay } from "d3-time";
 
-import { DAY_MS, MINUTE_MS } from "../time/index.ts";
+import { HOUR_MS, MINUTE_MS } from "../time/index.ts";
 import type { Vertex } from "./line.ts";
+
+const SHORTEST_DAY_MS = 23 * HOUR_MS;
 
 type Line = { path: readonly Vertex[]; dots?: readonly Vertex[] };
 
@@ -31,9 +33,9 @@ export function chartStops(lines: readonly Line[]): number[] {
 
   const isKnown = (day: number): boolean => lines.some(({ path }) => heldAt(path, day)?.x === day);
   return events.flatMap((at, index) => {
-    const next = events[index + 1] ?? at;
-    if (next - at < DAY_MS) return at;
-    const days = timeDay.range(new Date(at + 1), new Date(dayOf(next)));
+    const nextDay = dayOf(events[index + 1] ?? at);
+    if (nextDay - at < SHORTEST_DAY_MS) return at;
+    const days = timeDay.range(new Date(at + 1), new Date(nextDay));
     return [at, ...days.map(Number).filter(isKnown)];
   });
 }

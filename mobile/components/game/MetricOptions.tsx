@@ -47,22 +47,24 @@ export function Option({ id, icon, columns, isChosen, ...rest }: Props): ReactNo
       {...rest}
     >
       {icon}
-      <Txt kind="small" tight numberOfLines={2} grow>
+      <Txt kind="small" tight numberOfLines={icon ? 1 : 2} grow>
         {rest.label}
       </Txt>
-      {isChosen && rest.role === "checkbox" && <Check color={palette.gold} size={16} />}
+      {isChosen && rest.role === "checkbox" && (
+        <Check color={palette.gold} size={16} style={styles.tick} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  tick: { marginRight: gap.sm },
   options: { alignItems: "stretch" },
   option: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 6,
-    paddingLeft: gap.sm,
-    paddingRight: gap.xs,
+    gap: gap.xs,
+    paddingLeft: 7,
     borderWidth: 1,
     borderColor: palette.raised,
     borderRadius: corner.small,

@@ -78,7 +78,7 @@ function ticksUnder(slots: readonly TimeWindow[], ticks: Tick[]): Tick[] {
   if (slots.some(({ from, to }) => to - from > 2 * DAY_MS)) return ticks;
   const days =
     slots.length > MAX_WEEKDAY_LABELS
-      ? ticks
+      ? ticks.filter(({ at }) => at !== slots.at(-1)?.to)
       : slots.map(({ from }) => ({ at: from, label: format(from, "EEE") }));
   return days.map(({ at, label }) => ({ at: at + DAY_MS / 2, label }));
 }

@@ -1,7 +1,7 @@
 import { thinPath, type Vertex } from "@rivalry/core/history";
 import { useId, type ReactNode } from "react";
 import { Defs, LinearGradient, Stop } from "react-native-svg";
-import { Area } from "victory-native/lib/components/victory-primitives/area";
+import type * as Victory from "victory-native";
 
 import { palette, type Tone } from "@/constants/theme";
 
@@ -12,29 +12,32 @@ const MAX_VERTICES = 140;
 
 type Props = { path: Vertex[]; tone: Tone; geometry: Geometry; isFilled: boolean };
 
-export function Curve({ path, tone, geometry, isFilled }: Props): ReactNode {
-  const { toX, toY, bottom } = geometry;
+export function Curve({ path, tone, geometry: { toX, toY, bottom }, isFilled }: Props): ReactNode {
+  const { Area } = loadVictory();
   const fadeId = `fade${useId().replace(/\W/g, "")}`;
-  const color = palette[tone];
+  const [stroke, fill] = [palette[tone], isFilled ? `url(#${fadeId})` : "none"];
   return (
     <>
-      <Defs>
-        <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={isFilled ? 0.28 : 0} />
-          <Stop offset="1" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
+      {isFilled && (
+        <Defs>
+          <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={stroke} stopOpacity={0.28} />
+            <Stop offset="1" stopColor={stroke} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+      )}
       <Area
         data={thinPath(path, MAX_VERTICES).map(({ x, y }) => ({ _x: x, _y1: toY(y), _y0: bottom }))}
         scale={{ x: toX, y: Number }}
         interpolation="linear"
-        style={{
-          fill: `url(#${fadeId})`,
-          stroke: color,
-          strokeWidth: 2.5,
-          strokeLinejoin: "round",
-        }}
+        style={{ fill, stroke, strokeWidth: 2.5, strokeLinejoin: "round" }}
       />
     </>
   );
+}
+
+/** It is large, and an import would load it with every screen that can lead to a chart. */
+function loadVictory(): typeof Victory {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("victory-native");
 }

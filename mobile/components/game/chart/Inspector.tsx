@@ -1,7 +1,12 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { RoundButton } from "@/components/ui/RoundButton";
 import { hapticTick } from "@/lib/haptics";
+import { t } from "@/locales";
 
 import { Readout, type ReadoutText } from "./Readout";
 import { Scrubber } from "./Scrubber";
@@ -27,10 +32,10 @@ export function Inspector(props: Props): ReactNode {
   const { label, stops, left, momentAt, read, drawCursor, onDelete, children } = props;
   // A moment and not an index, so that the choice outlasts a change of metric, range or history.
   const [chosen, setChosen] = useState<number>();
-  const stopAt = (moment: number): number | undefined => stops.findLast((at) => at <= moment);
-  const stop = stopAt(chosen ?? Infinity) ?? stops.at(-1) ?? 0;
-  const index = stops.indexOf(stop);
-  const step = (by: number): void => setChosen(stops[index + by] ?? stop);
+  const index = indexOf(stops, chosen);
+  const stop = stops[index] ?? 0;
+  const step = (by: number): void => setChosen((at) => stops[indexOf(stops, at) + by] ?? at);
+  const point = (x: number): void => setChosen(stops[indexOf(stops, momentAt(x), 0)]);
 
   useEffect(() => {
     if (chosen !== undefined) hapticTick();
@@ -40,13 +45,31 @@ export function Inspector(props: Props): ReactNode {
   const spoken = text.rows.flatMap(({ name, value, detail }) => [name, value, detail]);
   return (
     <View>
-      <Readout
-        {...text}
-        canGoBack={index > 0}
-        canGoOn={index < stops.length - 1}
-        onStep={step}
-        onDelete={onDelete && (() => onDelete(stop))}
-      />
+      <Readout {...text}>
+        {onDelete && (
+          <RoundButton
+            testID="delete-snapshot"
+            icon={Trash}
+            label={t("snapshot.delete")}
+            onPress={() => onDelete(stop)}
+            style={styles.rare}
+          />
+        )}
+        <RoundButton
+          testID="chart-earlier"
+          icon={ChevronLeft}
+          label={t("chart.earlier")}
+          disabled={index === 0}
+          onPress={() => step(-1)}
+        />
+        <RoundButton
+          testID="chart-later"
+          icon={ChevronRight}
+          label={t("chart.later")}
+          disabled={index === stops.length - 1}
+          onPress={() => step(1)}
+        />
+      </Readout>
       <Stepper
         label={label}
         valueText={[text.title, ...spoken].filter(Boolean).join(", ")}
@@ -56,8 +79,16 @@ export function Inspector(props: Props): ReactNode {
       >
         {children}
         {drawCursor(stop)}
-        <Scrubber left={left} onPoint={(x) => setChosen(stopAt(momentAt(x)) ?? stops[0])} />
+        <Scrubber left={left} onPoint={point} />
       </Stepper>
     </View>
   );
 }
+
+/** The last stop up to a moment, and never a later one. */
+function indexOf(stops: readonly number[], moment = Infinity, ifNone = stops.length - 1): number {
+  const index = stops.findLastIndex((at) => at <= moment);
+  return index === -1 ? ifNone : index;
+}
+
+const styles = StyleSheet.create({ rare: { opacity: 0.65 } });

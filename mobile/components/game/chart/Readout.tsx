@@ -1,15 +1,10 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/components/ui/layout";
-import { RoundButton } from "@/components/ui/RoundButton";
 import { Txt } from "@/components/ui/Txt";
 import { useRowScale } from "@/components/ui/useFixedRows";
 import { gap, textStyles, type Tone } from "@/constants/theme";
-import { t } from "@/locales";
 
 export type ReadoutRow = {
   name: string;
@@ -23,13 +18,11 @@ export type ReadoutRow = {
 export type ReadoutText = { title: string; rows: readonly ReadoutRow[]; detailLines?: number };
 
 type Props = ReadoutText & {
-  canGoBack: boolean;
-  canGoOn: boolean;
-  onStep: (by: number) => void;
-  onDelete?: () => void;
+  /** Buttons, beside the title. */
+  children: ReactNode;
 };
 
-export function Readout({ title, rows, detailLines = 1, ...controls }: Props): ReactNode {
+export function Readout({ title, rows, detailLines = 1, children }: Props): ReactNode {
   const height = detailLines * textStyles.small.lineHeight * useRowScale();
   return (
     <View testID="chart-readout">
@@ -37,10 +30,10 @@ export function Readout({ title, rows, detailLines = 1, ...controls }: Props): R
         <Txt kind="label" tight grow>
           {title}
         </Txt>
-        <Controls {...controls} />
+        {children}
       </Row>
       {rows.map(({ name, tone, value, detail }) => (
-        <View key={name}>
+        <View key={name} style={styles.player}>
           <Row>
             <Txt kind="label" tone={tone} tight grow>
               {name}
@@ -60,35 +53,7 @@ export function Readout({ title, rows, detailLines = 1, ...controls }: Props): R
   );
 }
 
-function Controls(props: Omit<Props, keyof ReadoutText>): ReactNode {
-  const { canGoBack, canGoOn, onStep, onDelete } = props;
-  return (
-    <>
-      {onDelete && (
-        <RoundButton
-          testID="delete-snapshot"
-          icon={Trash}
-          label={t("snapshot.delete")}
-          onPress={onDelete}
-          style={styles.rare}
-        />
-      )}
-      <RoundButton
-        testID="chart-earlier"
-        icon={ChevronLeft}
-        label={t("chart.earlier")}
-        disabled={!canGoBack}
-        onPress={() => onStep(-1)}
-      />
-      <RoundButton
-        testID="chart-later"
-        icon={ChevronRight}
-        label={t("chart.later")}
-        disabled={!canGoOn}
-        onPress={() => onStep(1)}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ head: { marginRight: -gap.ms }, rare: { opacity: 0.65 } });
+const styles = StyleSheet.create({
+  head: { marginRight: -gap.ms },
+  player: { paddingBottom: 6 },
+});

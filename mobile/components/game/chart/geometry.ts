@@ -30,7 +30,7 @@ export function measureChart(times: Span, values: Span, size: Size, showsLevels 
     .filter((at) => !showsLevels || at <= MAX_SKILL_XP)
     .map((at) => ({ at, label: valueLabel(at, yAxis) }));
   const levels = showsLevels ? levelLines(yAxis.span) : [];
-  const left = 10 + CHARACTER_PT * Math.max(3, ...valueTicks.map(({ label }) => label.length));
+  const left = 14 + CHARACTER_PT * Math.max(3, ...valueTicks.map(({ label }) => label.length));
   const right = size.width - MARGIN_PT[levels.length > 0 ? "rightOfLevels" : "right"];
   const [top, bottom] = [MARGIN_PT.top, size.height - MARGIN_PT.bottom];
 

@@ -9,9 +9,10 @@ const SUFFIXES: Record<number, string> = { 1e3: "K", 1e6: "M", 1e9: "B" };
 export type Tick = { at: number; label: string };
 
 export function valueLabel(value: number, { unit, decimals }: ValueAxis): string {
-  return unit === 1 || value === 0
-    ? exact(value)
-    : `${(value / unit).toFixed(decimals)}${SUFFIXES[unit]}`;
+  const size = Math.abs(value);
+  const isExact = unit === 1 || size === 0;
+  const digits = isExact ? exact(size) : `${(size / unit).toFixed(decimals)}${SUFFIXES[unit]}`;
+  return value < 0 ? `−${digits}` : digits;
 }
 
 export function timeLabels(ticks: readonly number[]): Tick[] {

@@ -4,13 +4,15 @@ import type { ReactNode } from "react";
 import { Card } from "@/components/ui/Card";
 import { usePageWidth } from "@/components/ui/usePageWidth";
 import { gap } from "@/constants/theme";
+import { StaleNote } from "@/features/sync";
 
-import type { OneOrTwo, Trace } from "../utils/traces";
+import type { ChartView, OneOrTwo, Trace } from "../utils/traces";
 import { FewSnapshots, LineNotes } from "./ChartNotes";
 import { Headline } from "./Headline";
-import { Plot, ViewPicker, type ChartView } from "./Plot";
+import { Plot } from "./Plot";
+import { ViewPicker } from "./ViewPicker";
 
-const HEIGHT_PT = { line: 210, dot: 96 };
+const HEIGHT_PT = { line: 220, dot: 80 };
 /** The card's padding and border, on both sides. */
 const CARD_INSET_PT = 2 * (gap.md + 1);
 
@@ -29,6 +31,7 @@ export function ChartCard({ traces, metric, view, onView }: Props): ReactNode {
       <Headline traces={traces} kind={metric.kind} width={width} />
       <ViewPicker traces={traces} view={view} onChange={onView} />
       <Plot canDelete {...{ traces, metric, view, width, height }} />
+      <StaleNote players={traces.map(({ player }) => player)} />
       <LineNotes traces={traces} metric={metric} />
       {traces[0].dots.length < 2 && <FewSnapshots trace={traces[0]} metric={metric} />}
     </Card>

@@ -44,11 +44,14 @@ export function LineNotes({
 
 /** What a range with fewer than two snapshots says, and offers. */
 export function FewSnapshots({ trace, metric }: { trace: Trace; metric: Metric }): ReactNode {
-  const { player, gain } = trace;
+  const { player, gain, dots, series } = trace;
   const { value } = figuresOf(player.stats, metric);
   const isFresh = useStaleness()(player) === null && gain?.to === player.latest?.confirmedAt;
 
-  let reason: string = t(gain ? "sync.whenHiscoresMove" : "chart.buildsByItself");
+  let reason: string = t(
+    player.snapshotCount > 1 ? "sync.whenHiscoresMove" : "chart.buildsByItself",
+  );
+  if (!gain && dots.length === 0 && series.length > 0) reason = t("chart.noReading");
   if (gain?.amount === 0 && gain.first.value === gain.last.value) {
     const dates = { from: day(gain.first.takenAt), to: dayAndTime(gain.to) };
     const context = metric.kind === "skill" ? undefined : "count";

@@ -14,30 +14,19 @@ import { t } from "@/locales";
 
 import { useCharted } from "../hooks/useCharted";
 import { useChartRange } from "../hooks/useChartRange";
-import { tracesOf, windowFor } from "../utils/traces";
+import { tracesOf, windowFor, type ChartView } from "../utils/traces";
 import { LineNotes } from "./ChartNotes";
-import { Plot, ViewPicker, type ChartView } from "./Plot";
+import { Plot } from "./Plot";
+import { ViewPicker } from "./ViewPicker";
 
 const HEIGHT_PT = 160;
 /** The chart with its readout and views, so that the sheet does not move when they arrive. */
-const RESERVED_PT = 340;
+const RESERVED_PT = 332;
 
-type Props = {
-  me: TrackedPlayer;
-  rival: TrackedPlayer;
-  metric?: Metric;
-  skill?: string;
-  range?: Range;
-};
+type Props = { me: TrackedPlayer; rival: TrackedPlayer; metric: Metric; range?: Range };
 
 /** Two players' chart of one metric, for a sheet. */
-export function DuelChart({
-  me,
-  rival,
-  skill = "",
-  metric = { kind: "skill", key: skill },
-  range: firstRange,
-}: Props): ReactNode {
+export function DuelChart({ me, rival, metric, range: firstRange }: Props): ReactNode {
   const width = usePageWidth();
   const [range, setRange] = useChartRange(firstRange);
   const [view, setView] = useState<ChartView>("gain");
@@ -77,5 +66,5 @@ function NoLine(): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { gap: gap.ms },
-  reserved: { minHeight: RESERVED_PT, justifyContent: "center", gap: gap.sm },
+  reserved: { minHeight: RESERVED_PT, justifyContent: "center", gap: gap.ms },
 });

@@ -5,8 +5,9 @@ import {
   type Metric,
   type MetricKind,
 } from "@rivalry/core/game";
-import { gainsByMetric, usualDates, type Range, type TimeWindow } from "@rivalry/core/history";
-import { useState, type ReactNode } from "react";
+import { gainBetween, gainsByMetric, type Range, type TimeWindow } from "@rivalry/core/history";
+import { readingsOf } from "@rivalry/core/rivalry";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { coveredText } from "@/components/game/periodText";
@@ -23,19 +24,19 @@ import { GainRow } from "./GainRow";
 type Props = {
   charted: Charted;
   window: TimeWindow;
-  range: Range | null;
   chosen: Metric;
   onChoose: (metric: Metric) => void;
 };
 
 /** What the player gained in, largest first. A tap charts a row. */
-export function GainsList({ charted, window, range, chosen, onChoose }: Props): ReactNode {
+export function GainsList({ range, ...list }: Props & { range: Range | null }): ReactNode {
   const [pickedKind, setKind] = useState<MetricKind>();
-  const [showsUnchanged, setShowsUnchanged] = useState(false);
-  const kind = pickedKind ?? chosen.kind;
-  const { gained, unchanged } = gainsByMetric(kind, charted.player.stats, charted.history, window);
-  const known = [...gained, ...unchanged];
-  const dates = usualDates(known.map(({ gain }) => gain));
+  const kind = pickedKind ?? list.chosen.kind;
+  const dates = gainBetween(readingsOf(list.charted.history), list.window);
+  // The rows unpack every metric and mostly lie off the screen, so the chart does not wait for them.
+  const rows = useDeferredValue(dates && <Rows {...list} kind={kind} dates={dates} />, null);
+  if (!dates) return null;
+
   const kinds = METRIC_KINDS.map((value) => ({
     value,
     label: t(`game.${STATS_FIELDS[value]}`),
@@ -43,35 +44,41 @@ export function GainsList({ charted, window, range, chosen, onChoose }: Props): 
   }));
   return (
     <Column space="ms">
-      <SectionTitle title={t("chart.gains")} note={dates ? coveredText(dates, range) : undefined} />
+      <SectionTitle title={t("chart.gains")} note={coveredText(dates, range)} />
       <Segments label={t("chart.gains")} segments={kinds} value={kind} onChange={setKind} />
+      {rows}
+    </Column>
+  );
+}
+
+function Rows(props: Props & { kind: MetricKind; dates: TimeWindow }): ReactNode {
+  const { charted, window, kind, dates, chosen, onChoose } = props;
+  const [isUnfolded, setUnfolded] = useState(false);
+  const { gained, unchanged } = gainsByMetric(kind, charted.player.stats, charted.history, window);
+  const count = unchanged.length;
+  return (
+    <View>
       {gained.length === 0 && (
         <Txt kind="note" tone="quiet" align="center">
-          {t(dates ? `chart.noGains.${kind}` : "chart.noGains.unknown")}
+          {t(`chart.noGains.${kind}`)}
         </Txt>
       )}
-      {dates && (
-        <View>
-          {(showsUnchanged ? known : gained).map(({ metric, gain }) => (
-            <GainRow
-              key={metric.key}
-              {...{ metric, gain, dates, onChoose }}
-              largest={gained[0]?.gain.amount ?? 1}
-              isChosen={isSameMetric(metric, chosen)}
-            />
-          ))}
-          {unchanged.length > 0 && (
-            <Button
-              testID="gains-unchanged"
-              kind="quiet"
-              label={t(`chart.${showsUnchanged ? "hide" : "show"}Unchanged`, {
-                count: unchanged.length,
-              })}
-              onPress={() => setShowsUnchanged(!showsUnchanged)}
-            />
-          )}
-        </View>
+      {(isUnfolded ? [...gained, ...unchanged] : gained).map(({ metric, gain }) => (
+        <GainRow
+          key={metric.key}
+          {...{ metric, gain, dates, onChoose }}
+          largest={gained[0]?.gain.amount ?? 1}
+          isChosen={isSameMetric(metric, chosen)}
+        />
+      ))}
+      {count > 0 && (
+        <Button
+          testID="gains-unchanged"
+          kind="quiet"
+          label={t(isUnfolded ? "chart.hideUnchanged" : "chart.showUnchanged", { count })}
+          onPress={() => setUnfolded(!isUnfolded)}
+        />
       )}
-    </Column>
+    </View>
   );
 }

@@ -1,13 +1,5 @@
 import { OVERALL, type Metric } from "@rivalry/core/game";
-import {
-  barUnitFor,
-  gainBars,
-  gainPath,
-  heldAt,
-  pointAt,
-  type BarUnit,
-  type TimeWindow,
-} from "@rivalry/core/history";
+import { gainBars, gainPath, heldAt, pointAt, type TimeWindow } from "@rivalry/core/history";
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 
@@ -15,16 +7,18 @@ import { BarChart } from "@/components/game/chart/BarChart";
 import type { Size } from "@/components/game/chart/geometry";
 import { LineChart, type Line } from "@/components/game/chart/LineChart";
 import { datesText } from "@/components/game/periodText";
-import { Segments } from "@/components/ui/Segments";
+import { textStyles } from "@/constants/theme";
 import { askToDeleteSnapshot } from "@/features/players";
-import { t } from "@/locales";
 import { day } from "@/locales/format";
 
 import { readBar, readMoment, summarise } from "../utils/chartText";
-import type { OneOrTwo, Trace } from "../utils/traces";
-
-/** Lines of the gains from zero, lines of the totals, or bars. */
-export type ChartView = "gain" | "total" | "bars";
+import {
+  barUnitOf,
+  canShowGains,
+  type ChartView,
+  type OneOrTwo,
+  type Trace,
+} from "../utils/traces";
 
 type Props = Size & {
   traces: OneOrTwo<Trace>;
@@ -39,16 +33,18 @@ export function Plot(props: Props): ReactNode {
 }
 
 function Lines({ traces, metric, view, canDelete, width, height }: Props): ReactNode {
-  const isFromZero = view === "gain" && traces.length > 1 && traces.every(({ gain }) => gain);
+  const isFromZero = view === "gain" && canShowGains(traces);
   const lines = traces.map((trace): Line => {
     const { player, tone, series, gain } = trace;
     const path = isFromZero && gain ? gainPath(series, gain) : trace.path;
+    const gainAt = (moment: number): number | undefined =>
+      isFromZero ? heldAt(path, moment)?.y : undefined;
     const dots = trace.dots.map(({ takenAt, value, source }) => ({
       x: takenAt,
-      y: isFromZero ? (heldAt(path, takenAt)?.y ?? 0) : value,
+      y: gainAt(takenAt) ?? value,
       isManual: source === "manual",
     }));
-    const read: Line["read"] = (moment) => readMoment(trace, metric.kind, moment);
+    const read: Line["read"] = (moment) => readMoment(trace, metric.kind, moment, gainAt(moment));
     return { name: player.name, tone, path, dots, read };
   });
   const deleteAt = (moment: number): void => {
@@ -66,20 +62,23 @@ function Lines({ traces, metric, view, canDelete, width, height }: Props): React
 }
 
 function Bars({ traces, metric, width, height }: Props): ReactNode {
-  const unit = unitOf(traces);
+  const unit = barUnitOf(traces);
   const sets = traces.map((trace) => ({
     ...trace,
     bars: trace.gain ? gainBars(trace.series, trace.gain, unit) : [],
   }));
+  const detailLines = sets.length === 1 ? 2 : 1;
   const titleOf = ({ from, to }: TimeWindow): string =>
     unit === "day" ? `${format(from, "EEE")} ${day(from)}` : datesText({ from, to: to - 1 });
   return (
     <BarChart
-      {...{ sets, width, height }}
+      sets={sets}
+      width={width}
+      height={height - (detailLines - 1) * textStyles.small.lineHeight}
       label={summarise(metric, traces)}
       read={(slot) => ({
         title: titleOf(slot),
-        detailLines: sets.length === 1 ? 2 : 1,
+        detailLines,
         rows: sets.map((set) => ({
           name: set.player.name,
           tone: set.tone,
@@ -92,32 +91,4 @@ function Bars({ traces, metric, width, height }: Props): ReactNode {
       })}
     />
   );
-}
-
-type PickerProps = Pick<Props, "traces" | "view"> & { onChange: (view: ChartView) => void };
-
-export function ViewPicker({ traces, view, onChange }: PickerProps): ReactNode {
-  if (!traces.some(({ gain }) => gain)) return null;
-  // One line has the same shape on either scale.
-  const isAlone = traces.length === 1 || traces.some(({ gain }) => !gain);
-  const lines = isAlone
-    ? [{ value: "gain" as const, label: t("chart.views.line"), testID: "chart-line" }]
-    : (["gain", "total"] as const).map((value) => ({
-        value,
-        label: t(`chart.views.${value}`),
-        testID: `scale-${value}`,
-      }));
-  const label = t(`chart.views.${unitOf(traces)}`);
-  return (
-    <Segments<ChartView>
-      label={t("chart.view")}
-      segments={[...lines, { value: "bars", label, testID: "chart-by-day" }]}
-      value={isAlone && view === "total" ? "gain" : view}
-      onChange={onChange}
-    />
-  );
-}
-
-function unitOf(traces: readonly Trace[]): BarUnit {
-  return traces.some(({ gain }) => gain && barUnitFor(gain) === "week") ? "week" : "day";
 }

@@ -1,7 +1,7 @@
 import type { Metric } from "@rivalry/core/game";
 import { RANGES, type Range } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { useDeferredValue, useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, type ScrollView } from "react-native";
 
 import { MetricPicker } from "@/components/game/MetricPicker";
@@ -15,16 +15,15 @@ import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { usePlayer } from "@/data/store";
 import { FixList } from "@/features/players";
-import { StaleNote, SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { useCharted } from "../hooks/useCharted";
 import { useChartRange } from "../hooks/useChartRange";
-import { olderStartFor, tracesOf, windowFor } from "../utils/traces";
+import { olderStartFor, tracesOf, windowFor, type ChartView } from "../utils/traces";
 import { ChartCard } from "./ChartCard";
 import { ForecastNote } from "./ForecastNote";
 import { GainsList } from "./GainsList";
-import type { ChartView } from "./Plot";
 import { Records } from "./Records";
 import { RivalPicker } from "./RivalPicker";
 
@@ -54,19 +53,6 @@ export function Progress({ player, first }: Props): ReactNode {
     setMetric(chosen);
     page.current?.scrollTo({ y: 0 });
   }
-  // The list lies below the chart, which does not wait for it.
-  const list = useDeferredValue(
-    window && player.snapshotCount > 1 && (
-      <GainsList
-        charted={charted[0]}
-        window={window}
-        range={since ? null : shownRange}
-        chosen={metric}
-        onChoose={chartRow}
-      />
-    ),
-    null,
-  );
 
   return (
     <Screen title={player.name} actions={<SyncButton sync={sync} />}>
@@ -85,9 +71,6 @@ export function Progress({ player, first }: Props): ReactNode {
             style={styles.picker}
           />
         </Row>
-        <StaleNote players={players} />
-        <FixList players={players} />
-        <SyncStatus sync={sync} />
         {hasFailed && <ErrorCard title={t("chart.unreadable")} onRetry={retry} />}
         {!hasFailed && !traces && <Card aria-busy style={styles.placeholder} />}
         {!hasFailed && traces && <ChartCard {...{ traces, metric, view }} onView={setView} />}
@@ -100,9 +83,19 @@ export function Progress({ player, first }: Props): ReactNode {
         {older ? (
           <Button testID="chart-since" label={sinceText(older)} onPress={() => setSince(older)} />
         ) : null}
+        <FixList players={players} />
+        <SyncStatus sync={sync} />
         {charted && <ForecastNote charted={charted[0]} metric={metric} />}
         {traces && <Records trace={traces[0]} kind={metric.kind} />}
-        {list}
+        {window && player.snapshotCount > 1 && (
+          <GainsList
+            charted={charted[0]}
+            window={window}
+            range={since ? null : shownRange}
+            chosen={metric}
+            onChoose={chartRow}
+          />
+        )}
       </Page>
     </Screen>
   );

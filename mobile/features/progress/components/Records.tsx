@@ -2,7 +2,7 @@ import type { MetricKind } from "@rivalry/core/game";
 import { bestBar, gainBars, type BarUnit } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { datesText } from "@/components/game/periodText";
 import { Card } from "@/components/ui/Card";
@@ -15,6 +15,7 @@ import { day, short, signed } from "@/locales/format";
 import { gainText } from "../utils/chartText";
 import type { Trace } from "../utils/traces";
 
+const UNITS = ["day", "week"] as const;
 /** The best of one is no record. */
 const MIN_COVERED_MS: Record<BarUnit, number> = { day: DAY_MS, week: 13 * DAY_MS };
 
@@ -26,9 +27,10 @@ export function Records({
   trace: Trace;
   kind: MetricKind;
 }): ReactNode {
-  const cards = (["day", "week"] as const).flatMap((unit) => {
-    const isLongEnough = gain && gain.to - gain.from > MIN_COVERED_MS[unit];
-    const best = isLongEnough && bestBar(gainBars(series, gain, unit));
+  if (!gain) return null;
+  const units = UNITS.filter((unit) => gain.to - gain.from > MIN_COVERED_MS[unit]);
+  const cards = units.flatMap((unit) => {
+    const best = bestBar(gainBars(series, gain, unit));
     if (!best) return [];
 
     const title = t(`chart.best.${unit}`);
@@ -43,12 +45,14 @@ export function Records({
         <Txt kind="caps" tone="quiet" tight>
           {title}
         </Txt>
-        <Txt kind="figure" tight>
-          {signed(best.amount, short)}
-        </Txt>
-        <Txt kind="small" tone="quiet">
-          {when}
-        </Txt>
+        <View style={units.length === 1 && styles.inline}>
+          <Txt kind="figure" tight>
+            {signed(best.amount, short)}
+          </Txt>
+          <Txt kind="small" tone="quiet">
+            {when}
+          </Txt>
+        </View>
       </Card>
     );
   });
@@ -57,5 +61,6 @@ export function Records({
 
 const styles = StyleSheet.create({
   row: { alignItems: "stretch" },
+  inline: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
   card: { flex: 1, paddingVertical: gap.ms, gap: 0 },
 });

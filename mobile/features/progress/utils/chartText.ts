@@ -1,12 +1,12 @@
 import { metricName, type Metric, type MetricKind } from "@rivalry/core/game";
 import { gainsByMetric, pointAt, type GainBar } from "@rivalry/core/history";
-import { DAY_MS } from "@rivalry/core/time";
+import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 
 import type { ReadoutRow } from "@/components/game/chart/Readout";
 import { amountText } from "@/components/game/labels";
 import { datesText } from "@/components/game/periodText";
 import { t } from "@/locales";
-import { NO_VALUE, day, dayAndTime, exact, short, signed } from "@/locales/format";
+import { NO_VALUE, day, exact, short, signed } from "@/locales/format";
 
 import type { Trace } from "./traces";
 
@@ -24,17 +24,25 @@ export function joinFacts(facts: readonly (string | false | null | undefined)[])
 }
 
 /** The value that held at a moment, and how it came about. */
-export function readMoment({ series }: Trace, kind: MetricKind, moment: number): RowText {
+export function readMoment(
+  { series }: Trace,
+  kind: MetricKind,
+  moment: number,
+  soFar?: number,
+): RowText {
   const point = pointAt(series, moment);
   if (!point) return { value: NO_VALUE, detail: t("chart.notReadYet") };
 
   const change = point.value - (series[series.indexOf(point) - 1] ?? point).value;
-  const isNew = dayAndTime(point.takenAt) === dayAndTime(moment);
+  const isNew = moment - point.takenAt < MINUTE_MS;
   return {
     value: amountText(kind, point.value),
     detail: joinFacts([
       kind === "skill" && t("game.level", { level: exact(point.level) }),
-      isNew && change !== 0 && (point.isBaseline ? t("chart.baseline") : signed(change)),
+      soFar === undefined
+        ? isNew && !point.isBaseline && change !== 0 && signed(change)
+        : t("chart.soFar", { amount: signed(soFar) }),
+      isNew && point.isBaseline && t("chart.baseline"),
       isNew && point.source === "manual" && t("chart.manual"),
       moment - point.confirmedAt > DAY_MS && t("chart.asOf", { day: day(point.confirmedAt) }),
     ]),

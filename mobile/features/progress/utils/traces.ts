@@ -1,20 +1,26 @@
-import { OVERALL_METRIC, type Metric } from "@rivalry/core/game";
+import type { Metric } from "@rivalry/core/game";
 import {
   chartLine,
+  gainBetween,
   olderStart,
-  sharedWindow,
+  type BarUnit,
   type ChartLine,
   type History,
   type Series,
   type TimeWindow,
 } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { HOUR_MS } from "@rivalry/core/time";
+import { pairWindow } from "@rivalry/core/rivalry";
+import { DAY_MS, HOUR_MS } from "@rivalry/core/time";
 
 import type { Tone } from "@/constants/theme";
 
 /** A lone snapshot that has held for less than this says nothing about play. */
 const MIN_FLAT_LINE_MS = 12 * HOUR_MS;
+const MAX_DAILY_BARS_MS = 62 * DAY_MS;
+
+/** Lines of the gains from zero, lines of the totals, or bars. */
+export type ChartView = "gain" | "total" | "bars";
 
 /** A chart's own player, and then their rival if one is shown. */
 export type OneOrTwo<Item> = readonly [Item] | readonly [Item, Item];
@@ -41,11 +47,26 @@ export function tracesOf(
 
 /** Two players are compared over the same dates, as in their rivalry. */
 export function windowFor([own, rival]: OneOrTwo<Charted>, period: TimeWindow): TimeWindow {
-  const overall = ({ history }: Charted): Series => history.series(OVERALL_METRIC);
-  return (rival && sharedWindow(overall(own), overall(rival), period)) ?? period;
+  return (rival && pairWindow({ me: own.history, rival: rival.history }, period)) ?? period;
 }
 
 /** Where a gap in the readings cuts the period short: the older reading to offer as "Since". */
-export function olderStartFor([own]: OneOrTwo<Trace>, period: TimeWindow): number | null {
-  return olderStart(own.series, period);
+export function olderStartFor(traces: OneOrTwo<Trace>, period: TimeWindow): number | null {
+  const starts = traces.flatMap(({ series }) => olderStart(series, period) ?? []);
+  if (starts.length === 0) return null;
+
+  const [{ series, gain }] = traces;
+  const longer = gainBetween(series, windowFor(traces, { ...period, from: Math.min(...starts) }));
+  return longer && longer.from < (gain?.from ?? period.from) - DAY_MS ? longer.from : null;
+}
+
+/** A line by itself has the same shape from zero, so it keeps its totals and levels. */
+export function canShowGains(traces: readonly Trace[]): boolean {
+  return traces.length > 1 && traces.every(({ gain }) => gain);
+}
+
+export function barUnitOf(traces: readonly Trace[]): BarUnit {
+  return traces.some(({ gain }) => gain && gain.to - gain.from > MAX_DAILY_BARS_MS)
+    ? "week"
+    : "day";
 }
