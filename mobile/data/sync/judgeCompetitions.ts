@@ -37,6 +37,8 @@ export async function finishInDraft(draft: Draft, id: string, closedAt: number):
   );
   const scores = scoresAt(competition, competitors, histories, closedAt);
   draft.competitions.set(id, withResult(competition, scores, closedAt));
+  const { name } = competition;
+  draft.events.push({ type: "competitionResult", competitionId: id, name, occurredAt: closedAt });
 }
 
 /** Those whom an opening or a closing sync needs, once they may be asked. */

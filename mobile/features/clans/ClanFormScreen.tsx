@@ -29,7 +29,7 @@ function ClanForm({ clan }: { clan: Clan | undefined }): ReactNode {
   async function save(): Promise<string | null> {
     const name = clan?.name ?? (await validate());
     if (name === null) return t("clans.nameInvalid");
-    if (count === 0) return t(draft.excess ? "roster.noRoom" : "roster.nobodyNew");
+    if (count === 0) return t(draft.excess ? "roster.noneChosen" : "roster.nobodyNew");
 
     const result = await addMembers(clan ?? { name }, draft.joiners);
     if (!result || "by" in result) return result && describeExcess(result);

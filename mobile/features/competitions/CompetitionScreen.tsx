@@ -11,13 +11,15 @@ import { Column } from "@/components/ui/layout";
 import { usePageProps } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { useTracker } from "@/data/store";
-import { FixList, openPlayer } from "@/features/players";
-import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { openPlayer } from "@/features/players";
+import { SyncButton, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
-import { ClosingChoice, FinishWithoutUnread } from "./components/ClosingChoice";
+import { ClosingChoice } from "./components/ClosingChoice";
 import { CompetitionHero } from "./components/CompetitionHero";
 import { CompetitionMenu } from "./components/CompetitionMenu";
+import { CompetitionSync } from "./components/CompetitionSync";
+import { ShareStandings } from "./components/ShareStandings";
 import { useEntries } from "./hooks/useEntries";
 import { useStandings, type Standings } from "./hooks/useStandings";
 
@@ -40,6 +42,7 @@ function CompetitionDetail({ competition }: { competition: Competition }): React
       title={competition.name}
       actions={
         <>
+          <ShareStandings {...parts} entries={entries} />
           {isLive && <SyncButton sync={sync} />}
           <CompetitionMenu competition={competition} isRunning={phase === "running"} />
         </>
@@ -53,9 +56,7 @@ function CompetitionDetail({ competition }: { competition: Competition }): React
         ListHeaderComponent={
           <Column space="ms">
             <CompetitionHero {...parts} />
-            {isLive && <SyncStatus keepsCount sync={sync} />}
-            {isLive && <FixList players={players} sync={sync} />}
-            {phase === "closing" && <FinishWithoutUnread {...parts} />}
+            {isLive && <CompetitionSync {...parts} sync={sync} />}
             {phase === "overdue" && <ClosingChoice {...parts} />}
             {entries.length > 0 ? (
               <Podium entries={entries} onOpen={openPlayer} />

@@ -32,15 +32,16 @@ type Props = {
 export function RosterForm({ draft, hint, submitLabel, onSubmit, children }: Props): ReactNode {
   const { fields, roster, excess } = draft;
   const [isTypingOne, setTypingOne] = useState(false);
-  const [isPicking, setPicking] = useState(false);
+  const [picker, setPicker] = useState<"unseen" | "open" | "closed">("unseen");
   const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard(isTypingOne);
   const canPick = excess !== null && namesThatFit(draft.newcomers, draft.occupancy).length > 0;
 
   const submit = useMutation({
     async mutationFn(_submitted: RosterDraft["fields"]) {
-      const needsPick = draft.joiners.length === 0 || findExcess(draft.joiners, draft.occupancy);
+      const hasNotPicked = picker === "unseen" && draft.joiners.length === 0;
+      const needsPick = hasNotPicked || findExcess(draft.joiners, draft.occupancy);
       if (!canPick || !needsPick) return findRefusal(draft) ?? onSubmit();
-      setPicking(true);
+      setPicker("open");
       return null;
     },
   });
@@ -66,7 +67,7 @@ export function RosterForm({ draft, hint, submitLabel, onSubmit, children }: Pro
                 grow
                 testID="roster-choose"
                 label={t("roster.choose")}
-                onPress={() => setPicking(true)}
+                onPress={() => setPicker("open")}
               />
             )}
           </Notice>
@@ -85,7 +86,7 @@ export function RosterForm({ draft, hint, submitLabel, onSubmit, children }: Pro
           onPress={() => submit.mutate(fields)}
         />
       </FormFooter>
-      {isPicking && <JoinerPicker draft={draft} onClose={() => setPicking(false)} />}
+      {picker === "open" && <JoinerPicker draft={draft} onClose={() => setPicker("closed")} />}
     </>
   );
 }

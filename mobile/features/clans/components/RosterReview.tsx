@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
 
+import { Notice } from "@/components/states/Notice";
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
 import { FormFooter } from "@/components/ui/FormFooter";
@@ -33,6 +34,7 @@ export function RosterReview({ clan, draft, onEdit }: Props): ReactNode {
   const isSame = joiners.length + leavers.length + renames.length === 0;
   const notFound = joiners.filter((name) => readings.get(name) === null);
   const stayCount = draft.members.length;
+  const leftOutCount = draft.newcomers.length - draft.joiners.length;
 
   const confirm = useMutation({
     mutationFn: () =>
@@ -59,6 +61,7 @@ export function RosterReview({ clan, draft, onEdit }: Props): ReactNode {
           </Txt>
           <Button kind="quiet" label={t("rosterUpdate.edit")} onPress={onEdit} />
         </Row>
+        {leftOutCount > 0 && <Notice title={t("rosterUpdate.leftOut", { count: leftOutCount })} />}
         <LookupStatus lookups={lookups} />
         {isSame && (
           <EmptyCard

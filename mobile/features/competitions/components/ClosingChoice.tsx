@@ -1,4 +1,4 @@
-import { awaitedPlayers, type Competition } from "@rivalry/core/competition";
+import type { Competition } from "@rivalry/core/competition";
 import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -8,9 +8,8 @@ import { toast } from "@/components/ui/toast";
 import { Txt } from "@/components/ui/Txt";
 import { useNow } from "@/components/ui/useNow";
 import { closeCompetition, finishCompetition } from "@/data/competitions";
-import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
-import { AGE_REFRESH_MS, useIsOffline, useIsSyncing } from "@/features/sync";
+import { AGE_REFRESH_MS, useIsOffline } from "@/features/sync";
 import { t } from "@/locales";
 import { ago, dayAndTime } from "@/locales/format";
 
@@ -53,27 +52,5 @@ export function ClosingChoice({
         </Column>
       )}
     </Card>
-  );
-}
-
-/** For a closing sync that is stuck on a few members. */
-export function FinishWithoutUnread({ competition, standings: { players } }: Props): ReactNode {
-  const count = useTracker(
-    (state) => awaitedPlayers(competition, state.players, competition.closingAt).length,
-  );
-  const isSyncing = useIsSyncing(players.map(({ id }) => id));
-  const isStuck = !isSyncing && players.some(({ syncState }) => syncState === "error");
-  if (!isStuck || count === 0 || count === players.length) return null;
-  return (
-    <Column space="xs">
-      <Button
-        testID="competition-finish"
-        label={t("competitions.finishWithout", { count })}
-        onPress={() => finishCompetition(competition.id, Date.now()).catch(ignoreSaveError)}
-      />
-      <Txt kind="small" tone="quiet" align="center">
-        {t("competitions.finishWithoutNote")}
-      </Txt>
-    </Column>
   );
 }

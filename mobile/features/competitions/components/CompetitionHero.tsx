@@ -1,5 +1,4 @@
 import { ONE_SYNC_MS, type Competition } from "@rivalry/core/competition";
-import { OVERALL_METRIC } from "@rivalry/core/game";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -26,7 +25,7 @@ export function CompetitionHero({ competition, standings }: Props): ReactNode {
     <Hero>
       <Column space="xs" testID="competition-status">
         <Row style={styles.metrics}>
-          <MetricIcon metric={metrics[0] ?? OVERALL_METRIC} size={16} />
+          {metrics[0] && metrics.length === 1 && <MetricIcon metric={metrics[0]} size={16} />}
           <Txt kind="caps" tone="quiet" align="center" style={styles.names}>
             {metricsText(metrics)}
           </Txt>

@@ -10,7 +10,7 @@ import { membersOf } from "@/data/clans";
 import { useTracker } from "@/data/store";
 import { t } from "@/locales";
 
-import { metricsText } from "../utils/competitionText";
+import { metricsSummary, metricsText } from "../utils/competitionText";
 
 type Props = {
   clan: Clan;
@@ -32,7 +32,7 @@ export function MetricsField({ clan, value, onChange, isInvalid }: Props): React
         kinds={["skill", "boss"]}
         readings={membersOf(clan, players).map(({ stats }) => stats)}
         value={value[0] ?? null}
-        text={isSeveral ? t("competitions.bosses", { count: value.length }) : undefined}
+        text={isSeveral ? metricsSummary(value) : undefined}
         onChange={(metric) => onChange([metric])}
         bosses={{ chosen: value.filter((metric) => metric.kind === "boss"), onChange }}
       />

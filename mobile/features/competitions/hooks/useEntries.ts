@@ -1,5 +1,6 @@
 import type { Competition } from "@rivalry/core/competition";
 import { medalFor } from "@rivalry/core/leaderboard";
+import { troubleOf } from "@rivalry/core/player";
 
 import { amountText } from "@/components/game/labels";
 import type { StandingEntry } from "@/components/game/standings/entry";
@@ -7,7 +8,7 @@ import { useTracker } from "@/data/store";
 import { useStaleness } from "@/features/sync";
 import { short, signed } from "@/locales/format";
 
-import { countedText, kindOf } from "../utils/competitionText";
+import { closeCallText, countedText, kindOf } from "../utils/competitionText";
 import type { Standings } from "./useStandings";
 
 /** The standings in words, for the podium, the rows and a shared picture. */
@@ -17,11 +18,11 @@ export function useEntries(
 ): StandingEntry[] {
   const meId = useTracker((state) => state.settings.meId);
   const stalenessOf = useStaleness();
-  return (scores ?? []).map((score, index) => {
+  return (scores ?? []).map((score, index, all) => {
     const { playerId, name, gain } = score;
     const player = phase === "overdue" ? undefined : players.find(({ id }) => id === playerId);
     const mark = countedText(score);
-    const staleness = player && !mark ? stalenessOf(player) : null;
+    const staleness = player && troubleOf(player) && !mark ? stalenessOf(player) : null;
     return {
       playerId,
       name,
@@ -29,7 +30,7 @@ export function useEntries(
       medal: medalFor(index + 1, gain),
       figure: signed(gain ?? 0, short),
       spokenFigure: `+${amountText(kindOf(competition), gain ?? 0)}`,
-      note: mark ?? staleness?.text,
+      note: mark ?? staleness?.text ?? closeCallText(score, [all[index - 1], all[index + 1]]),
       noteTone: staleness?.tone,
       isMe: playerId !== null && playerId === meId,
     };

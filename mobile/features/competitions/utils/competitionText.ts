@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 
 import { amountText } from "@/components/game/labels";
 import { t } from "@/locales";
-import { dayAndTime } from "@/locales/format";
+import { dayAndTime, short, signed } from "@/locales/format";
 
 export function kindOf({ metrics }: Competition): MetricKind {
   return metrics[0]?.kind ?? "skill";
@@ -12,6 +12,12 @@ export function kindOf({ metrics }: Competition): MetricKind {
 
 export function metricsText(metrics: readonly Metric[]): string {
   return metrics.map(metricName).join(", ");
+}
+
+export function metricsSummary(metrics: readonly Metric[]): string {
+  return metrics.length === 1
+    ? metricsText(metrics)
+    : t("competitions.bosses", { count: metrics.length });
 }
 
 /** Where a competition stands, in two or three words. */
@@ -42,6 +48,16 @@ export function countedText({ countedFrom, countedTo }: Score): string | undefin
   return countedTo ? t("competitions.countedTo", { when: dayAndTime(countedTo) }) : undefined;
 }
 
+/** Where a neighbour's short figure looks the same, what really parts the two. */
+export function closeCallText(
+  { gain }: Score,
+  neighbours: readonly (Score | undefined)[],
+): string | undefined {
+  const alike = neighbours.filter((other) => short(other?.gain) === short(gain));
+  if (alike.length === 0) return undefined;
+  return alike.every((other) => other?.gain === gain) ? t("competitions.tied") : signed(gain ?? 0);
+}
+
 /** For the feed. It reads the winner from the competition, so it follows a rename or a recount. */
 export function describeCompetitionResult(
   name: string,
@@ -61,7 +77,7 @@ export function describeCompetitionResult(
 }
 
 function timeLeft(ms: number): string {
-  if (ms >= 2 * DAY_MS) return t("competitions.daysLeft", { count: Math.round(ms / DAY_MS) });
+  if (ms >= 1.75 * DAY_MS) return t("competitions.daysLeft", { count: Math.round(ms / DAY_MS) });
   if (ms >= 2 * HOUR_MS) return t("competitions.hoursLeft", { count: Math.floor(ms / HOUR_MS) });
   return t("competitions.minutesLeft", { count: Math.max(1, Math.floor(ms / MINUTE_MS)) });
 }
