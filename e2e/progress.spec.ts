@@ -16,7 +16,7 @@ const saved = (...steps) => ({
   ],
 });
 
-test("one snapshot asks for another, and one taken within the minute draws a line", async ({
+test("one snapshot asks for another, and the next draws a line", async ({
   phone,
   hiscores,
   page,
@@ -33,7 +33,7 @@ test("one snapshot asks for another, and one taken within the minute draws a lin
 
   hiscores.set("Moss Otter", mining(125_000));
   await phone.byId("take-snapshot").click();
-  await expect(phone.byId("chart-point")).toHaveCount(2);
+  await expect(phone.byId("take-snapshot")).toContainText("Snapshot in");
   await phone.wait(MINUTE_MS);
   await expect(phone.byId("chart-gain")).toContainText("+25,000");
   await expect(phone.byId("chart-point")).toHaveCount(2);
@@ -60,6 +60,32 @@ test("30 days shows only today's point, and All shows each, spaced by time", asy
   await expect(phone.byId("chart-scrubber")).toHaveAttribute("aria-valuetext", /100,000 XP/);
   await phone.byId("chart-scrubber").press("ArrowRight");
   await expect(phone.page.getByTestId("chart-readout")).toContainText(/300,000 XP.*\+200,000/);
+});
+
+test("a boss is found by search, and its bars and the largest gain fit a small phone", async ({
+  phone,
+  page,
+}) => {
+  const stats = (xp, Kraken) => mining(xp, { kills: { Kraken } });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await phone.open(
+    CHART,
+    saved([2, stats(0, 5)], [1, stats(0, 144)], [0, stats(188_888_888, 150)]),
+  );
+  const isCut = (node) => node.firstChild.scrollWidth > node.clientWidth;
+  expect(await phone.byId("chart-gain").evaluate(isCut)).toBe(false);
+
+  await phone.byId("metric-picker").click();
+  await phone.byId("metric-search").fill("krak");
+  await phone.expectAccessible();
+  await phone.byId("metric-kraken").click();
+  await expect(phone.byId("chart-gain")).toHaveText("+145 kills");
+  await expect(phone.byId("chart-scrubber")).toBeInViewport({ ratio: 1 });
+
+  await phone.byId("chart-by-day").click();
+  await phone.byId("chart-scrubber").click({ position: { x: 80, y: 100 } });
+  await expect(phone.byId("chart-readout")).toContainText("+139 kills");
+  await phone.expectAccessible();
 });
 
 test("a hidden value makes no dot", async ({ phone }) => {
