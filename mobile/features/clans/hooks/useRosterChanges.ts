@@ -50,7 +50,7 @@ export function useRosterChanges(clan: Clan, draft: RosterDraft): RosterChanges 
       ),
     joiners: draft.joiners.filter((name) => !renames.some(({ joiner }) => joiner.name === name)),
     leavers,
-    dependants: trackedOnlyThrough(clan, records).filter((player) => leavers.includes(player)),
+    dependants: trackedOnlyThrough({ ...clan, memberIds: leavers.map(({ id }) => id) }, records),
   };
 }
 
