@@ -1,7 +1,12 @@
 import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
+import { act } from "expo-router/testing-library";
 import { Share } from "react-native";
+
+import { palette } from "@/constants/theme";
+import { setAsMe } from "@/data/players/addPlayer";
+import { useTracker } from "@/data/store";
 
 import {
   addPlayer,
@@ -15,25 +20,7 @@ import {
   tap,
   world,
 } from "../support/app";
-
-const otter = (cooking = 13_034_431) =>
-  buildStats({ xp: { attack: 1_986_068, cooking, magic: 5_000 } });
-const HERON = buildStats({
-  xp: { attack: 1_210_421, cooking: 13_500_000, magic: 5_000 },
-  kills: { Zulrah: 12 },
-});
-const RIVALRY = `/rivalry/${idOf("Moss Otter", "Tin Heron")}`;
-const rivals = (
-  players = [savedPlayer("Moss Otter", otter()), savedPlayer("Tin Heron", HERON)],
-) => ({
-  me: "Moss Otter",
-  players,
-  rivalries: [["Moss Otter", "Tin Heron"]],
-});
-const rowKeys = () =>
-  screen
-    .queryAllByTestId(/^rivalry-row-/)
-    .map((row) => row.props.testID.replace("rivalry-row-", ""));
+import { HERON, RIVALRY, otter, rivals, rowKeys, showRows } from "../support/rivalry";
 
 test("a rivalry shows me ahead in Attack by the XP difference, and Winning includes it", async () => {
   await launch();
@@ -46,12 +33,18 @@ test("a rivalry shows me ahead in Attack by the XP difference, and Winning inclu
   expect(screen.getByTestId("rivalry-row-attack")).toHaveAccessibleName(
     "Attack: ahead by 775,647 XP; Moss Otter level 80, 1,986,068 XP; Tin Heron level 75, 1,210,421 XP",
   );
-  expect(screen.getByTestId("rivalry-row-defence")).toHaveTextContent(/Level/);
+  await showRows();
+  expect(screen.getByTestId("rivalry-row-magic")).toHaveTextContent(/Level/);
+  expect(screen.getByTestId("rivalry-bosses")).toHaveTextContent("22 tied · Bosses 0–1");
+  expect(screen.getByTestId("filter-losing")).toHaveAccessibleName("Losing, 1");
   await tap("filter-winning");
   expect(rowKeys()).toEqual(["attack"]);
   await tap("filter-losing");
-  expect(rowKeys()).toEqual(["cooking", "zulrah"]);
-  expect(screen.getByTestId("rivalry-row-zulrah")).toHaveTextContent("Zulrah—1212");
+  expect(rowKeys()).toEqual(["cooking"]);
+  expect(screen.getByTestId("rivalry-row-cooking")).toHaveAccessibleName(/behind by 465,569 XP/);
+  await tap("rows-bosses");
+  expect(rowKeys()).toEqual(["zulrah"]);
+  expect(screen.getByTestId("rivalry-row-zulrah")).toHaveTextContent("—Zulrah1212");
 
   await restart("/rivalries");
   expect(screen.getByText("Ahead in 1 of 24")).toBeOnTheScreen();
@@ -61,7 +54,7 @@ test("rows can be ordered by the biggest gap", async () => {
   await launch(RIVALRY, rivals());
   await tap("row-order");
   await tap("row-order");
-  expect(rowKeys().slice(0, 3)).toEqual(["attack", "cooking", "defence"]);
+  expect(rowKeys().slice(0, 2)).toEqual(["attack", "cooking"]);
 });
 
 test("a row tells which way the gap is moving, and what it takes to lead", async () => {
@@ -77,13 +70,12 @@ test("a row tells which way the gap is moving, and what it takes to lead", async
     { name: "Tin Heron", history: [{ stats: HERON, takenAt: weekAgo - DAY_MS, confirmedAt: now }] },
   ];
   await launch(RIVALRY, rivals(players));
-  expect(screen.getByText("Take Cooking with 465,570 XP")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Next: take Cooking with 465,570")).toBeOnTheScreen();
   await tap("filter-losing");
-  expect(screen.getByTestId("rivalry-row-cooking")).toHaveTextContent(
-    /465,569.*closed 200,000 this week/,
-  );
+  expect(screen.getByTestId("rivalry-row-cooking")).toHaveTextContent(/465,569You closed 200K/);
   await tap("rivalry-row-cooking");
   expect(screen.getByText("465,570 XP to take the lead")).toBeOnTheScreen();
+  expect(screen.getByText("You closed 200,000, 30 Dec – 6 Jan")).toBeOnTheScreen();
   await tap("race-this-skill");
   expect(screen).toHaveSearchParams({ rivalry: idOf("Moss Otter", "Tin Heron"), skill: "cooking" });
 });
@@ -93,13 +85,108 @@ test("it syncs while open, keeps its filter, and marks a new lead until the next
   await tap("filter-winning");
   world.hiscores.set("Moss Otter", otter(14_000_000));
   await settle(3 * MINUTE_MS);
+  await showRows();
   expect(rowKeys()).toEqual(["attack", "cooking"]);
-  expect(screen.getByTestId("rivalry-row-cooking")).toHaveTextContent(/New lead/);
+  expect(screen.getByTestId("rivalry-row-cooking")).toHaveTextContent(/You just took the lead/);
 
-  await settle();
   await restart(RIVALRY);
   await tap("filter-winning");
-  expect(screen.getByTestId("rivalry-row-cooking")).not.toHaveTextContent(/New lead/);
+  expect(screen.getByTestId("rivalry-row-cooking")).not.toHaveTextContent(/just took/);
+  expect(screen.queryByTestId("since-last-look")).toBeNull();
+});
+
+test("it tells what each has gained since I last looked, and who took which lead", async () => {
+  await launch(RIVALRY, rivals());
+  await restart("/");
+  skip(DAY_MS);
+  world.hiscores
+    .set("Moss Otter", otter(13_534_431))
+    .set(
+      "Tin Heron",
+      buildStats({
+        xp: { attack: 2_010_421, cooking: 13_500_000, magic: 5_000 },
+        kills: { Zulrah: 12 },
+      }),
+    );
+  await restart("/");
+  await restart(RIVALRY);
+  expect(screen.getByTestId("since-last-look")).toHaveAccessibleName(
+    "Since yesterday: +500,000 against +800,000. You took Cooking. Tin Heron took Attack",
+  );
+  expect(screen.getByText("Tin Heron just took the lead")).toHaveStyle({ color: palette.trail });
+  expect(screen.getAllByTestId("flip-mark", { hidden: true })).toHaveLength(2);
+});
+
+test("a rivalry is shown from my side whoever made it, and names its leader if I am neither", async () => {
+  const heron = (attack) => buildStats({ xp: { attack, cooking: 13_500_000, magic: 6_000 } });
+  await launch(
+    RIVALRY,
+    rivals([
+      savedPlayer("Moss Otter", otter()),
+      savedPlayer("Tin Heron", heron(1_210_421)),
+      savedPlayer("Reed Pike", buildStats()),
+    ]),
+  );
+  const setMe = (name) => act(() => setAsMe(idOf(name)));
+  await setMe("Tin Heron");
+  await restart("/rivalries");
+  await tap("rivalry-with-moss-otter");
+  expect(screen.getByTestId("rivalry-summary")).toHaveTextContent("Ahead in 2 of 24");
+  expect(screen.getByTestId("rivalry-row-attack")).toHaveAccessibleName(
+    /^Attack: behind by 775,647 XP; Tin Heron/,
+  );
+  expect(screen.queryByTestId("since-last-look")).toBeNull();
+
+  await setMe("Reed Pike");
+  world.hiscores.set("Tin Heron", heron(2_000_000));
+  await settle(3 * MINUTE_MS);
+  expect(screen.getByTestId("rivalry-summary")).toHaveTextContent("Tin Heron leads in 3 of 24");
+  expect(screen.getByText("Tin Heron took Attack")).toHaveStyle({ color: palette.rival });
+  for (const name of screen.getAllByText(/^(Moss Otter|Tin Heron)$/))
+    expect(name).not.toHaveStyle({ color: palette.gold });
+  expect([...useTracker.getState().rivalries.values()]).toMatchObject([
+    { meId: idOf("Moss Otter") },
+  ]);
+
+  await restart("/feed");
+  await tap("Everyone");
+  expect(screen.queryAllByText(/Moss Otter/)).not.toEqual([]);
+  await tap("Mine");
+  expect(screen.queryAllByText(/Moss Otter/)).toEqual([]);
+});
+
+test("a score that rests on hidden skills says so", async () => {
+  const shy = buildStats({ hidden: ["mining", "hunter"] });
+  await launch(
+    "/rivalries",
+    rivals([savedPlayer("Moss Otter", otter()), savedPlayer("Tin Heron", shy)]),
+  );
+  expect(screen.getByText("Approximate: 2 skills are hidden")).toBeOnTheScreen();
+  await tap("rivalry-with-tin-heron");
+  expect(screen.getByTestId("rivalry-hero")).toHaveTextContent(/Approximate: 2 skills are hidden/);
+});
+
+test("old figures say why on the list and the detail, and a lost name can be edited from both", async () => {
+  await launch("/rivalries", rivals());
+  skip(2 * DAY_MS);
+  world.isOffline = true;
+  await restart("/rivalries");
+  expect(screen.getByTestId("stale-note")).toHaveTextContent("Offline. Last synced 2 days ago");
+
+  world.hiscores.remove("Tin Heron");
+  world.isOffline = false;
+  for (const path of ["/rivalries", RIVALRY]) {
+    await restart(path);
+    expect(
+      await screen.findByText("Tin Heron: Not found on hiscores. Last synced 2 days ago"),
+    ).toBeOnTheScreen();
+    await tap("Edit name");
+  }
+  world.hiscores.set("Zinc Heron", HERON);
+  await submitName("rename", "Zinc Heron");
+  expect(screen.queryByTestId("stale-note")).toBeNull();
+  await tap(/^Zinc Heron, Total/);
+  expect(screen).toHavePathname(`/player/${idOf("Tin Heron")}`);
 });
 
 test("opening it syncs both players, and a 24th skill joins the count", async () => {
@@ -134,12 +221,16 @@ test("the scoreline is shared as text, and deleting asks first", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await launch(RIVALRY, rivals());
   await tap("Share the scoreline");
+  await tap("share-text");
+  await tap("Close");
   expect(share.mock.calls[0][0].message).toMatch(
     /^Moss Otter 1–1 Tin Heron\nAhead in 1 of 24 skills. Bosses 0–1/,
   );
 
+  await tap("menu");
   await tap("Delete rivalry");
   await tap("Cancel");
+  await tap("menu");
   await tap("Delete rivalry");
   await tap("answer-yes");
   await restart("/rivalries");

@@ -41,7 +41,7 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
   const sync = useSync([meId, rivalId], refreshFromServer);
   useLiveSync(rivalry);
   const { seenAt, flipped } = useLastLook(rivalry, duel);
-  const { period, from, setPeriod, setSince } = usePeriod(rivalry);
+  const { chosen, period, from, choose } = usePeriod(rivalry, duel);
   const read = useGains(duel, from, duel.totals);
   const basis = period === "total" ? "totals" : "gains";
   const contest = contestOf(duel, period, read.gains, flipped);
@@ -67,16 +67,16 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
       <PeriodPicker
         periods={RIVALRY_PERIODS}
         names={{ all: t("rivalry.sinceStart") }}
-        value={period}
-        onChange={setPeriod}
+        value={chosen}
+        onChange={choose}
       />
-      {basis === "gains" && <GainsHeading duel={duel} from={from} read={read} onSince={setSince} />}
+      {basis === "gains" && <GainsHeading duel={duel} from={from} read={read} onSince={choose} />}
       {contest && <SkillTiles contest={contest} onOpenRow={setOpened} />}
       <NextSteps
         duel={duel}
         basis={basis}
         onOpenRow={setOpened}
-        onWeek={() => setPeriod("7d")}
+        onWeek={() => choose("7d")}
         onRace={() => race()}
       />
       <SyncStatus sync={sync} />

@@ -4,4 +4,4 @@ export { useDuel, type Duel } from "./hooks/useDuel";
 export { useGains, useWeekScore, type Gains } from "./hooks/useGains";
 export { useRivalries } from "./hooks/useRivalries";
 export { scoreText, summaryText, weekText, type Basis } from "./utils/scoreText";
-export { favourTone, sideTone } from "./utils/tones";
+export { favourTone, sideTone, type FavourTone } from "./utils/tones";

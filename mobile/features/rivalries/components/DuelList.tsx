@@ -54,7 +54,7 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
     <FlatList
       {...usePageProps(refresh)}
       {...listProps}
-      initialNumToRender={3}
+      initialNumToRender={2}
       ListHeaderComponent={
         <Column space="ms" onLayout={onHeaderLayout}>
           {header}

@@ -11,13 +11,9 @@ type Props = { duel: Duel; gap: number; kind?: TextKind; children: string };
 /** An arrow and a figure, to be put in a row. The arrow is a view, which is far cheaper than an icon. */
 export function Gap({ duel, gap, kind = "label", children }: Props): ReactNode {
   const tone = favourTone(duel, leaderOf(gap));
-  const look = {
-    borderBottomColor: palette[tone],
-    transform: `rotate(${arrowDegrees(duel, gap)}deg)`,
-  };
   return (
     <>
-      {gap !== 0 && <View style={[styles.arrow, look]} />}
+      {tone !== "quiet" && <View style={arrows[tone]} />}
       <Txt kind={kind} tone={tone} tight>
         {children}
       </Txt>
@@ -25,16 +21,13 @@ export function Gap({ duel, gap, kind = "label", children }: Props): ReactNode {
   );
 }
 
-/** Up where I lead and down where I trail. Between two others it points to the leader's side. */
-export function arrowDegrees({ isMine }: Duel, gap: number): number {
-  return (gap > 0 ? 0 : 180) - (isMine ? 0 : 90);
-}
+const UPRIGHT = { borderColor: "transparent", borderLeftWidth: 4, borderRightWidth: 4 };
+const SIDEWAYS = { borderColor: "transparent", borderTopWidth: 4, borderBottomWidth: 4 };
 
-const styles = StyleSheet.create({
-  arrow: {
-    borderColor: "transparent",
-    borderLeftWidth: 4,
-    borderRightWidth: 4,
-    borderBottomWidth: 7,
-  },
+/** Up where I lead and down where I trail. Between two others it points to the leader's side. */
+const arrows = StyleSheet.create({
+  lead: { ...UPRIGHT, borderBottomWidth: 7, borderBottomColor: palette.lead },
+  trail: { ...UPRIGHT, borderTopWidth: 7, borderTopColor: palette.trail },
+  ink: { ...SIDEWAYS, borderRightWidth: 7, borderRightColor: palette.ink },
+  rival: { ...SIDEWAYS, borderLeftWidth: 7, borderLeftColor: palette.rival },
 });

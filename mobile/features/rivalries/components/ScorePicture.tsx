@@ -1,5 +1,5 @@
 import type { SkillMetric } from "@rivalry/core/game";
-import { SIDES, leaderOf, type ComparedRow } from "@rivalry/core/rivalry";
+import { SIDES, type ComparedRow } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
 
@@ -14,7 +14,6 @@ import type { Contest } from "../utils/contest";
 import { valueText } from "../utils/rowText";
 import { contestTitle } from "../utils/scoreline";
 import { tileLook, tiledSkills } from "../utils/tiles";
-import { arrowDegrees } from "./Gap";
 
 const WIDTH = PICTURE_WIDTH - 2 * PICTURE_MARGIN;
 const COLUMNS = 4;
@@ -22,6 +21,7 @@ const SPACING = 4;
 const TILE = { width: (WIDTH + SPACING) / COLUMNS - SPACING, height: 42 };
 const TILES_TOP = 168;
 const NOTE_HEIGHT = 20;
+const ARROW_DEGREES = { lead: 0, rival: 90, trail: 180, ink: 270 };
 const EDGES = { me: { x: 0, anchor: "start" }, rival: { x: WIDTH, anchor: "end" } } as const;
 
 export function pictureHeight(contest: Contest): number {
@@ -103,10 +103,10 @@ function Tile({ duel, row, index }: TileProps): ReactNode {
       <G transform="translate(6 7)">
         <SkillIcon skill={row.key} size={14} />
       </G>
-      {row.gap !== 0 && (
+      {tone !== "quiet" && (
         <Path
           d="M0 -3L3.5 3H-3.5Z"
-          transform={`translate(27 14) rotate(${arrowDegrees(duel, row.gap)})`}
+          transform={`translate(27 14) rotate(${ARROW_DEGREES[tone]})`}
           fill={palette[tone]}
         />
       )}

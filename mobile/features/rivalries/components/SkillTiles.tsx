@@ -12,9 +12,9 @@ import { Txt } from "@/components/ui/Txt";
 import { usePageWidth } from "@/components/ui/usePageWidth";
 import { corner, gap, palette } from "@/constants/theme";
 import { t } from "@/locales";
+import { signed } from "@/locales/format";
 
 import { hasFlipped, type Contest } from "../utils/contest";
-import { describeGap } from "../utils/rowText";
 import { tileLook, tiledSkills } from "../utils/tiles";
 import { Gap } from "./Gap";
 
@@ -67,27 +67,24 @@ export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
 type TileProps = Props & { row: ComparedRow<SkillMetric>; width: number; isNarrow: boolean };
 
 function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNode {
-  const { duel, basis } = contest;
-  const { tone, ground, figure, name } = tileLook(duel, row);
+  const { tone, ground, figure, name } = tileLook(contest.duel, row);
   const isFlipped = hasFlipped(contest, row);
   return (
     <Touchable
       testID={`duel-tile-${slugOf(row.key)}`}
       tabIndex={-1}
-      label={`${metricName(row)}: ${describeGap(duel, row, basis)}`}
+      label={`${metricName(row)}: ${signed(row.gap)}`}
       onPress={() => onOpenRow(row)}
-      style={[styles.tile, { width, backgroundColor: ground }]}
+      style={[styles.tile, !isNarrow && styles.roomy, { width, backgroundColor: ground }]}
     >
       {isFlipped && (
         <View testID="flip-mark" style={[styles.flipped, { borderColor: palette[tone] }]} />
       )}
-      <View style={[styles.figure, !isNarrow && styles.roomy]}>
-        <SkillIcon skill={row.key} size={isNarrow ? 12 : 16} />
-        <Gap duel={duel} gap={row.gap} kind={isNarrow ? "small" : "label"}>
-          {figure}
-        </Gap>
-      </View>
-      <Txt kind="tiny" tone="quiet" tight adjustsFontSizeToFit>
+      <SkillIcon skill={row.key} size={isNarrow ? 12 : 16} />
+      <Gap duel={contest.duel} gap={row.gap} kind={isNarrow ? "small" : "label"}>
+        {figure}
+      </Gap>
+      <Txt kind="tiny" tone="quiet" align="center" tight adjustsFontSizeToFit style={styles.name}>
         {name}
       </Txt>
     </Touchable>
@@ -98,12 +95,15 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: gap.xs },
   tile: {
     minHeight: 52,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "center",
-    gap: 1,
+    columnGap: 1.5,
     borderRadius: corner.small,
   },
-  figure: { flexDirection: "row", alignItems: "center", gap: 2 },
-  roomy: { gap: gap.xs },
+  roomy: { columnGap: 3 },
+  name: { width: "100%" },
   flipped: { position: "absolute", inset: 0, borderWidth: 2, borderRadius: corner.small },
 });

@@ -1,8 +1,8 @@
 import { metricName, type SkillMetric } from "@rivalry/core/game";
 import { isUntouched, leaderOf, type ComparedRow } from "@rivalry/core/rivalry";
 
-import { palette, type Tone } from "@/constants/theme";
-import { favourTone, type Duel } from "@/features/scores";
+import { palette } from "@/constants/theme";
+import { favourTone, type Duel, type FavourTone } from "@/features/scores";
 import { t } from "@/locales";
 import { short } from "@/locales/format";
 
@@ -21,7 +21,7 @@ export function tiledSkills({ basis, comparison }: Contest): ComparedRow<SkillMe
 export function tileLook(
   duel: Duel,
   row: ComparedRow,
-): { tone: Tone; ground: string; figure: string; name: string } {
+): { tone: FavourTone; ground: string; figure: string; name: string } {
   const tone = favourTone(duel, leaderOf(row.gap));
   return {
     tone,
