@@ -88,18 +88,10 @@ test("the score and every row have a chart, and a live sync keeps the place", as
   await expect(phone.byId("chart-readout")).toContainText("kill");
   await phone.button("Close").click();
 
-  hiscores.set(
-    "Tin Heron",
-    buildStats({
-      baseLevel: 99,
-      xp: Object.fromEntries(
-        Object.keys(players[1].history[0].stats.skills)
-          .slice(1)
-          .map((key) => [key, 9e7]),
-      ),
-      kills: { Zulrah: 98_765 },
-    }),
-  );
+  hiscores.update("Tin Heron", (stats) => ({
+    ...stats,
+    bosses: { ...stats.bosses, Zulrah: { count: 98_765, rank: 1 } },
+  }));
   await phone.wait(3 * MINUTE_MS);
   await expect(phone.byId("rivalry-row-zulrah")).toContainText("98,765");
   await expect(phone.byId("rivalry-row-zulrah")).toBeInViewport();

@@ -99,15 +99,13 @@ test("it tells what each has gained since I last looked, and who took which lead
   await launch(RIVALRY, rivals());
   await restart("/");
   skip(DAY_MS);
-  world.hiscores
-    .set("Moss Otter", otter(13_534_431))
-    .set(
-      "Tin Heron",
-      buildStats({
-        xp: { attack: 2_010_421, cooking: 13_500_000, magic: 5_000 },
-        kills: { Zulrah: 12 },
-      }),
-    );
+  world.hiscores.set("Moss Otter", otter(13_534_431)).set(
+    "Tin Heron",
+    buildStats({
+      xp: { attack: 2_010_421, cooking: 13_500_000, magic: 5_000 },
+      kills: { Zulrah: 12 },
+    }),
+  );
   await restart("/");
   await restart(RIVALRY);
   expect(screen.getByTestId("since-last-look")).toHaveAccessibleName(
