@@ -9,6 +9,7 @@ import {
   lastProgressOf,
   nameCell,
   olderPeriod,
+  placesMoved,
   sumOfPaths,
   toCsv,
   valueOf,
@@ -185,8 +186,10 @@ describe("places", () => {
           measure,
         );
         const rowThen = ({ id }) => then.rows.find(({ player }) => player.id === id);
-        for (const { player, value, place, moved } of rank(members, measure).rows)
-          expect(moved).toBe(value ? rowThen(player).place - place : 0);
+        const today = rank(members, measure);
+        expect(today.rows.map(placesMoved(today))).toEqual(
+          today.rows.map(({ player, value, place }) => (value ? rowThen(player).place - place : 0)),
+        );
         for (const { player, value } of rank(members, measure, "7d").rows)
           expect(value).toBe(valueOf(player.stats, measure) - rowThen(player).value);
       }),
@@ -200,7 +203,8 @@ describe("places", () => {
       member("surged", mined(14, 0), mined(7, 100), mined(0, 600)),
       member("joiner", mined(2, 0), mined(0, 5_000)),
     ];
-    expect(rank(members, XP, "7d").rows.map(({ player, moved }) => [player.name, moved])).toEqual([
+    const week = rank(members, XP, "7d");
+    expect(week.rows.map((row) => [row.player.name, placesMoved(week)(row)])).toEqual([
       ["joiner", 0],
       ["surged", 1],
       ["faded", -1],

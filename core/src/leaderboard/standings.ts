@@ -1,5 +1,4 @@
 import { OVERALL, visibleSkill } from "../game/index.ts";
-import type { Gain } from "../history/index.ts";
 import { byName, type TrackedPlayer } from "../player/index.ts";
 
 const MEDALS = ["gold", "silver", "bronze"] as const;
@@ -13,28 +12,31 @@ export type Standing = {
   medal: Medal | null;
 };
 
-/**
- * Greatest value first. Ties break by total XP, then total level, then name. To rank as of an earlier
- * moment, `gainedSince` gives the Overall gain to take off those totals.
- */
+/** A player's value, with the totals that break a tie. */
+export type Rated = { player: TrackedPlayer; value: number | null; xp: number; level: number };
+
+export function rate(player: TrackedPlayer, value: number | null): Rated {
+  const overall = visibleSkill(player.stats, OVERALL);
+  return { player, value, xp: overall?.xp ?? -1, level: overall?.level ?? -1 };
+}
+
+/** Greatest value first. Ties break by total XP, then total level, then name. */
+export function bestFirst(one: Rated, other: Rated): number {
+  return (
+    (other.value ?? -1) - (one.value ?? -1) ||
+    other.xp - one.xp ||
+    other.level - one.level ||
+    byName(one.player, other.player)
+  );
+}
+
 export function rankBy(
   players: readonly TrackedPlayer[],
   valueOf: (player: TrackedPlayer) => number | null,
-  gainedSince?: (player: TrackedPlayer) => Gain | null,
 ): Standing[] {
   return players
-    .map((player) => {
-      const { xp = -1, level = -1 } = visibleSkill(player.stats, OVERALL) ?? {};
-      const { amount = 0, levels = 0 } = gainedSince?.(player) ?? {};
-      return { player, value: valueOf(player), xp: xp - amount, level: level - levels };
-    })
-    .sort(
-      (one, other) =>
-        (other.value ?? -1) - (one.value ?? -1) ||
-        other.xp - one.xp ||
-        other.level - one.level ||
-        byName(one.player, other.player),
-    )
+    .map((player) => rate(player, valueOf(player)))
+    .sort(bestFirst)
     .map(({ player, value }, index) => {
       const place = value === null ? null : index + 1;
       return { player, value, place, medal: medalFor(place, value) };

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useRef, type ReactElement } from "react";
+import { useDeferredValue, useRef, type ReactElement } from "react";
 import { useWindowDimensions, type FlatListProps, type LayoutChangeEvent } from "react-native";
 
 import { MAX_FONT_SCALE } from "@/constants/theme";
@@ -12,8 +12,6 @@ type FixedRows<Item> = {
   listProps: Pick<FlatListProps<Item>, "data" | "renderItem"> & Partial<FlatListProps<Item>>;
   /** For the view around the list's header. */
   onHeaderLayout: (event: LayoutChangeEvent) => void;
-  headerHeight: () => number;
-  scrolled: () => number;
 };
 
 /**
@@ -26,7 +24,7 @@ export function useFixedRows<Item>(
   draw: (item: Item) => ReactElement,
 ): FixedRows<Item> {
   const view = useRef({ header: 0, top: 0, height: Infinity });
-  const offsets = useMemo(() => runningTotals(items.map(heightOf)), [items, heightOf]);
+  const offsets = runningTotals(items.map(heightOf));
 
   function getItemLayout(
     _: unknown,
@@ -43,12 +41,8 @@ export function useFixedRows<Item>(
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const { offset, length } = getItemLayout(null, index);
     const { top, height } = view.current;
-    // The first row may be stuck to the top.
-    return (
-      <Slot isInSight={index === 0 || (offset + length > top && offset < top + height)}>
-        {draw(item)}
-      </Slot>
-    );
+    const isInSight = offset + length > top && offset < top + height;
+    return <Slot item={item} draw={draw} isInSight={isInSight} />;
   }
 
   // A screen that is covered by another measures as empty.
@@ -68,20 +62,24 @@ export function useFixedRows<Item>(
       onScroll: ({ nativeEvent }) => void (view.current.top = nativeEvent.contentOffset.y),
     },
     onHeaderLayout: (event) => measure("header", event),
-    headerHeight: () => view.current.header,
-    scrolled: () => view.current.top,
   };
 }
 
-function Slot({
+type RowProps<Item> = { item: Item; draw: (item: Item) => ReactElement };
+
+function Slot<Item>({
+  item,
+  draw,
   isInSight,
-  children,
-}: {
-  isInSight: boolean;
-  children: ReactElement;
-}): ReactElement {
-  const lagging = useDeferredValue(children);
-  return isInSight ? children : lagging;
+}: RowProps<Item> & { isInSight: boolean }): ReactElement {
+  const row = <Row item={item} draw={draw} />;
+  const lagging = useDeferredValue(row);
+  return isInSight ? row : lagging;
+}
+
+/** A component, so that a row out of sight is not even worked out before its turn. */
+function Row<Item>({ item, draw }: RowProps<Item>): ReactElement {
+  return draw(item);
 }
 
 function byPosition(_: unknown, index: number): string {

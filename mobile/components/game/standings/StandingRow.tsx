@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { surfaces } from "@/components/ui/Card";
 import { Txt } from "@/components/ui/Txt";
@@ -15,7 +16,13 @@ export const STANDING_ROW_PT = 54;
 
 type Props = { entry: StandingEntry; onOpen: OpenPlayer };
 
-export function StandingRow({ entry, onOpen }: Props): ReactNode {
+/** A sync words every row afresh for each batch of replies, and most come out the same. */
+export const StandingRow = memo(
+  Row,
+  (before, after) => before.onOpen === after.onOpen && shallow(before.entry, after.entry),
+);
+
+function Row({ entry, onOpen }: Props): ReactNode {
   const { name, place, medal, figure, note, noteTone = "quiet", moved, isMe } = entry;
   const height = STANDING_ROW_PT * useRowScale();
   return (

@@ -1,7 +1,6 @@
-import { fillsRange, haveSameDates } from "@rivalry/core/history";
+import { fillsRange } from "@rivalry/core/history";
 import {
   buildLeaderboard,
-  olderGain,
   olderPeriod,
   rangeOf,
   valueOf,
@@ -11,25 +10,25 @@ import {
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
 import { coveredText, datesText, sinceText } from "@/components/game/periodText";
-import type { StandingEntry } from "@/components/game/standings/entry";
 import { t } from "@/locales";
-import { dayAndTime, exact, short, signed } from "@/locales/format";
+import { dayAndTime, exact, short } from "@/locales/format";
 
 import { leaderboardCsv } from "./csv";
 import type { Fold, Listing, Viewer } from "./listing";
-import { detailText, figureText, joined, myPlaceText, titleOf, unitText } from "./measureText";
+import { joined, myPlaceText, titleOf, unitText } from "./measureText";
 import type { Post } from "./postText";
-import { staleNote } from "./staleness";
+import { rowEntries } from "./rowEntries";
 
 export function leaderboardListing(leaderboard: Leaderboard, viewer: Viewer): Listing {
   const { rows, measure, period, dates, total } = leaderboard;
   const since = olderPeriod(leaderboard);
+  const entryOf = rowEntries(leaderboard, viewer, short);
   const listing = {
     rows: rows.map((row) => ({
       player: row.player,
       medal: row.medal,
       fold: foldOf(leaderboard, row),
-      toEntry: () => entryOf(leaderboard, row, viewer, short),
+      toEntry: () => entryOf(row),
     })),
     typical: viewer.typical,
     since,
@@ -61,38 +60,6 @@ function foldOf({ period, measure }: Leaderboard, { player, value }: Leaderboard
   return player.stats && valueOf(player.stats, measure) === null ? "unranked" : "noHistory";
 }
 
-function entryOf(
-  leaderboard: Leaderboard,
-  row: LeaderboardRow,
-  viewer: Viewer,
-  show: (value: number) => string,
-): StandingEntry {
-  const { player, place, medal, moved } = row;
-  const dates = ownDatesText(leaderboard, row);
-  return {
-    playerId: player.id,
-    name: player.name,
-    place,
-    medal,
-    moved,
-    isMe: player.id === viewer.meId,
-    figure: figureText(leaderboard, row, show),
-    spokenFigure: place
-      ? `${titleOf(leaderboard)} ${figureText(leaderboard, row, exact)}`
-      : t("leaderboard.noPlace"),
-    note: dates ?? detailText(leaderboard, player),
-    ...staleNote(player, viewer, dates),
-  };
-}
-
-/** For a gain that covers other dates than the list's. With none, it gives the one that is known. */
-function ownDatesText(leaderboard: Leaderboard, row: LeaderboardRow): string | undefined {
-  const { gain, player } = row;
-  if (gain) return haveSameDates(gain, leaderboard.dates ?? gain) ? undefined : datesText(gain);
-  const older = olderGain(leaderboard, player);
-  return older ? `${sinceText(older.from)}: ${signed(older.amount, short)}` : undefined;
-}
-
 function postOf(leaderboard: Leaderboard, viewer: Viewer): Omit<Post, "title"> {
   const { rows, period, dates } = leaderboard;
   const since = olderPeriod(leaderboard);
@@ -105,7 +72,7 @@ function postOf(leaderboard: Leaderboard, viewer: Viewer): Omit<Post, "title"> {
       joined(totalText(leaderboard), countedText(leaderboard)),
       since ? `${sinceText(since.from)}: ${older}` : "",
     ].filter(Boolean),
-    entries: rows.filter((row) => row.value).map((row) => entryOf(leaderboard, row, viewer, exact)),
+    entries: rows.filter((row) => row.value).map(rowEntries(leaderboard, viewer, exact)),
     csv: () => leaderboardCsv(leaderboard),
   };
 }
