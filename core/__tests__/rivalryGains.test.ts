@@ -190,3 +190,12 @@ test("the score over time has one point for each sync that read both players", (
   expect(skillsLed.me.map(({ y }) => y)).toEqual([0, 0, 1]);
   expect(skillsLed.rival.map(({ y }) => y)).toEqual([1, 1, 0]);
 });
+
+test("a boss whose first count came this week has no trend, since that count is no gain", () => {
+  const { totals, gains } = contest(
+    [read(7, { kills: { Obor: 5 } }), read(0, { kills: { Obor: 8 } })],
+    [read(7, {}), read(3, { kills: { Obor: 40 } }, 0)],
+  );
+  expect(rowOf(gains, "Obor")).toMatchObject({ gap: 3, isApproximate: true });
+  expect(gapTrend(rowOf(totals, "Obor"), rowOf(gains, "Obor"))).toBeNull();
+});

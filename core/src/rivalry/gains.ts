@@ -1,4 +1,4 @@
-import type { Figures } from "../game/index.ts";
+import type { Figures, Metric } from "../game/index.ts";
 import {
   gainBetween,
   haveSameDates,
@@ -40,14 +40,12 @@ export function compareGains(
   if (!covered) return null;
 
   const comparison = compareBy(metrics, (metric) => {
-    const mine = gainBetween(history.me.series(metric), window);
-    const theirs = gainBetween(history.rival.series(metric), window);
-    const isWhole =
-      mine && theirs && haveSameDates(mine, myDates) && haveSameDates(theirs, rivalDates);
+    const mine = gainOf(history.me, metric, window, myDates);
+    const theirs = gainOf(history.rival, metric, window, rivalDates);
     return {
-      me: figuresOfGain(mine),
-      rival: figuresOfGain(theirs),
-      isApproximate: metric.kind === "skill" && !isWhole,
+      me: mine.figures,
+      rival: theirs.figures,
+      isApproximate: !mine.isWhole || !theirs.isWhole,
     };
   });
   return { ...comparison, covered };
@@ -64,6 +62,17 @@ export function readingsOf({ snapshots }: History): Series {
   return snapshots.map((snapshot) => ({ ...snapshot, value: 0, level: 0 }));
 }
 
-function figuresOfGain(gain: Gain | null): Figures {
-  return { value: gain?.amount ?? null, level: gain?.levels ?? null, rank: null };
+/** A gain is whole if the row was shown on all of `dates`. A boss that never was has not been killed. */
+function gainOf(
+  history: History,
+  metric: Metric,
+  window: TimeWindow,
+  dates: TimeWindow,
+): { figures: Figures; isWhole: boolean } {
+  const series = history.series(metric);
+  const gain = gainBetween(series, window);
+  return {
+    figures: { value: gain?.amount ?? null, level: gain?.levels ?? null, rank: null },
+    isWhole: gain ? haveSameDates(gain, dates) : metric.kind === "boss" && series.length === 0,
+  };
 }

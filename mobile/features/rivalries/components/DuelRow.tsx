@@ -36,9 +36,11 @@ export function DuelRow({ contest, row, height, onPress }: Props): ReactNode {
         <Txt kind="label" tone={isUntouched(row) ? "quiet" : "ink"} tight style={styles.name}>
           {metricName(row)}
         </Txt>
-        <Gap duel={duel} gap={row.gap}>
-          {row.gap === 0 ? t("rivalry.level") : marked(row, exact(Math.abs(row.gap)))}
-        </Gap>
+        <View style={styles.gap}>
+          <Gap duel={duel} gap={row.gap}>
+            {row.gap === 0 ? t("rivalry.level") : marked(row, exact(Math.abs(row.gap)))}
+          </Gap>
+        </View>
         {note && (
           <Txt
             kind="tiny"
@@ -116,8 +118,9 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "center",
-    columnGap: gap.xs,
+    columnGap: gap.sm,
   },
-  name: { flexShrink: 1, paddingRight: gap.xs },
+  name: { flexShrink: 1 },
+  gap: { flexDirection: "row", alignItems: "center", gap: gap.xs },
   note: { width: "100%" },
 });

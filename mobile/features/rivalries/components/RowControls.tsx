@@ -80,7 +80,7 @@ export function RowControls({ contest, choice, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dates: { marginTop: -gap.ms },
+  dates: { marginTop: -gap.ms, pointerEvents: "none" },
   controls: { gap: 6 },
   order: { flexDirection: "row", alignItems: "center", gap: gap.xs },
 });

@@ -1,6 +1,5 @@
 import { metricName } from "@rivalry/core/game";
 import { SIDES, leaderOf, type ComparedRow } from "@rivalry/core/rivalry";
-import { MINUTE_MS } from "@rivalry/core/time";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
@@ -9,8 +8,8 @@ import { StyleSheet } from "react-native";
 import { sinceText } from "@/components/game/periodText";
 import { Column, spokenAs } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
-import { useNow } from "@/components/ui/useNow";
 import { gap, palette } from "@/constants/theme";
+import { useMinute } from "@/data/history/useHistory";
 import { favourTone, useGains, type Duel } from "@/features/scores";
 import { t } from "@/locales";
 import { exact, short } from "@/locales/format";
@@ -24,7 +23,7 @@ type Props = { duel: Duel; seenAt: number; flipped: readonly ComparedRow[] };
 /** What each player has gained since the user last looked, and who took which leads. */
 export function SinceLastLook({ duel, seenAt, flipped }: Props): ReactNode {
   const { gains } = useGains(duel, seenAt);
-  const now = useNow(MINUTE_MS);
+  const now = useMinute();
   const gained = (show: (value: number) => string): string | null =>
     gains && SIDES.some((side) => gains.overall[side].value)
       ? t("rivalry.lastLook.gains", {
