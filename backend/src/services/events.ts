@@ -59,10 +59,7 @@ export async function listEvents(
 ): Promise<Page<SharedEvent>> {
   const partners = query.scope === "everyone" ? await partnersOf(context, userId) : [];
   const rows = await newestEvents(context, [[userId, null, 0], ...sourcesOf(partners)], query);
-  const events = rows.map(({ userId: uploader, nameKey, ...event }) => ({
-    ...event,
-    isMine: uploader === userId,
-  }));
+  const events = rows.map((row) => ({ isMine: row.userId === userId, ...row }));
   return pageOf(events, "occurredAt", query);
 }
 
