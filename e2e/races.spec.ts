@@ -46,6 +46,14 @@ test("a rival who gains 12,000 of 10,000 wins, and the feed says so", async ({
   await expect(phone.byId("feed-row")).toHaveText([/Tin Heron won the Mining race/]);
 });
 
+test("a double tap on Start race starts one race", async ({ phone }) => {
+  await phone.open(NEW_RACE_PAGE, rivals());
+  await phone.byId("race-submit").dblclick();
+  await expect(phone.byId("race-status")).toBeVisible();
+  await phone.open("/rivalries");
+  await expect(phone.byId("race-row")).toHaveCount(1);
+});
+
 test("a race expires at its end with no winner, offline too", async ({ phone, context }) => {
   await phone.open("/race/r", racing());
   await context.setOffline(true);

@@ -73,7 +73,7 @@ async function twoRivals(phoneOf) {
   return { otter, pike, link };
 }
 
-/** The server has just read both players for the browsers, so the race starts a minute later. */
+/** It can take a minute to start, where the server has just read a player for a browser. */
 async function startRace(phone, backend, target) {
   await phone.byId("new-race").click();
   await phone.byId("race-skill-fishing").click();
