@@ -1,4 +1,4 @@
-import { bestBar, gainBars, gainBetween, rangeWindow } from "@rivalry/core/history";
+import { bestBar, dailyBars, gainBetween, rangeWindow, weeklyBars } from "@rivalry/core/history";
 import { DAY_MS, HOUR_MS } from "@rivalry/core/time";
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
@@ -8,7 +8,7 @@ const read = (time, value, more = {}) => {
   const takenAt = new Date(time).getTime();
   return { takenAt, confirmedAt: takenAt, value, level: 1, ...more };
 };
-const barsOf = (series, unit = "day") => gainBars(series, gainBetween(series, ALL), unit);
+const barsOf = (series) => dailyBars(series, gainBetween(series, ALL));
 const byDate = (bars) =>
   bars.map(({ from, amount, averaged }) => [new Date(from).getDate(), amount, averaged]);
 
@@ -54,7 +54,7 @@ test("weeks start on Monday", () => {
     read("2027-01-03T12:00", 5),
     read("2027-01-04T12:00", 12),
   ];
-  expect(byDate(barsOf(series, "week"))).toEqual([
+  expect(byDate(weeklyBars(barsOf(series)))).toEqual([
     [28, 5, 0],
     [4, 7, 0],
   ]);
@@ -98,11 +98,11 @@ test("bars add up to the headline and tile the calendar, in any time zone and ac
       const gain = gainBetween(series, rangeWindow(chosen, now));
       fc.pre(gain !== null);
 
-      for (const [unit, days] of [
-        ["day", 1],
-        ["week", 7],
+      const daily = dailyBars(series, gain);
+      for (const [bars, days] of [
+        [daily, 1],
+        [weeklyBars(daily), 7],
       ]) {
-        const bars = gainBars(series, gain, unit);
         expect(bars.reduce((sum, { amount }) => sum + amount, 0)).toBe(gain.amount);
         const faulty = bars.filter(
           ({ from, to, amount, averaged }, index) =>

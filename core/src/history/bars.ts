@@ -1,5 +1,5 @@
-import { bisectRight, greatest } from "d3-array";
-import { timeDay, timeMonday } from "d3-time";
+import { bisector, greatest } from "d3-array";
+import { timeDay, timeMonday, type TimeInterval } from "d3-time";
 
 import { DAY_MS, HOUR_MS } from "../time/index.ts";
 import type { Gain } from "./gain.ts";
@@ -9,9 +9,6 @@ import type { TimeWindow } from "./window.ts";
 
 /** After a longer time with no reading, nobody knows on which day a gain was made. */
 const MAX_SURE_GAP_MS = 36 * HOUR_MS;
-const CALENDAR = { day: timeDay, week: timeMonday };
-
-export type BarUnit = keyof typeof CALENDAR;
 
 /** One of the user's calendar days or weeks: from its first moment to the next one's. */
 export type GainBar = TimeWindow & {
@@ -22,30 +19,35 @@ export type GainBar = TimeWindow & {
   found: TimeWindow | null;
 };
 
-/** A gain, split by the calendar. The bars always add up to it. */
-export function gainBars(series: Series, gain: Gain, unit: BarUnit): GainBar[] {
-  const days = startsOf("day", gain);
-  const starts = unit === "day" ? days : startsOf(unit, gain);
-  const bars = starts.map((from, index): GainBar => {
-    const to = starts[index + 1] ?? Number(CALENDAR[unit].ceil(new Date(from + 1)));
-    return { from, to, amount: 0, averaged: 0, found: null };
-  });
+const byStart = bisector((bar: GainBar) => bar.from);
 
+/** A gain, split by the calendar. The bars always add up to it. */
+export function dailyBars(series: Series, gain: Gain): GainBar[] {
+  const bars = emptyBars(timeDay, gain);
   for (const { from, to, amount } of stepsOf(runningGain(series, gain))) {
-    const end = bisectRight(days, to);
+    const end = byStart.right(bars, to);
     const isAverage = to - from > MAX_SURE_GAP_MS;
-    const dayCount = Math.max(end - bisectRight(days, from), Math.round((to - from) / DAY_MS));
-    days.slice(Math.max(0, end - (isAverage ? dayCount : 1)), end).forEach((day, i, { length }) => {
+    const dayCount = isAverage
+      ? Math.max(end - byStart.right(bars, from), Math.round((to - from) / DAY_MS))
+      : 1;
+    bars.slice(Math.max(0, end - dayCount), end).forEach((bar, i, { length }) => {
       const share = Math.floor((amount * (i + 1)) / length) - Math.floor((amount * i) / length);
-      const bar = bars[bisectRight(starts, day) - 1];
-      if (!bar || share === 0) return;
-      bar.amount += share;
-      if (isAverage) bar.averaged += share;
-      bar.found = { from: bar.found?.from ?? from, to };
+      addTo(bar, { amount: share, averaged: isAverage ? share : 0, found: { from, to } });
     });
   }
-  // The gain starts partway through the first bar, so an empty one does not mean an idle day.
+  // The gain starts partway through the first day, so an empty bar does not mean an idle day.
   return bars.length > 1 && bars[0]?.amount === 0 ? bars.slice(1) : bars;
+}
+
+/** The days, added up from Monday to Sunday. */
+export function weeklyBars(days: readonly GainBar[]): GainBar[] {
+  const [first, last] = [days[0], days.at(-1)];
+  const weeks = first && last ? emptyBars(timeMonday, { from: first.from, to: last.from }) : [];
+  for (const day of days) {
+    const week = weeks[byStart.right(weeks, day.from) - 1];
+    if (week) addTo(week, day);
+  }
+  return weeks;
 }
 
 /** The bar with the most that is known to belong to it, and that amount. An average sets no record. */
@@ -68,7 +70,17 @@ function stepsOf(totals: Series): (TimeWindow & { amount: number })[] {
   }
 }
 
-function startsOf(unit: BarUnit, { from, to }: TimeWindow): number[] {
-  const interval = CALENDAR[unit];
-  return interval.range(interval.floor(new Date(from)), new Date(to + 1)).map(Number);
+function emptyBars(unit: TimeInterval, covered: TimeWindow): GainBar[] {
+  const starts = unit.range(unit.floor(new Date(covered.from)), new Date(covered.to + 1));
+  return starts.map(Number).map((from, index, all) => {
+    const to = all[index + 1] ?? Number(unit.ceil(new Date(from + 1)));
+    return { from, to, amount: 0, averaged: 0, found: null };
+  });
+}
+
+function addTo(bar: GainBar, { amount, averaged, found }: Omit<GainBar, keyof TimeWindow>): void {
+  if (amount === 0 || !found) return;
+  bar.amount += amount;
+  bar.averaged += averaged;
+  bar.found = { from: (bar.found ?? found).from, to: found.to };
 }

@@ -1,5 +1,12 @@
 import { OVERALL, type Metric } from "@rivalry/core/game";
-import { gainBars, gainPath, heldAt, pointAt, type TimeWindow } from "@rivalry/core/history";
+import {
+  dailyBars,
+  gainPath,
+  heldAt,
+  pointAt,
+  weeklyBars,
+  type TimeWindow,
+} from "@rivalry/core/history";
 import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 
@@ -63,10 +70,10 @@ function Lines({ traces, metric, view, canDelete, width, height }: Props): React
 
 function Bars({ traces, metric, width, height }: Props): ReactNode {
   const unit = barUnitOf(traces);
-  const sets = traces.map((trace) => ({
-    ...trace,
-    bars: trace.gain ? gainBars(trace.series, trace.gain, unit) : [],
-  }));
+  const sets = traces.map((trace) => {
+    const days = trace.gain ? dailyBars(trace.series, trace.gain) : [];
+    return { ...trace, bars: unit === "day" ? days : weeklyBars(days) };
+  });
   const detailLines = sets.length === 1 ? 2 : 1;
   const titleOf = ({ from, to }: TimeWindow): string =>
     unit === "day" ? `${format(from, "EEE")} ${day(from)}` : datesText({ from, to: to - 1 });

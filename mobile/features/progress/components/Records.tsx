@@ -1,6 +1,5 @@
 import type { MetricKind } from "@rivalry/core/game";
-import { bestBar, gainBars, type BarUnit } from "@rivalry/core/history";
-import { DAY_MS } from "@rivalry/core/time";
+import { bestBar, dailyBars, weeklyBars, type GainBar } from "@rivalry/core/history";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -15,48 +14,49 @@ import { day, short, signed } from "@/locales/format";
 import { gainText } from "../utils/chartText";
 import type { Trace } from "../utils/traces";
 
-const UNITS = ["day", "week"] as const;
-/** The best of one is no record. */
-const MIN_COVERED_MS: Record<BarUnit, number> = { day: DAY_MS, week: 13 * DAY_MS };
+/** With fewer days than this, the best week is just the week. */
+const MIN_DAYS_FOR_WEEKS = 14;
+
+type Props = { trace: Trace; kind: MetricKind };
 
 /** The best day and the best week of the dates shown. */
-export function Records({
-  trace: { series, gain },
-  kind,
-}: {
-  trace: Trace;
-  kind: MetricKind;
-}): ReactNode {
-  if (!gain) return null;
-  const units = UNITS.filter((unit) => gain.to - gain.from > MIN_COVERED_MS[unit]);
-  const cards = units.flatMap((unit) => {
-    const best = bestBar(gainBars(series, gain, unit));
-    if (!best) return [];
+export function Records({ trace: { series, gain }, kind }: Props): ReactNode {
+  const days = gain ? dailyBars(series, gain) : [];
+  const bestDay = days.length > 1 && bestBar(days);
+  const bestWeek = days.length >= MIN_DAYS_FOR_WEEKS && bestBar(weeklyBars(days));
+  if (!bestDay) return null;
+  return (
+    <Row style={styles.row}>
+      <Best unit="day" bar={bestDay} kind={kind} isWide={!bestWeek} />
+      {bestWeek && <Best unit="week" bar={bestWeek} kind={kind} />}
+    </Row>
+  );
+}
 
-    const title = t(`chart.best.${unit}`);
-    const when = unit === "day" ? day(best.from) : datesText({ ...best, to: best.to - 1 });
-    return (
-      <Card
-        key={unit}
-        testID={`best-${unit}`}
-        style={styles.card}
-        {...spokenAs(`${title}: ${gainText(kind, best.amount)}, ${when}`)}
-      >
-        <Txt kind="caps" tone="quiet" tight>
-          {title}
+type BestProps = { unit: "day" | "week"; bar: GainBar; kind: MetricKind; isWide?: boolean };
+
+function Best({ unit, bar: { from, to, amount }, kind, isWide }: BestProps): ReactNode {
+  const title = t(`chart.best.${unit}`);
+  const when = unit === "day" ? day(from) : datesText({ from, to: to - 1 });
+  return (
+    <Card
+      testID={`best-${unit}`}
+      style={styles.card}
+      {...spokenAs(`${title}: ${gainText(kind, amount)}, ${when}`)}
+    >
+      <Txt kind="caps" tone="quiet" tight>
+        {title}
+      </Txt>
+      <View style={isWide && styles.inline}>
+        <Txt kind="figure" tight>
+          {signed(amount, short)}
         </Txt>
-        <View style={units.length === 1 && styles.inline}>
-          <Txt kind="figure" tight>
-            {signed(best.amount, short)}
-          </Txt>
-          <Txt kind="small" tone="quiet">
-            {when}
-          </Txt>
-        </View>
-      </Card>
-    );
-  });
-  return cards.length > 0 && <Row style={styles.row}>{cards}</Row>;
+        <Txt kind="small" tone="quiet">
+          {when}
+        </Txt>
+      </View>
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({

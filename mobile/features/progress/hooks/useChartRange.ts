@@ -1,17 +1,19 @@
 import type { Range } from "@rivalry/core/history";
-import { useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 
 import { useTracker } from "@/data/store";
 import { ignoreSaveError, transact } from "@/data/transact";
 
-/** A chart opens on the range that was last chosen. The tap does not wait for it to be stored. */
-export function useChartRange(first?: Range): [Range, (range: Range) => void] {
-  const [range, setRange] = useState(first ?? lastChosenRange);
-  const choose = (chosen: Range): void => {
-    setRange(chosen);
-    transact(({ settings }) => void (settings.chartRange = chosen)).catch(ignoreSaveError);
-  };
-  return [range, choose];
+/** A chart opens on the range that was last chosen, which is stored only once it has been drawn. */
+export function useChartRange(linked?: Range): [Range, (range: Range) => void] {
+  const [first] = useState(linked ?? lastChosenRange);
+  const [chosen, choose] = useState<Range>();
+  const drawn = useDeferredValue(chosen);
+  useEffect(() => {
+    if (drawn)
+      transact(({ settings }) => void (settings.chartRange = drawn)).catch(ignoreSaveError);
+  }, [drawn]);
+  return [chosen ?? first, choose];
 }
 
 function lastChosenRange(): Range {

@@ -3,7 +3,6 @@ import {
   chartLine,
   gainBetween,
   olderStart,
-  type BarUnit,
   type ChartLine,
   type History,
   type Series,
@@ -65,7 +64,7 @@ export function canShowGains(traces: readonly Trace[]): boolean {
   return traces.length > 1 && traces.every(({ gain }) => gain);
 }
 
-export function barUnitOf(traces: readonly Trace[]): BarUnit {
+export function barUnitOf(traces: readonly Trace[]): "day" | "week" {
   return traces.some(({ gain }) => gain && gain.to - gain.from > MAX_DAILY_BARS_MS)
     ? "week"
     : "day";
