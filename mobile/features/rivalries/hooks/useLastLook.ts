@@ -6,12 +6,14 @@ import { rememberView } from "@/data/rivalries";
 import { ignoreSaveError } from "@/data/transact";
 import type { Duel } from "@/features/scores";
 
-export type LastLook = { seenAt: number | undefined; flipped: readonly ComparedRow[] };
+import { olderReadingOf } from "../utils/contest";
+
+type LastLook = { seenAt: number | undefined; flipped: readonly ComparedRow[] };
 
 /** When the user last looked and what has flipped since. Both hold until the screen is closed. */
 export function useLastLook(rivalry: Rivalry, duel: Duel): LastLook {
-  const { me, rival, totals, isMirrored } = duel;
-  const readAt = Math.min(me.lastSyncedAt ?? 0, rival.lastSyncedAt ?? 0) || undefined;
+  const { totals, isMirrored } = duel;
+  const readAt = olderReadingOf(duel);
   const [last] = useState(() => ({
     seenAt: rivalry.seenAt ?? readAt,
     seenLeaders: rivalry.seenLeaders ?? flipsSince(null, totals, isMirrored).seenLeaders,

@@ -53,3 +53,9 @@ export function trendOf({ basis, gains }: Contest, row: ComparedRow): GapTrend |
 export function hasFlipped({ flipped }: Contest, row: Metric): boolean {
   return flipped.some((other) => isSameMetric(other, row));
 }
+
+/** The time up to which both players' stats are known. */
+export function olderReadingOf({ me, rival }: Duel): number | undefined {
+  if (me.lastSyncedAt === null || rival.lastSyncedAt === null) return undefined;
+  return Math.min(me.lastSyncedAt, rival.lastSyncedAt);
+}

@@ -5,14 +5,14 @@ import { scoreText, summaryText } from "@/features/scores";
 import { t } from "@/locales";
 import { day, exact, signed } from "@/locales/format";
 
-import type { Contest } from "./contest";
+import { olderReadingOf, type Contest } from "./contest";
 import { marked, valueText } from "./rowText";
 
 /** What a shared score is of, by the dates that it really covers. */
 export function contestTitle({ duel, basis, gains, range }: Contest): string {
   if (basis === "totals" || !gains)
     return t("rivalry.share.totals", {
-      day: day(Math.min(duel.me.lastSyncedAt ?? 0, duel.rival.lastSyncedAt ?? 0)),
+      day: day(olderReadingOf(duel) ?? 0),
     });
 
   const dates = datesText(gains.covered);

@@ -4,7 +4,6 @@ import {
   type Metrics,
   type PairHistory,
 } from "@rivalry/core/rivalry";
-import { useMemo } from "react";
 
 import { useHistories, useRangeWindow } from "@/data/history/useHistory";
 import { t } from "@/locales";
@@ -27,14 +26,8 @@ export function useGains({ me, rival }: Duel, from: number, metrics = OVERALL_ON
   const { histories, hasFailed, retry } = useHistories([me, rival], from);
   const mine = histories?.get(me.id);
   const theirs = histories?.get(rival.id);
-  const history = useMemo(
-    () => (mine && theirs ? { me: mine, rival: theirs } : null),
-    [mine, theirs],
-  );
-  const gains = useMemo(
-    () => history && compareGains(metrics, history, { from, to: Infinity }),
-    [metrics, history, from],
-  );
+  const history = mine && theirs ? { me: mine, rival: theirs } : null;
+  const gains = history && compareGains(metrics, history, { from, to: Infinity });
   return { history, gains, hasFailed, retry };
 }
 
