@@ -25,3 +25,19 @@ export function findRow<T>(rows: Readonly<Record<string, T>>, key: string): T | 
   const spelling = Object.keys(rows).find((other) => isSameRow(key, other));
   return spelling === undefined ? undefined : rows[spelling];
 }
+
+const positionsByList = new WeakMap<readonly string[], Map<string, number[]>>();
+
+/** Where a list of rows that never changes has this one, in any spelling. */
+export function rowsNamed(names: readonly string[], key: string): readonly number[] {
+  let positions = positionsByList.get(names);
+  if (!positions) {
+    positions = new Map();
+    for (const [position, name] of names.entries()) {
+      const plain = plainSpelling(name);
+      positions.set(plain, positions.get(plain)?.concat(position) ?? [position]);
+    }
+    positionsByList.set(names, positions);
+  }
+  return positions.get(plainSpelling(key)) ?? [];
+}

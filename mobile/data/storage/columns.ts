@@ -3,8 +3,8 @@ import {
   OVERALL,
   STATS_FIELDS,
   isHidden,
-  isSameRow,
   ownValue,
+  rowsNamed,
   type Metric,
   type MetricKind,
   type Stats,
@@ -107,27 +107,34 @@ export function unpackMetric(
   { kind, key }: Metric,
   length: number,
 ): (MetricValue | null)[] {
-  const fields: readonly string[] = FIELDS[kind];
-  const column = (row: number, field: string): number[] =>
-    unpackColumn(packed[`${kind}Columns`]?.[row * fields.length + fields.indexOf(field)], length);
+  const columns = packed[`${kind}Columns`] ?? [];
+  const leastXp = key === OVERALL ? sumsOfSkills(packed, length) : [];
   const found = new Array<MetricValue | null>(length).fill(null);
-  const sumsOfSkills = new Array<number>(length).fill(0);
-  packed[STATS_FIELDS[kind]]?.forEach((name, row) => {
-    if (isSameRow(name, key)) {
-      const levels = kind === "skill" ? column(row, "level") : [];
-      column(row, kind === "skill" ? "xp" : "count").forEach((value, i) => {
-        if (value >= 0) found[i] = { value, level: levels[i] ?? 0 };
-      });
-    } else if (key === OVERALL) {
-      column(row, "xp").forEach(
-        (xp, i) => (sumsOfSkills[i] = (sumsOfSkills[i] ?? 0) + Math.max(0, xp)),
-      );
+  for (const row of rowsNamed(packed[STATS_FIELDS[kind]] ?? [], key)) {
+    const first = row * FIELDS[kind].length;
+    const levels = kind === "skill" ? columns[first] : undefined;
+    const values = columns[levels ? first + 1 : first] ?? [];
+    for (let i = 0, value = 0, level = 0; i < length; i++) {
+      value += values[i] ?? 0;
+      level += levels?.[i] ?? 0;
+      if (levels ? !isHidden({ level, xp: value }, leastXp[i]) : value >= 0)
+        found[i] = { value, level };
+    }
+  }
+  return found;
+}
+
+function sumsOfSkills({ skills = [], skillColumns = [] }: StatColumns, length: number): number[] {
+  const sums = new Array<number>(length).fill(0);
+  skills.forEach((name, row) => {
+    if (name === OVERALL) return;
+    const column = skillColumns[row * FIELDS.skill.length + 1] ?? [];
+    for (let i = 0, xp = 0; i < length; i++) {
+      xp += column[i] ?? 0;
+      if (xp > 0) sums[i] = (sums[i] ?? 0) + xp;
     }
   });
-  if (kind !== "skill") return found;
-  return found.map((read, i) =>
-    read && !isHidden({ level: read.level, xp: read.value }, sumsOfSkills[i]) ? read : null,
-  );
+  return sums;
 }
 
 /** Plain loops, because a schema library is far too slow for this many numbers. */
