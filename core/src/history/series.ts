@@ -2,7 +2,7 @@ import type { MetricKind } from "../game/index.ts";
 import { DAY_MS } from "../time/index.ts";
 import type { SnapshotInfo } from "./snapshot.ts";
 
-/** A count that stays down for longer than this has really fallen. */
+/** A count that has been down for longer than this, and is growing from there, has really been reset. */
 export const MAX_DIP_MS = 30 * DAY_MS;
 
 /** `value` is XP or a count. `level` is 0 for a boss or an activity. */
@@ -22,16 +22,20 @@ export function buildSeries(
 ): Series {
   const points: SeriesPoint[] = [];
   let isBaseline = false;
-  let fellAt: number | null = null;
+  let fall: { at: number; to: number } | null = null;
   snapshots.forEach(({ id, takenAt, confirmedAt, source, isBaseline: startsAnew }, index) => {
     isBaseline ||= startsAnew;
     const read = values[index];
     if (!read) return;
 
+    const last = points[points.length - 1];
+    if (snapshots[index - 1]?.isOpenEnded && last?.value === read.value) last.confirmedAt = takenAt;
     // The hiscores drop a count for a while and then restore it, so the higher one stands meanwhile.
-    const before = points[points.length - 1]?.value ?? 0;
-    fellAt = kind !== "skill" && !isBaseline && read.value < before ? (fellAt ?? takenAt) : null;
-    const value = fellAt !== null && takenAt - fellAt < MAX_DIP_MS ? before : read.value;
+    const before = last?.value ?? 0;
+    const isDown = kind !== "skill" && !isBaseline && read.value < before;
+    fall = isDown ? (fall ?? { at: takenAt, to: read.value }) : null;
+    if (fall && read.value > fall.to && takenAt - fall.at >= MAX_DIP_MS) fall = null;
+    const value = fall ? before : read.value;
     points.push({ id, takenAt, confirmedAt, source, isBaseline, value, level: read.level });
     isBaseline = false;
   });

@@ -11,6 +11,8 @@ export type SnapshotInfo = {
   source: SnapshotSource;
   /** The values before it were out of date, so the step up to it is no gain. */
   isBaseline: boolean;
+  /** Never stored. It was confirmed under a fast clock, so when it last held is not known. */
+  isOpenEnded?: boolean;
 };
 
 export type Snapshot = Stats & SnapshotInfo;

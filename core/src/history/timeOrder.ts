@@ -34,7 +34,9 @@ export function withTimesInOrder(
     // Spaced evenly back to the last date that is kept.
     const step = stamp ? Math.floor((nextAt - stamp.at) / (index - stamp.index + 1)) : 1;
     nextAt = kept[0] ?? nextAt - step;
-    return { ...snapshot, takenAt: nextAt, confirmedAt: kept[1] ?? nextAt };
+    const placed = { ...snapshot, takenAt: nextAt, confirmedAt: kept[1] ?? nextAt };
+    const isOpenEnded = nextAt === snapshot.takenAt && placed.confirmedAt < snapshot.confirmedAt;
+    return isOpenEnded ? { ...placed, isOpenEnded } : placed;
   });
   return newestFirst.reverse();
 }

@@ -34,8 +34,10 @@ export async function lookUpPlayer(
     // A former ironman's row is frozen, so what was saved from it may be years out of date.
     const old = await source.lookUp(player.name, "ironman");
     if (old.kind === "error" || old.kind === "rateLimited") return old;
-    isBaseline =
-      old.kind === "found" && differInXp(old.stats, stats) && !findDoubt(player, old.stats, now());
+    // With no old row to vouch for the account, the main reading has to follow from the saved one.
+    const vouching = old.kind === "found" ? old.stats : stats;
+    const hasMoved = old.kind === "notFound" || differInXp(old.stats, stats);
+    isBaseline = hasMoved && !findDoubt(player, vouching, now());
   }
   const reading = { stats, table, askedAt, readAt: now(), isBaseline };
   return { kind: "found", reading, triedMainTable: tables.includes("main") };

@@ -45,7 +45,12 @@ export type TrackedPlayer = {
   lastReal: SkillMarks;
   /** The highest values reached, for skills that have since fallen, so no event is made twice. */
   peaks: SkillMarks;
-  /** When a count or the clock last went backwards. History near it is read from further back. */
+  /** The same for counts, by the row's plain spelling. */
+  countPeaks: Record<string, number>;
+  /**
+   * When a count or the clock last went backwards, or a fallen count last moved. History near it is
+   * read from further back.
+   */
   lastSetbackAt: number | null;
   /** A reading that may be someone else's, kept out of the history until the user decides. */
   held: (Reading & Hold) | null;
@@ -59,6 +64,7 @@ export const NO_HISTORY = {
   snapshotCount: 0,
   lastReal: {},
   peaks: {},
+  countPeaks: {},
   lastSetbackAt: null,
 } satisfies Partial<TrackedPlayer>;
 

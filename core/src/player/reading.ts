@@ -4,7 +4,9 @@ import {
   OVERALL_METRIC,
   figuresOf,
   metricsOf,
+  findRow,
   ownValue,
+  plainSpelling,
   visibleSkill,
   type SkillKey,
   type Stats,
@@ -56,11 +58,13 @@ export function applyReading(
 export function addSnapshot(player: TrackedPlayer, snapshot: Snapshot): PlayerUpdate {
   const { skills, bosses, activities, takenAt, confirmedAt } = snapshot;
   const { latest, lastSetbackAt } = player;
-  const isSetback = latest && (takenAt < latest.confirmedAt || hasLowerCount(latest, snapshot));
+  const { countPeaks, hasMoved } = followFallenCounts(player, snapshot);
+  const isSetback = latest && (takenAt < latest.confirmedAt || hasMoved);
   return {
     player: {
       ...player,
       ...marksAfter(player, snapshot),
+      countPeaks,
       stats: { skills, bosses, activities },
       latest: snapshot,
       snapshotCount: player.snapshotCount + 1,
@@ -91,12 +95,30 @@ function confirm(snapshot: Snapshot, { stats, readAt }: Reading): Snapshot {
   return { ...snapshot, ...counts, confirmedAt: readAt };
 }
 
-function hasLowerCount(before: Stats, after: Stats): boolean {
-  return (["bosses", "activities"] as const).some((field) =>
-    Object.entries(before[field]).some(
-      ([key, { count }]) => count > Math.max(0, ownValue(after[field], key)?.count ?? 0),
-    ),
-  );
+/** The counts that are below their peak, and whether any count has fallen or moved while down. */
+function followFallenCounts(
+  player: TrackedPlayer,
+  stats: Stats,
+): Pick<TrackedPlayer, "countPeaks"> & { hasMoved: boolean } {
+  const peaks = new Map(Object.entries(player.countPeaks));
+  let hasMoved = false;
+  for (const field of ["bosses", "activities"] as const) {
+    const [from, to] = [player.latest?.[field] ?? {}, stats[field]];
+    for (const key of Object.keys({ ...from, ...to })) {
+      const [before, after] = [countIn(from, key), countIn(to, key)];
+      if (before === after) continue;
+      const row = plainSpelling(key);
+      const peak = peaks.get(row) ?? before;
+      hasMoved ||= Math.min(before, after) < peak;
+      if (after < peak) peaks.set(row, peak);
+      else peaks.delete(row);
+    }
+  }
+  return { countPeaks: Object.fromEntries(peaks), hasMoved };
+}
+
+function countIn(rows: Stats["bosses"], key: string): number {
+  return Math.max(0, findRow(rows, key)?.count ?? 0);
 }
 
 function highestValue(player: TrackedPlayer, key: SkillKey): SkillMarks[string] | undefined {

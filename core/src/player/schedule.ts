@@ -1,21 +1,17 @@
 import { LOOKUP_INTERVAL_MS } from "../hiscores/index.ts";
-import { HOUR_MS, MINUTE_MS, isWithin } from "../time/index.ts";
+import { HOUR_MS, isWithin } from "../time/index.ts";
 import type { TrackedPlayer } from "./player.ts";
 
 /** Under a day, so that a visit at about the same time each evening skips none. */
 export const DAILY_SYNC_MS = 20 * HOUR_MS;
-const MAX_BACK_OFF_MS = 15 * MINUTE_MS;
+/** A lead over a stale reading may be no lead at all, so both must come from about the same time. */
+export const MAX_READING_GAP_MS = 2 * LOOKUP_INTERVAL_MS;
 
 /** When the player may next be looked up, or null if they may be now. */
 export function coolsDownAt({ lastAttemptAt }: TrackedPlayer, now: number): number | null {
   return lastAttemptAt !== null && isWithin(lastAttemptAt, LOOKUP_INTERVAL_MS, now)
     ? lastAttemptAt + LOOKUP_INTERVAL_MS
     : null;
-}
-
-/** A minute after the first failure, and twice as long after each further one. */
-export function backOffMs(failures: number): number {
-  return Math.min(MAX_BACK_OFF_MS, LOOKUP_INTERVAL_MS * 2 ** (failures - 1));
 }
 
 export function isDueDailySync(player: TrackedPlayer, now: number): boolean {

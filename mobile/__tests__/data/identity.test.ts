@@ -9,6 +9,7 @@ import { countMergeLosses, mergePlayers } from "@/data/players/mergePlayers";
 import { planRename } from "@/data/players/planRename";
 import { renamePlayer } from "@/data/players/renamePlayer";
 import { createLocalRace } from "@/data/races";
+import { startRivalry } from "@/data/rivalries";
 
 import {
   START,
@@ -121,25 +122,64 @@ describe("a doubtful reading", () => {
   });
 });
 
-test("a former ironman's move to the main table is a new baseline", async () => {
-  const phone = await openPhone();
-  await phone.add(OTTER, mining(100_000), ["ironman"]);
-  const { get } = phone.hiscores;
-  phone.hiscores.get = (url) => {
-    phone.hiscores.set(OTTER, mining(url.includes("ironman") ? 100_000 : 30_100_000), [
-      "main",
-      "ironman",
-    ]);
-    return get(url);
-  };
-  skip(DAY_MS);
-  await phone.pull(OTTER);
-  expect([player(OTTER).table, await gained(OTTER), await events()]).toEqual(["main", 0, []]);
+describe("a former ironman's move to the main table", () => {
+  /** Added from the frozen row. From now on the main table has the player too. */
+  async function frozenPhone() {
+    const phone = await openPhone();
+    await phone.add(OTTER, mining(100_000), ["ironman"]);
+    skip(DAY_MS);
+    const { get } = phone.hiscores;
+    phone.mainXp = 3_100_000;
+    phone.hiscores.get = (url) => {
+      const xp = url.includes("ironman") ? 100_000 : phone.mainXp;
+      phone.hiscores.set(OTTER, mining(xp), ["main", "ironman"]);
+      return get(url);
+    };
+    return phone;
+  }
+  const outcome = async (name) => [player(name).table, await gained(name), await events()];
 
-  phone.hiscores.get = get;
-  await phone.play(OTTER, mining(30_100_700));
-  await phone.restart();
-  expect(await gained(OTTER)).toBe(700);
+  test.each([3_100_000, 30_100_000])("with %i XP is a new baseline", async (xp) => {
+    const phone = Object.assign(await frozenPhone(), { mainXp: xp });
+    await phone.pull(OTTER);
+    expect(await outcome(OTTER)).toEqual(["main", 0, []]);
+
+    phone.mainXp += 700;
+    skip(HOUR_MS);
+    await phone.pull(OTTER);
+    await phone.restart();
+    expect(await gained(OTTER)).toBe(700);
+  });
+
+  test.each(["before", "after"])(
+    "stays one where that snapshot is deleted %s the next reading",
+    async (when) => {
+      const phone = await frozenPhone();
+      await phone.pull(OTTER);
+      const { id, latest } = player(OTTER);
+      if (when === "before") await deleteSnapshot(id, latest.id);
+      phone.mainXp += 700;
+      skip(HOUR_MS);
+      await phone.pull(OTTER);
+      if (when === "after") await deleteSnapshot(id, latest.id);
+      expect([player(OTTER).snapshotCount, ...(await outcome(OTTER))]).toEqual([2, "main", 0, []]);
+    },
+  );
+
+  test("is one too where the frozen row has their old name", async () => {
+    const phone = await frozenPhone();
+    phone.hiscores.set(HERON, mining(3_100_000));
+    const { reading } = await planRename(player(OTTER), HERON);
+    await renamePlayer(player(OTTER).id, HERON, reading);
+    expect(await outcome(HERON)).toEqual(["main", 0, []]);
+  });
+
+  test("lets in no stranger who has taken the name", async () => {
+    const phone = await openPhone();
+    await phone.add(OTTER, mining(100_000), ["ironman"]);
+    skip(DAY_MS);
+    expect(await phone.play(OTTER, MAXED)).toBe("held");
+  });
 });
 
 describe("deleting a snapshot", () => {
@@ -167,6 +207,15 @@ describe("deleting a snapshot", () => {
 
     await deleteSnapshot(idOf(HERON), player(HERON).latest.id);
     expect([await events(), race().status, player(HERON).held]).toEqual([[10], "active", null]);
+  });
+
+  test("of a stranger who has kept the name for a year does not let them back in", async () => {
+    const phone = await openPhone({ players: [saved(HERON, novice(), MAXED)], events: "earned" });
+    skip(365 * DAY_MS);
+    await phone.pull(HERON);
+    await deleteSnapshot(idOf(HERON), idOf(HERON, "1"));
+    expect([await phone.play(HERON, MAXED), await events()]).toEqual(["held", []]);
+    expect(await phone.play(HERON, novice(10))).toBe("changed");
   });
 
   test("from before a race leaves the race alone", async () => {
@@ -225,6 +274,18 @@ describe("a merge", () => {
       1,
     ]);
     expect(await events()).toEqual([3, 4]);
+  });
+
+  test("keeps the older of two rivalries with one player", async () => {
+    const players = [saved(OTTER, mining(0)), saved(HERON, mining(100))];
+    const phone = await openPhone({ players, rivalries: [[OTTER, HERON]] });
+    skip(DAY_MS);
+    const { id } = (await phone.add("New Heron", mining(300))).player;
+    await startRivalry(idOf(OTTER), id);
+    await mergePlayers({ formerId: idOf(HERON), currentId: id, keptId: id });
+    expect([...state().rivalries.values()]).toMatchObject([
+      { id: idOf(OTTER, HERON), rivalId: id },
+    ]);
   });
 
   test("is refused with a tracked name whose stats cannot follow", async () => {

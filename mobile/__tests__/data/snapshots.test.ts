@@ -2,6 +2,8 @@ import { MINUTE_MS } from "@rivalry/core/time";
 import { buildStats } from "@rivalry/testing/stats";
 import { describe, expect, test } from "vitest";
 
+import { planRename } from "@/data/players/planRename";
+import { renamePlayer } from "@/data/players/renamePlayer";
 import { takeSnapshot } from "@/data/players/takeSnapshot";
 
 import {
@@ -119,6 +121,17 @@ describe("Take snapshot", () => {
       [710_000, "manual"],
       [712_500, "manual"],
     ]);
+  });
+
+  test("is still taken where the player is renamed during the wait", async () => {
+    const phone = await phoneWith(mining(100));
+    const taking = snap();
+    await rest();
+    phone.hiscores.set("Fen Shrew", mining(200));
+    const { reading } = await planRename(player(NAME), "Fen Shrew");
+    await renamePlayer(player(NAME).id, "Fen Shrew", reading);
+    await stayOpen(62_000);
+    expect([await taking, player("Fen Shrew").snapshotCount]).toEqual(["saved", 3]);
   });
 
   test("is given up if the network goes during the wait", async () => {

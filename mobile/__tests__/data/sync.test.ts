@@ -50,6 +50,17 @@ test("only a 404 is not found, and every failure keeps the saved stats", async (
   expect(outcome).toBe("unfinished");
 });
 
+test("a reply with two skills and no bosses is an error, and the saved stats stay", async () => {
+  const phone = await openPhone({ players: saved(["Moss Otter"]) });
+  const { overall, attack } = STATS.skills;
+  await phone.play("Moss Otter", { skills: { overall, attack }, bosses: {}, activities: {} });
+  expect(player("Moss Otter")).toMatchObject({
+    syncState: "error",
+    stats: STATS,
+    snapshotCount: 1,
+  });
+});
+
 describe("the queue", () => {
   test("asks five at a time, me and my rivals first, and refills a free slot at once", async () => {
     const phone = await openPhone({
@@ -246,6 +257,16 @@ describe("once a minute", () => {
     phone.isOffline = true;
     expect(await phone.pull("Moss Otter")).toBe("offline");
   });
+});
+
+test("a reply that waited while the app was suspended does not pass for a fresh reading", async () => {
+  const phone = await openPhone({ players: saved(["Moss Otter"]) });
+  phone.hiscores.delayMs = () => 1_000;
+  const pull = phone.pull("Moss Otter");
+  await after(500);
+  skip(8 * HOUR_MS);
+  await after(500, pull);
+  expect(player("Moss Otter").lastSyncedAt - START).toBe(MINUTE_MS);
 });
 
 test("opening the app syncs me and rivals, and anyone else after 20 hours", async () => {

@@ -6,6 +6,7 @@ import { buildStats } from "@rivalry/testing/stats";
 import { useTracker } from "@/data/store";
 
 import {
+  foreground,
   launch,
   pull,
   restart,
@@ -61,6 +62,22 @@ describe("a held reading", () => {
     await submitName("rename", "Fen Shrew");
     expect([tracked(), screen.queryByTestId("doubt-notice")]).toEqual([[["Fen Shrew", 2]], null]);
   });
+});
+
+test("a question that is left open closes when the hold ends by itself", async () => {
+  await launch("/", { players: [savedPlayer("Tin Heron", NOVICE)] });
+  world.hiscores.set("Tin Heron", MAXED);
+  skip(DAY_MS);
+  await pull();
+  await tap("Review");
+  expect(screen.getByTestId("doubt-wrong-person")).toBeOnTheScreen();
+
+  world.hiscores.set("Tin Heron", NOVICE);
+  skip(DAY_MS);
+  await foreground();
+  await settle(2_000);
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.queryByTestId("rename-input")).toBeNull();
 });
 
 describe("Edit name", () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { KNOWN_SKILLS } from "@rivalry/core/game";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
+import { sampleCompetitions, withCompetitions } from "@rivalry/testing/competitions";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
@@ -164,17 +165,15 @@ describe("Player Detail", () => {
     ];
     const clans = [{ name: "Bog Lanterns", members: ["Moss Otter", "Tin Heron"] }];
     const rivalries = [["Moss Otter", "Tin Heron"]];
-    await launch(`/player/${idOf("Tin Heron")}`, {
-      me: "Moss Otter",
-      players,
-      clans,
-      rivalries,
-      events: "earned",
-    });
+    const saved = { me: "Moss Otter", players, clans, rivalries, events: "earned" };
+    const [, running] = sampleCompetitions(Date.now());
+    await launch(`/player/${idOf("Tin Heron")}`, withCompetitions(saved, [running], Date.now()));
     await tap("menu");
     await tap("Remove");
     expect(
-      screen.getByText(/40 snapshots, 1 rivalry, 1 clan membership and their feed events/),
+      screen.getByText(
+        /40 snapshots, 1 rivalry, 1 clan membership, place in 1 running competition and/,
+      ),
     ).toBeOnTheScreen();
     await tap("answer-yes");
 

@@ -29,7 +29,7 @@ export async function addPlayer(
   const isNew = findByName(state, name) === undefined;
   if (isNew && state.players.size >= MAX_TRACKED_PLAYERS) return { kind: "full" };
 
-  const lookup = isNew ? await lookUpName(name, signal, db) : null;
+  const lookup = isNew ? await lookUpName(name, signal) : null;
   if (lookup && lookup.kind !== "found") return lookup;
 
   return transact((draft) => {

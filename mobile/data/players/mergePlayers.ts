@@ -1,6 +1,5 @@
 import { playerIdsOf, withPlayers } from "@rivalry/core/feed";
-import { withTimesInOrder } from "@rivalry/core/history";
-import type { TrackedPlayer } from "@rivalry/core/player";
+import { joinHistories, type PlayerHistory, type TrackedPlayer } from "@rivalry/core/player";
 import { createDraft, type Draft as Mutable } from "immer";
 
 import { currentDatabase } from "../database";
@@ -26,36 +25,23 @@ export async function mergeInDraft(draft: Draft, merge: Merge): Promise<void> {
   const [former, current] = [players.get(merge.formerId), players.get(merge.currentId)];
   if (!former || !current) return;
 
+  const { keptId } = merge;
   const ids = [former.id, current.id];
-  const merged: TrackedPlayer = {
-    ...current,
-    id: merge.keptId,
-    addedAt: Math.min(former.addedAt, current.addedAt),
-    clanOnly: former.clanOnly && current.clanOnly,
-  };
   mergeLinked(draft, merge);
-  if (ids.includes(draft.settings.meId ?? "")) draft.settings.meId = merged.id;
-  removeFromDraft(draft, former.id === merged.id ? current.id : former.id);
+  if (ids.includes(draft.settings.meId ?? "")) draft.settings.meId = keptId;
+  removeFromDraft(draft, former.id === keptId ? current.id : former.id);
   await draft.feed.edit(ids, (event) =>
     playerIdsOf(event).some((id) => ids.includes(id))
-      ? withPlayers(event, (one) => (ids.includes(one.id) ? { ...one, id: merged.id } : one))
+      ? withPlayers(event, (one) => (ids.includes(one.id) ? { ...one, id: keptId } : one))
       : event,
   );
 
-  const dated = await Promise.all(
-    [former, current].map(async (player) => {
-      const snapshots = await readSnapshots(currentDatabase().disk, player);
-      const ordered = withTimesInOrder(snapshots, Infinity);
-      return snapshots.map((snapshot, i) => ({ snapshot, at: ordered[i]?.takenAt ?? 0 }));
-    }),
-  );
-  const joined = dated.flat().sort((one, other) => one.at - other.at);
-  await replaceHistory(
-    draft,
-    merged,
-    joined.map(({ snapshot }) => snapshot),
-  );
-  renameInDraft(draft, merged.id, merged.name);
+  const read = async (player: TrackedPlayer): Promise<PlayerHistory> => ({
+    player,
+    snapshots: await readSnapshots(currentDatabase().disk, player),
+  });
+  await replaceHistory(draft, joinHistories(await read(former), await read(current), keptId));
+  renameInDraft(draft, keptId, current.name);
 }
 
 /** What a merge would remove: contests between the two, and rivalries that would be doubled. */

@@ -35,7 +35,11 @@ export async function renamePlayer(
     } else {
       const anew = saveReading(draft, { ...current(player), ...NO_HISTORY, held: null }, reading);
       const snapshots = anew.latest ? [anew.latest] : [];
-      await keepOnly(draft, anew, snapshots, { from: -Infinity, to: reading.readAt - 1 });
+      await keepOnly(
+        draft,
+        { player: anew, snapshots },
+        { from: -Infinity, to: reading.readAt - 1 },
+      );
     }
     return true;
   }, db);

@@ -4,11 +4,12 @@ import { RECORD_KINDS, type LinkedRecords, type RecordKind } from "./recordKinds
 import { LINKED_KINDS, type Records } from "./records";
 
 type Row = { id: string };
+type Linked = { [Kind in keyof LinkedRecords]: LinkedRecords[Kind][] };
 
-/** How many records of each kind involve a player. */
-export function countLinked(records: Records, id: string): Record<keyof LinkedRecords, number> {
-  const counts = LINKED_KINDS.map((name) => [name, linkedTo(records, name, [id]).length]);
-  return Object.fromEntries(counts) as Record<keyof LinkedRecords, number>;
+/** The records of each kind that involve a player. */
+export function linkedToPlayer(records: Records, id: string): Linked {
+  const lists = LINKED_KINDS.map((name) => [name, linkedTo(records, name, [id])]);
+  return Object.fromEntries(lists) as Linked;
 }
 
 /** Replaces each record that involves any of the players with what `change` gives. Null deletes it. */

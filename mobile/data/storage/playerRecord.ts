@@ -26,6 +26,7 @@ const recordSchema = z.object({
   snapshotCount: z.int().min(0).max(MAX_SNAPSHOT_COUNT),
   lastReal: marks,
   peaks: marks,
+  countPeaks: z.record(z.string(), z.int()).default({}),
   lastSetbackAt: moment,
   latest: z
     .object({

@@ -7,10 +7,16 @@ import {
   withScoreChanged,
   type Competition,
 } from "@rivalry/core/competition";
-import type { History, Series, TimeWindow } from "@rivalry/core/history";
+import type { History, TimeWindow } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { raceSchema, recountRace, type Race } from "@rivalry/core/race";
-import { isBetween, rivalrySchema, type Rivalry } from "@rivalry/core/rivalry";
+import {
+  afterDeletion,
+  mergeRacers,
+  raceSchema,
+  withRacerName,
+  type Race,
+} from "@rivalry/core/race";
+import { mergeRivalry, rivalrySchema, type Rivalry } from "@rivalry/core/rivalry";
 
 import type { Decode } from "./disk";
 
@@ -46,14 +52,7 @@ export const RECORD_KINDS: { [Kind in keyof LinkedRecords]: RecordKind<LinkedRec
     decode: rivalrySchema.parse,
     playerIds: ({ meId, rivalId }) => [meId, rivalId],
     onRemove: () => null,
-    onMerge(rivalry, follow, others) {
-      const [meId, rivalId] = [follow(rivalry.meId), follow(rivalry.rivalId)];
-      const merged = { ...rivalry, meId, rivalId };
-      const twin = others.find((one) => isBetween(merged, follow(one.meId), follow(one.rivalId)));
-      // Of two rivalries with one player, a shared one is the one to keep.
-      const isSpare = twin && (twin.remoteId !== null || rivalry.remoteId === null);
-      return meId === rivalId || isSpare ? null : merged;
-    },
+    onMerge: mergeRivalry,
     onSnapshotsDeleted: (rivalry) => ({ ...rivalry, seenLeaders: null }),
   },
 
@@ -68,32 +67,10 @@ export const RECORD_KINDS: { [Kind in keyof LinkedRecords]: RecordKind<LinkedRec
     decode: raceSchema.parse,
     playerIds: (race) => race.playerIds,
     onRemove: () => null,
-    onMerge(race, follow) {
-      const [first, second] = [follow(race.playerIds[0]), follow(race.playerIds[1])];
-      return first === second ? null : { ...race, playerIds: [first, second] };
-    },
-    onRename(race, { id, name }) {
-      // A shared race keeps the names that the server knows.
-      if (race.remoteId !== null) return race;
-      const place = race.playerIds[0] === id ? 0 : 1;
-      const participants: Race["participants"] = [...race.participants];
-      const hasWon = race.winnerName === participants[place].playerName;
-      participants[place] = { ...participants[place], playerName: name };
-      return { ...race, participants, winnerName: hasWon ? name : race.winnerName };
-    },
-    onSnapshotsDeleted(race, { histories, span }) {
-      const lastReadAt = Math.max(
-        ...race.participants.map(({ readAt }) => readAt ?? race.endAt ?? 0),
-      );
-      if (race.remoteId !== null || span.to < race.createdAt || span.from > lastReadAt) return race;
-      const seriesOf = (id: string): Series =>
-        histories.get(id)?.series({ kind: "skill", key: race.skillKey }) ?? [];
-      return recountRace(
-        race,
-        [seriesOf(race.playerIds[0]), seriesOf(race.playerIds[1])],
-        Date.now(),
-      );
-    },
+    onMerge: mergeRacers,
+    onRename: withRacerName,
+    onSnapshotsDeleted: (race, { span, histories }) =>
+      afterDeletion(race, span, histories, Date.now()),
   },
 
   competitions: {

@@ -1,4 +1,4 @@
-import { isDueDailySync } from "@rivalry/core/player";
+import { coolsDownAt, isDueDailySync } from "@rivalry/core/player";
 import { MINUTE_MS, isWithin } from "@rivalry/core/time";
 import { onlineManager } from "@tanstack/react-query";
 
@@ -9,7 +9,7 @@ import { judgeContests } from "./judgeContests";
 import { isAnyRaceOverdue, racersDueReading } from "./judgeRaces";
 import { priorityPlayerIds } from "./priorities";
 import { startDueLookups, syncPlayers, type SyncOutcome } from "./syncPlayers";
-import { setListed } from "./syncState";
+import { setListed, useSyncState } from "./syncState";
 
 /** For launch, each return to the app and the background task. It also resumes an unfinished sync. */
 export async function syncOnOpen(): Promise<SyncOutcome | null> {
@@ -35,9 +35,13 @@ export async function doDueWork(): Promise<void> {
   else startDueLookups(db);
 }
 
-/** Those whose reading is a day old, and those whom a competition is waiting for. */
+/** Those whose reading is a day old, and those whom a competition or a snapshot is waiting for. */
 function duePlayerIds(): string[] {
   const [state, now] = [useTracker.getState(), Date.now()];
-  const dayOld = [...state.players.values()].filter((player) => isDueDailySync(player, now));
-  return [...competitorsDueReading(state, now), ...dayOld.map(({ id }) => id)];
+  const { manualIds } = useSyncState.getState();
+  const due = [...state.players.values()].filter(
+    (player) =>
+      isDueDailySync(player, now) || (manualIds.has(player.id) && !coolsDownAt(player, now)),
+  );
+  return [...competitorsDueReading(state, now), ...due.map(({ id }) => id)];
 }

@@ -1,6 +1,6 @@
-import { newPlayer, type Reading } from "@rivalry/core/player";
+import { newPlayer, type Reading, type TrackedPlayer } from "@rivalry/core/player";
 
-import { currentDatabase, type Database } from "../database";
+import { currentDatabase } from "../database";
 import { queueOf } from "./queue";
 
 export type Found = Reading & { kind: "found" };
@@ -10,17 +10,18 @@ export type LookupFailure =
   | { kind: "notFound" | "notAnswering" | "offline" | "cancelled" }
   | { kind: "paused"; until: number };
 
-/** Looks up a name that is not tracked, for a user who is waiting. It stores nothing. */
+/** Looks up an untracked name, which may be the new one of `owner`, for a user who is waiting. */
 export async function lookUpName(
   name: string,
   signal?: AbortSignal,
-  db: Database = currentDatabase(),
+  owner?: TrackedPlayer,
 ): Promise<Found | LookupFailure> {
-  const queue = queueOf(db);
+  const [queue, id] = [queueOf(), currentDatabase().deps.newId()];
   if (await queue.checkOffline()) return { kind: "offline" };
 
-  const player = newPlayer(db.deps.newId(), name, Date.now());
-  const lookup = await queue.add(player.id, "urgent", () => (signal?.aborted ? undefined : player));
+  // As for a name that was not found, both tables are tried.
+  const player = { ...(owner ?? newPlayer(id, name, 0)), name, syncState: "notFound" as const };
+  const lookup = await queue.add(id, "urgent", () => (signal?.aborted ? undefined : player));
   if (signal?.aborted) return { kind: "cancelled" };
   if (lookup?.kind === "found") return { kind: "found", ...lookup.reading };
   if (lookup?.kind === "notFound") return lookup;

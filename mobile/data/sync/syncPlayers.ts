@@ -1,4 +1,4 @@
-import { coolsDownAt, inSyncOrder, type TrackedPlayer } from "@rivalry/core/player";
+import { coolsDownAt, inSyncOrder, waitEnd, type TrackedPlayer } from "@rivalry/core/player";
 
 import { currentDatabase, type Database } from "../database";
 import { useTracker } from "../store";
@@ -6,7 +6,7 @@ import { ignoreSaveError, transact } from "../transact";
 import { priorityPlayerIds, withFellowRacers } from "./priorities";
 import { queueOf, type Priority } from "./queue";
 import { saveSoon } from "./saveReplies";
-import { setListed, useSyncState, waitEnd, whenSyncState, type SyncState } from "./syncState";
+import { setListed, useSyncState, whenSyncState, type SyncState } from "./syncState";
 
 export type SyncOptions = {
   /** The user asked: our own back-off ends, and a name that was not found is tried again. */
@@ -74,7 +74,7 @@ export function startDueLookups(db: Database, urgentIds: readonly string[] = [])
   const due = state.sync.unreadIds
     .filter((id) => !syncState.busyIds.has(id) && (urgentIds.includes(id) || !queue.pausedUntil()))
     .flatMap((id) => state.players.get(id) ?? [])
-    .filter((player) => waitEnd(player, syncState, Date.now()) === null);
+    .filter((player) => waitEnd(player, syncState.failures.get(player.id), Date.now()) === null);
   if (due.length === 0) return;
 
   const priorityIds = priorityPlayerIds(state);

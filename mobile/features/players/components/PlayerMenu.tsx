@@ -7,7 +7,7 @@ import { confirmLoss } from "@/components/ui/ask";
 import { Menu } from "@/components/ui/Menu";
 import { goBack } from "@/components/ui/Screen";
 import { removePlayer } from "@/data/players/removePlayer";
-import { countLinked } from "@/data/storage/linkedRecords";
+import { linkedToPlayer } from "@/data/storage/linkedRecords";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
 import { t } from "@/locales";
@@ -39,11 +39,22 @@ export function PlayerMenu({ player }: { player: TrackedPlayer }): ReactNode {
 }
 
 async function askToRemove({ id, name, snapshotCount }: TrackedPlayer): Promise<void> {
-  const counts = { snapshots: snapshotCount, ...countLinked(useTracker.getState(), id) };
-  const losses = (["snapshots", "rivalries", "races", "clans"] as const)
+  const linked = linkedToPlayer(useTracker.getState(), id);
+  const running = linked.competitions.filter(({ result }) => !result);
+  const counts = {
+    snapshots: snapshotCount,
+    rivalries: linked.rivalries.length,
+    races: linked.races.length,
+    clans: linked.clans.length,
+    competitions: running.length,
+  };
+  const losses = (["snapshots", "rivalries", "races", "clans", "competitions"] as const)
     .filter((kind) => kind === "snapshots" || counts[kind] > 0)
     .map((kind) => t(`player.losses.${kind}`, { count: counts[kind] }));
-  const message = t("player.removeMessage", { losses: losses.join(", ") });
+  const hasResults = linked.competitions.length > running.length;
+  const message = t(hasResults ? "player.removeKeepsResults" : "player.removeMessage", {
+    losses: losses.join(", "),
+  });
   if (await confirmLoss(t("player.removeTitle", { name }), message, t("common.remove"))) {
     await removePlayer(id).then(goBack, ignoreSaveError);
   }

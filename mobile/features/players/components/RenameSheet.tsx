@@ -1,5 +1,5 @@
 import type { TrackedPlayer } from "@rivalry/core/player";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Sheet } from "@/components/ui/Sheet";
@@ -26,11 +26,22 @@ type Props = {
 
 export function RenameSheet({ player, reviewsHeld = false, onClose }: Props): ReactNode {
   const { held } = player;
-  const [question, setQuestion] = useState<Question | null>(
-    reviewsHeld && held
+  const [isReviewing, setReviewing] = useState(reviewsHeld);
+  const [asked, setQuestion] = useState<Question | null>(null);
+  // A sync can replace or end the hold while the sheet is open, and the answer must be to that.
+  const question: Question | null =
+    isReviewing && held
       ? { kind: "doubtful", name: player.name, reading: held, doubt: held.doubt }
-      : null,
-  );
+      : asked;
+  const isSettled = isReviewing && !held;
+  useEffect(() => {
+    if (isSettled) onClose();
+  }, [isSettled, onClose]);
+
+  function editName(): void {
+    setReviewing(false);
+    setQuestion(null);
+  }
 
   async function rename(name: string, signal: AbortSignal): Promise<string | null> {
     const plan = await planRename(player, name, signal);
@@ -61,12 +72,12 @@ export function RenameSheet({ player, reviewsHeld = false, onClose }: Props): Re
           <DoubtQuestion
             {...question}
             player={player}
-            onChangedName={() => setQuestion(null)}
+            onChangedName={editName}
             onAnswered={onClose}
           />
         </View>
       )}
-      {!question && (
+      {!question && !isSettled && (
         <>
           <Txt kind="note" tone="quiet">
             {t("rename.explanation")}

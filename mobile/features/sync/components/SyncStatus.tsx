@@ -1,4 +1,4 @@
-import { coolsDownAt, type TrackedPlayer } from "@rivalry/core/player";
+import { coolsDownAt, pauseEnd, type TrackedPlayer } from "@rivalry/core/player";
 import { useState, type ReactNode } from "react";
 
 import { Notice } from "@/components/states/Notice";
@@ -9,7 +9,6 @@ import { Txt } from "@/components/ui/Txt";
 import type { Records } from "@/data/storage/records";
 import { useTracker } from "@/data/store";
 import { priorityPlayerIds } from "@/data/sync/priorities";
-import { pauseEnd } from "@/data/sync/syncState";
 import { t } from "@/locales";
 
 import type { Sync } from "../hooks/useSync";
