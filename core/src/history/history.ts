@@ -1,6 +1,8 @@
 import type { Metric } from "../game/index.ts";
-import type { Series } from "./series.ts";
+import { GAIN_REACH_MS } from "./gain.ts";
+import { MAX_DIP_MS, buildSeries, type MetricValue, type Series } from "./series.ts";
 import type { SnapshotInfo } from "./snapshot.ts";
+import { withTimesInOrder } from "./timeOrder.ts";
 
 /** One player's snapshots, back to before the window that they were read for. */
 export type History = {
@@ -9,3 +11,31 @@ export type History = {
   /** Worked out on first use, and then kept. */
   series: (metric: Metric) => Series;
 };
+
+/** `valuesOf` gives a metric's value in each of the stored snapshots, or null where it is hidden. */
+export function buildHistory(
+  stored: readonly SnapshotInfo[],
+  valuesOf: (metric: Metric) => readonly (MetricValue | null)[],
+  now: number,
+): History {
+  const snapshots = withTimesInOrder(stored, now);
+  const known = new Map<string, Series>();
+  return {
+    snapshots,
+    series(metric) {
+      const name = `${metric.kind} ${metric.key}`;
+      const series = known.get(name) ?? buildSeries(metric.kind, snapshots, valuesOf(metric));
+      known.set(name, series);
+      return series;
+    },
+  };
+}
+
+/**
+ * How far back a history must reach for windows that start at `from`. A count that fell, or a date
+ * out of order, can only be judged with all that came before it.
+ */
+export function neededSince(from: number, lastSetbackAt: number | null): number {
+  const since = from - GAIN_REACH_MS;
+  return lastSetbackAt !== null && lastSetbackAt > since - MAX_DIP_MS ? -Infinity : since;
+}

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 
+import { BackupError, MAX_BACKUP_BYTES, checksumAfter } from "@rivalry/core/backup";
 import { scheduleRace } from "@rivalry/core/race";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { idOf, savedEntries } from "@rivalry/testing/savedData";
@@ -7,7 +8,6 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { ROOT_KEY, spacePrefix } from "@/constants/storageKeys";
-import { BackupError, MAX_BACKUP_BYTES, checksumAfter } from "@/data/backup/format";
 import { restoreBackup } from "@/data/backup/restoreBackup";
 import { writeBackup } from "@/data/backup/writeBackup";
 import { readFeedSlice } from "@/data/feed/readFeed";

@@ -1,30 +1,18 @@
+import { BackupError, BackupReader, readHeader, type BackupHeader } from "@rivalry/core/backup";
 import { MAX_TRACKED_PLAYERS } from "@rivalry/core/player";
-import { z } from "zod";
 
 import { STORAGE_VERSION, storageKeys } from "@/constants/storageKeys";
 import type { PickedFile } from "@/lib/fileAccess";
 
 import { replaceAllData } from "../open";
-import type { Change, Disk } from "../storage/disk";
+import type { Disk } from "../storage/disk";
 import { DOCUMENT_NAMES } from "../storage/documents";
 import { StorageError } from "../storage/errors";
 import { loadRecords } from "../storage/load";
 import { migrate } from "../storage/migrations";
 import { KIND_NAMES, indexSchema, type Records } from "../storage/records";
 import { useTracker } from "../store";
-import {
-  BackupError,
-  MAX_BACKUP_BYTES,
-  MAX_BACKUP_VALUES,
-  MAX_LINE_LENGTH,
-  bulkValues,
-  checksumAfter,
-  headerSchema,
-  readInBatches,
-  versionSchema,
-  type BackupFault,
-  type BackupHeader,
-} from "./format";
+import { bulkValues, readInBatches } from "./bulkValues";
 
 const MAX_HEADER_BYTES = 1_024;
 const BYTES_PER_READ = 256 * 1_024;
@@ -32,18 +20,10 @@ const BYTES_PER_READ = 256 * 1_024;
 /** The storage's own bookkeeping, which would be acted on before any check could refuse it. */
 const FORBIDDEN_KEYS = /^(version|journal|changes)/;
 
-const keySchema = z.string().refine((key) => !FORBIDDEN_KEYS.test(key));
-const valueLineSchema = z.tuple([keySchema, z.unknown()]);
-const closingSchema = z.object({ count: z.int(), checksum: z.int() });
-
 /** Reads only the first line, so that a wrong file is refused before the user is asked anything. */
 export async function readBackupHeader(file: PickedFile): Promise<BackupHeader> {
   const start = new TextDecoder().decode(await file.read(0, Math.min(file.size, MAX_HEADER_BYTES)));
-  const json: unknown = orRefuse("notBackup", () => JSON.parse(start.split("\n")[0] ?? ""));
-  const { version } = orRefuse("notBackup", () => versionSchema.parse(json));
-  if (version > STORAGE_VERSION) throw new BackupError("newer");
-  if (file.size > MAX_BACKUP_BYTES) throw new BackupError("tooLarge");
-  return orRefuse("damaged", () => headerSchema.parse(json));
+  return readHeader(start, file.size, STORAGE_VERSION);
 }
 
 /** Replaces all saved data. If it rejects, the old data is whole. */
@@ -65,17 +45,14 @@ export async function restoreBackup(file: PickedFile): Promise<void> {
 }
 
 async function copyValues(file: PickedFile, disk: Disk): Promise<void> {
-  const reader = new LineReader();
-  const decoder = new TextDecoder();
-  let unfinished = "";
+  const [reader, decoder] = [new BackupReader(), new TextDecoder()];
   for (let start = 0; start < file.size; start += BYTES_PER_READ) {
     const bytes = await file.read(start, Math.min(BYTES_PER_READ, file.size - start));
-    const lines = (unfinished + decoder.decode(bytes, { stream: true })).split("\n");
-    unfinished = lines.pop() ?? "";
-    if (unfinished.length > MAX_LINE_LENGTH) throw new BackupError("damaged");
-    await disk.apply(orRefuse("damaged", () => lines.flatMap((line) => reader.read(line))));
+    const values = reader.read(decoder.decode(bytes, { stream: true }));
+    if (values.some(([key]) => FORBIDDEN_KEYS.test(key))) throw new BackupError("damaged");
+    await disk.apply(values);
   }
-  if (unfinished !== "" || !reader.isComplete) throw new BackupError("damaged");
+  reader.close();
 }
 
 /** Opens the restored values as a launch would. Here the disk throws at any that is damaged. */
@@ -95,42 +72,4 @@ async function checkValues(disk: Disk): Promise<Records> {
   if (![...keys].every((key) => bulk.has(key))) throw new Error("A key is not one of ours");
   await readInBatches(disk, bulk);
   return records;
-}
-
-function orRefuse<T>(fault: BackupFault, read: () => T): T {
-  try {
-    return read();
-  } catch (cause) {
-    throw new BackupError(fault, cause);
-  }
-}
-
-/** Takes a backup's lines in order, and throws at the first that does not belong. */
-class LineReader {
-  isComplete = false;
-  private checksum: number | undefined;
-  private readonly keys = new Set<string>();
-
-  /** What to store for this line. */
-  read(line: string): Change[] {
-    if (this.isComplete) throw new Error("A line follows the closing one");
-    const checksumBefore = this.checksum;
-    this.checksum = checksumAfter(line, checksumBefore);
-    if (checksumBefore === undefined) return [];
-
-    const json: unknown = JSON.parse(line);
-    if (Array.isArray(json)) {
-      const [key, value] = valueLineSchema.parse(json);
-      if (this.keys.has(key) || this.keys.size >= MAX_BACKUP_VALUES)
-        throw new Error("One too many");
-      this.keys.add(key);
-      return [[key, JSON.stringify(value)]];
-    }
-
-    const { count, checksum } = closingSchema.parse(json);
-    if (count !== this.keys.size || checksum !== checksumBefore)
-      throw new Error("The lines do not add up");
-    this.isComplete = true;
-    return [];
-  }
 }

@@ -1,11 +1,9 @@
-import { figuresOf } from "@rivalry/core/game";
+import { figuresOf, type Metric } from "@rivalry/core/game";
 import {
-  GAIN_REACH_MS,
-  MAX_DIP_MS,
-  buildSeries,
-  withTimesInOrder,
+  buildHistory,
+  neededSince,
   type History,
-  type Series,
+  type MetricValue,
   type Snapshot,
 } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
@@ -37,7 +35,7 @@ export async function readHistories(
     const cached = cachedHistory(player, from);
     if (cached) return [player.id, cached];
 
-    const since = sinceFor(player, from);
+    const since = neededSince(from, player.lastSetbackAt);
     const chunks = await readArchive(db.disk, player, since);
     const entry = {
       player,
@@ -61,7 +59,7 @@ export async function readHistories(
 export function cachedHistory(player: TrackedPlayer, from: number, mayLag = false): History | null {
   const cache = cacheOf();
   const { id, latest, snapshotCount } = player;
-  const since = sinceFor(player, from);
+  const since = neededSince(from, player.lastSetbackAt);
   const entry = cache.get(id);
   const reaches = entry !== undefined && entry.since <= since;
   const isCurrent =
@@ -79,28 +77,12 @@ export function cachedHistory(player: TrackedPlayer, from: number, mayLag = fals
   return history;
 }
 
-/** A value that fell, or a date out of order, can only be judged with what came before it. */
-function sinceFor({ lastSetbackAt }: TrackedPlayer, from: number): number {
-  const since = from - GAIN_REACH_MS;
-  return lastSetbackAt !== null && lastSetbackAt > since - MAX_DIP_MS ? -Infinity : since;
-}
-
 export function historyOf(chunks: readonly Chunk[], latest: Snapshot | null): History {
-  const stored = [...chunks.flatMap(unpackInfo), ...(latest ? [latest] : [])];
-  const snapshots = withTimesInOrder(stored, Date.now());
-  const known = new Map<string, Series>();
-  return {
-    snapshots,
-    series(metric) {
-      const name = `${metric.kind} ${metric.key}`;
-      let series = known.get(name);
-      if (!series) {
-        const values = chunks.flatMap(({ stats, ids }) => unpackMetric(stats, metric, ids.length));
-        const { value, level } = figuresOf(latest, metric);
-        values.push(value === null ? null : { value, level: level ?? 0 });
-        known.set(name, (series = buildSeries(metric.kind, snapshots, values)));
-      }
-      return series;
-    },
+  const valuesOf = (metric: Metric): (MetricValue | null)[] => {
+    const { value, level } = figuresOf(latest, metric);
+    const archived = chunks.flatMap(({ stats, ids }) => unpackMetric(stats, metric, ids.length));
+    return [...archived, value === null ? null : { value, level: level ?? 0 }];
   };
+  const stored = [...chunks.flatMap(unpackInfo), ...(latest ? [latest] : [])];
+  return buildHistory(stored, valuesOf, Date.now());
 }

@@ -1,8 +1,8 @@
+import { BackupError, MAX_BACKUP_MB } from "@rivalry/core/backup";
 import { format } from "date-fns/format";
 
 import { confirmLoss } from "@/components/ui/ask";
 import { toast } from "@/components/ui/toast";
-import { BackupError, MAX_BACKUP_MB } from "@/data/backup/format";
 import { readBackupHeader, restoreBackup } from "@/data/backup/restoreBackup";
 import { writeBackup } from "@/data/backup/writeBackup";
 import { offerFile, pickFile } from "@/lib/files";

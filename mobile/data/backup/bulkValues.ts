@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { BackupError, MAX_BACKUP_VALUES } from "@rivalry/core/backup";
 
 import { storageKeys } from "@/constants/storageKeys";
 
@@ -8,49 +8,7 @@ import type { Change, Decode, Disk } from "../storage/disk";
 import { decodeFeedPage, feedIndexKey, feedIndexSchema } from "../storage/feedPages";
 import type { Records } from "../storage/records";
 
-/*
- * A backup is lines of JSON: a header, then `[key, value]` for each stored value with the index
- * first, then the count of those and a checksum of every line before.
- */
-export const BACKUP_FORMAT = "rivalry-tracker-backup";
-
-/** A restore holds the old data and the new at once, and Android gives us 512 MB. */
-export const MAX_BACKUP_MB = 250;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1e6;
-/** Both are several times what the app stores. They bound the memory that a bad file can take. */
-export const MAX_BACKUP_VALUES = 200_000;
-export const MAX_LINE_LENGTH = 1_000_000;
 const VALUES_PER_READ = 32;
-
-/** What every version's header has. */
-export const versionSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.int().min(1),
-});
-export const headerSchema = versionSchema.extend({
-  exportedAt: z.int().refine((moment) => !Number.isNaN(new Date(moment).getTime())),
-  playerCount: z.int().min(0),
-});
-export type BackupHeader = z.infer<typeof headerSchema>;
-
-export type BackupFault = "notBackup" | "newer" | "tooLarge" | "damaged";
-
-export class BackupError extends Error {
-  constructor(
-    readonly fault: BackupFault,
-    cause?: unknown,
-  ) {
-    super(`The backup was refused: ${fault}`, { cause });
-  }
-}
-
-/** FNV-1a. A changed digit leaves a value well formed, so only a checksum can show it. */
-export function checksumAfter(line: string, checksum = 0x811c9dc5): number {
-  for (let i = 0; i < line.length; i++) {
-    checksum = Math.imul(checksum ^ line.charCodeAt(i), 0x01000193);
-  }
-  return checksum >>> 0;
-}
 
 /** The values that a backup holds beside the records, each with its decoder. */
 export function bulkValues({ players, feedPages }: Records): Map<string, Decode<unknown>> {
