@@ -15,6 +15,12 @@ test.each([
   ["a spreadsheet's row", NAMES.join("\t")],
   ["numbers", rows((name, i) => `${i + 1}) ${name}`)],
   ["bullets", rows((name) => `• ${name}`)],
+  ["bare numbers", rows((name, i) => `${i + 1} ${name}`)],
+  ["dashes with no space", rows((name) => `-${name}`)],
+  ["a list in brackets", `[${NAMES.map((name) => `'${name}'`).join(", ")}]`],
+  ["sections by rank", rows((name, i) => `${["**Officers**\n", "", "Members:\n", ""][i]}${name}`)],
+  ["a header that comes again", rows((name, i) => `${i % 2 ? "" : "Name,Rank\n"}${name},Opal`)],
+  ["our own export", `Place,Name,XP gained\n${rows((name, i) => `${i + 1},${name},5`)}`],
   ["quotes", rows((name) => `“${name}”`)],
   ["a spreadsheet's mark for text", rows((name) => `'${name}`)],
   ["trailing commas", rows((name) => `${name},`)],
@@ -102,6 +108,7 @@ test("names that look like numbers or headers are kept in a plain list", () => {
 test.each([
   ["Fen Shrew", "Ash Newt", "Ign", "Oak Vole"],
   ["Fen Shrew", "A - B", "Owner", "Total"],
+  ["1 Fen", "2 Newt", "99 Vole", "Rook"],
   ["Fen Shrew", "3101", "12 5", "1 Jan 24"],
 ])("%s, %s, %s and %s, one a line, are four players", (...names) => {
   expect(readRoster(names.join("\n")).names).toEqual(names);
@@ -113,6 +120,24 @@ test.each([
     "12 5,Mentor,2-Aug-2024\n77 1,Bronze,9-Jun-2025\n3101,Recruit,21-Oct-2023",
     0,
     ["12 5", "77 1", "3101"],
+  ],
+  [
+    "ranks before names that are numbers",
+    "Mentor - 12 5\nBronze - 77 1\nOpal - 3101",
+    1,
+    ["12 5", "77 1", "3101"],
+  ],
+  [
+    "a known rank among unknown ones",
+    "Mentor,125\nBronze,771\nRecruit,3101",
+    1,
+    ["125", "771", "3101"],
+  ],
+  [
+    "a line of names for each rank",
+    `Owner: ${NAMES[0]}\nAdmins: ${NAMES.slice(1).join(", ")}`,
+    "all",
+    NAMES,
   ],
   ["former names", "Fen Shrew - Old Shrew\nAsh Newt", 0, ["Fen Shrew", "Ash Newt"]],
   ["a line of commas that wrapped", `${NAMES.slice(0, 2)},\n${NAMES.slice(2)}`, "all", NAMES],
@@ -139,6 +164,10 @@ test.each([
 ])("asks about %s", (_, text, choice, names) => {
   expect(readRoster(text).kind).toBe("ambiguous");
   expect(readRoster(text, { choice }).names).toEqual(names);
+});
+
+test("a rank and a name are two cells, even where together they would pass for a name", () => {
+  expect(readRoster("Owner - Elk\nAdmin - Rook").names).toEqual(["Elk", "Rook"]);
 });
 
 test("the user's choice overrules a guess", () => {

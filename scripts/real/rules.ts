@@ -1,7 +1,6 @@
 import { readFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 
-import { clanTotals } from "@rivalry/core/leaderboard";
 import {
   KNOWN_BOSSES,
   KNOWN_SKILLS,
@@ -14,6 +13,7 @@ import {
   type Stats,
 } from "@rivalry/core/game";
 import { readReply } from "@rivalry/core/hiscores";
+import { clanTotals } from "@rivalry/core/leaderboard";
 import { compareStats } from "@rivalry/core/rivalry";
 import { buildStats } from "@rivalry/testing/stats";
 
@@ -50,7 +50,7 @@ export function checkReplies(folder: string): void {
   }
 
   const { level, xp } = clanTotals(
-    Object.keys(REPLY_FIGURES).map((name) => ({ stats: read(name), lastSyncedAt: 0 })),
+    Object.keys(REPLY_FIGURES).map((name) => ({ stats: read(name) })),
   );
   check("the five as a clan", [level, xp], [7_986, 3_643_655_126]);
 

@@ -1,4 +1,5 @@
 import { findNameProblem, nameKeyOf, type NameProblem } from "../game/index.ts";
+import { isRank, isRankGroup } from "./rosterCells.ts";
 import { cellsIn, findLayout } from "./rosterColumns.ts";
 import { FIELD_NAMES_LINE, readTable, type RosterRow, type TableFault } from "./rosterTable.ts";
 
@@ -50,15 +51,15 @@ export function readRoster(
   const firstLines = new Map<string, number>();
   for (const row of rows.filter(({ line }) => line !== FIELD_NAMES_LINE)) {
     const { line, cells } = row;
-    if (column !== "all" && headings.includes(row)) {
+    if (column !== "all" && headings.has(row)) {
       skipped.push({ line, text: textOf(row), cause: { kind: "heading" } });
       continue;
     }
     for (const text of column === "all" ? cells.filter(Boolean) : [cells[column] ?? ""]) {
-      const firstLine = firstLines.get(nameKeyOf(text));
-      const cause: SkipCause | null = firstLine
-        ? { kind: "duplicate", firstLine }
-        : findNameProblem(text);
+      const cause: SkipCause | null =
+        column === "all" && isLabel(text, row)
+          ? { kind: "heading" }
+          : findProblem(text, firstLines);
       if (cause) {
         skipped.push({ line, text: text || textOf(row), cause });
       } else {
@@ -68,6 +69,16 @@ export function readRoster(
     }
   }
   return { kind: "read", names, skipped, column, options };
+}
+
+function findProblem(name: string, firstLines: ReadonlyMap<string, number>): SkipCause | null {
+  const firstLine = firstLines.get(nameKeyOf(name));
+  return firstLine ? { kind: "duplicate", firstLine } : findNameProblem(name);
+}
+
+/** As in "Officers: Oak Vole, Tin Heron". */
+function isLabel(text: string, { cells }: RosterRow): boolean {
+  return text === cells[0] && (isRankGroup(text) || (cells.length > 1 && isRank(text)));
 }
 
 function textOf({ cells }: RosterRow): string {

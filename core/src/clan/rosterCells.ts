@@ -10,7 +10,7 @@ const NAME_TITLES = [
   words("name names member members membername clanmember clanmembers"),
 ];
 const OTHER_TITLES = words(
-  "rank role joined joindate joineddate date level total xp experience notes discord",
+  "place rank role joined joindate joineddate date level total xp experience notes discord",
 );
 const TOTALS = words("total totals grandtotal sum average");
 const RANKS = words(
@@ -23,12 +23,15 @@ const squeeze = (cell: string): string => cell.toLowerCase().replace(/[^a-z0-9]/
 
 export const isName = (cell: string): boolean => findNameProblem(cell) === null;
 export const isRank = (cell: string): boolean => RANKS.has(squeeze(cell));
+/** "Officers", above or before those who hold the rank. */
+export const isRankGroup = (cell: string): boolean =>
+  /s:?$/i.test(cell) && RANKS.has(squeeze(cell).slice(0, -1));
 export const isTotal = (cell: string): boolean => TOTALS.has(squeeze(cell));
 export const isDate = (cell: string): boolean => DATE.test(cell);
 
-/** A number or a date. */
+/** A number or a date. "12 500" is one, but "12 5" can only be a name. */
 export function isFigure(cell: string): boolean {
-  return isDate(cell) || (/\d/.test(cell) && !/[a-z]/i.test(cell));
+  return isDate(cell) || (/\d/.test(cell) && !/[a-z]|^\d+ \d{1,2}$/i.test(cell));
 }
 
 /** How surely this heads the column of names: 0 is the surest, and Infinity is not at all. */
@@ -47,7 +50,7 @@ export function isTitle(cell: string): boolean {
 export function tidyCell(cell: string): string {
   return cell
     .trim()
-    .replace(/^([#(]?\d{1,4}(\.?\)|\.(?!\d))|#\d{1,4}\s|[-*•–>]\s)\s*/, "")
+    .replace(/^([#(]?\d{1,4}(\.?\)|\.(?!\d))|#\d{1,4}\s|[-*>]\s|[•–]|-(?=\w))\s*/, "")
     .replace(/^[*`"'“‘]{1,3}(.+?)[*`"'”’]{1,3}$/, "$1")
     .replace(/^[@']|\\(?=[_-])/g, "")
     .trim();

@@ -6,6 +6,7 @@ import {
   isFigure,
   isName,
   isRank,
+  isRankGroup,
   isTitle,
   isTotal,
   nameTitleOrder,
@@ -16,8 +17,8 @@ import { FIELD_NAMES_LINE, type RosterRow } from "./rosterTable.ts";
 const MAX_TITLE_ROWS = 5;
 
 export type Layout = {
-  /** Title, header and total rows. */
-  headings: RosterRow[];
+  /** Titles, headers and totals. */
+  headings: ReadonlySet<RosterRow>;
   body: RosterRow[];
   /** Every column with something in it that could be a name. */
   columns: number[];
@@ -32,8 +33,9 @@ export function findLayout(rows: RosterRow[]): Layout {
   const last = rows.slice(headerAt + 2).at(-1);
   const endsInTotal = last && last.cells.length > 1 && isTotal(filled(last)[0] ?? "");
   const end = rows.length - (endsInTotal ? 1 : 0);
-  const body = rows.slice(headerAt + 1, end);
-  const headings = [...rows.slice(0, headerAt + 1), ...rows.slice(end)];
+  const body = rows.slice(headerAt + 1, end).filter((row) => !startsSection(row, header));
+  const inBody = new Set(body);
+  const headings = new Set(rows.filter((row) => !inBody.has(row)));
   const columns = range(MAX_COLUMNS).filter((column) => cellsIn(body, column).some(couldBeName));
   const layout = (sure: Layout["sure"]): Layout => ({ headings, body, columns, sure });
 
@@ -60,7 +62,11 @@ function likelyColumns(columns: number[], body: RosterRow[], header?: RosterRow)
       : orderOf(column) < best || !isTitle(titleOf(column)),
   );
   if (best < Infinity && titled.length === 1) return titled;
-  return titled.filter((column) => holdsNames(cellsIn(body, column), column === columns[0]));
+  const full = titled.filter((column) => holdsNames(cellsIn(body, column), column === columns[0]));
+  // One rank that we know casts doubt on a whole column.
+  const hasRank = (column: number): boolean =>
+    cellsIn(body, column).some((cell) => isRank(cell) || isRankGroup(cell));
+  return titled.length > 1 && full.every(hasRank) ? [] : full;
 }
 
 export function cellsIn(rows: readonly RosterRow[], column: number): string[] {
@@ -83,6 +89,12 @@ function findHeader(rows: readonly RosterRow[], width: number): number {
 
 function isSurelyHeader({ line, cells }: RosterRow): boolean {
   return line === FIELD_NAMES_LINE || (cells.filter(isTitle).length > 1 && !cells.some(isDate));
+}
+
+/** The header again, or "Officers" on a line of its own. */
+function startsSection(row: RosterRow, header: RosterRow | undefined): boolean {
+  const [first = "", ...rest] = filled(row);
+  return rest.length === 0 ? isRankGroup(first) : row.cells.join() === header?.cells.join();
 }
 
 /** It has a title that we know, or a word in any language above a column of figures. */

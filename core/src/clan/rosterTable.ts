@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { isName, tidyCell } from "./rosterCells.ts";
+import { isName, isRank, tidyCell } from "./rosterCells.ts";
 import { tabulateJson } from "./rosterJson.ts";
 
 /** `line` is the row's line in the text or, for JSON, its place in the list. */
@@ -33,23 +33,37 @@ export function readTable(pasted: string): RosterRow[] | TableFault {
   if (text.split(/[\n\t;,|]| - |: (?![\d"[{])/, MAX_ROSTER_CELLS + 1).length > MAX_ROSTER_CELLS)
     return { kind: "tooManyCells" };
 
-  const rows = /^\s*[[{]/.test(text) ? readJson(text) : readSeparated(text);
+  const rows = /^\s*[[{]/.test(text) ? readJson(text) : readSeparated(withoutCount(text));
   if (!Array.isArray(rows)) return rows;
   return rows
     .map(({ line, cells }) => ({ line, cells: cells.map(tidyCell) }))
     .filter(({ line, cells }) => line === FIELD_NAMES_LINE || cells.some(hasContent));
 }
 
+/** "1 Oak Vole" is a name, unless the lines go on 2, 3 and so on. */
+function withoutCount(text: string): string {
+  const count = /^ *\d+ +(?=\w)/gm;
+  const numbers = (text.match(count) ?? []).map(Number);
+  const isCount = numbers.length > 2 && numbers.every((number, index) => number === index + 1);
+  return isCount ? text.replace(count, "") : text;
+}
+
 function readSeparated(text: string): RosterRow[] | TableFault {
   // A name may have " - " in it, and the library's own guess is thrown by a title above the header.
-  const lines = text.split("\n").filter((line) => !isName(tidyCell(line)));
+  const lines = text
+    .split("\n")
+    .filter((line) => !isName(tidyCell(line)) || line.split(" - ").some(isRank));
   const counts = SEPARATORS.map((mark) => lines.filter((line) => line.includes(mark)).length);
   const delimiter = SEPARATORS[counts.indexOf(Math.max(...counts))];
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
 
   let line = 1;
   const rows = data.map((cells) => {
-    const row = { line, cells };
+    // After "Officers: " come several names.
+    const row = {
+      line,
+      cells: delimiter?.endsWith(" ") ? cells.flatMap((cell) => cell.split(", ")) : cells,
+    };
     line += cells.join("").split("\n").length;
     return row;
   });
@@ -61,8 +75,9 @@ function readJson(text: string): RosterRow[] | TableFault {
   try {
     return tabulateJson(JSON.parse(text)).map((cells, line) => ({ line, cells }));
   } catch {
-    // A plain list may start with a bracket too, as in "[Officers]".
-    return /^\s*[[{]\s*["[{]/.test(text) ? { kind: "brokenJson" } : readSeparated(text);
+    if (/^\s*[[{]\s*["[{]/.test(text)) return { kind: "brokenJson" };
+    // A plain list may start with a tag, as in "[Officers]", or stand in brackets as a whole.
+    return readSeparated(text.replace(/^(\s*)\[([^\]]*)\]$/, "$1$2"));
   }
 }
 
