@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { HOUR_MS } from "@rivalry/core/time";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { idOf } from "@rivalry/testing/savedData";
@@ -5,6 +6,7 @@ import { buildStats } from "@rivalry/testing/stats";
 import { fireEvent } from "expo-router/testing-library";
 
 import { useTracker } from "@/data/store";
+import { t } from "@/locales";
 
 import { launch, restart, savedPlayer, screen, submitName, tap, type, world } from "../support/app";
 
@@ -162,6 +164,26 @@ describe("managing a clan", () => {
 
     await restart();
     expect(trackedNames()).toEqual(["Old Friend", "Tin Heron"]);
+  });
+
+  test("a change that cannot be saved says so in its sheet, and the typed name stays", async () => {
+    await launch(CLAN, clanOf(members(3)));
+    const fillStorage = () =>
+      AsyncStorage.multiSet.mockRejectedValueOnce(new Error("disk is full"));
+    await choose("Rename clan");
+    await type("clan-name-input", "Fen Lights");
+    fillStorage();
+    await tap("Save");
+    expect(screen.getByTestId("clan-name-input")).toHaveDisplayValue("Fen Lights");
+    await tap("Save");
+    expect(screen.getByRole("heading", { name: "Fen Lights" })).toBeOnTheScreen();
+
+    await tap("Dismiss");
+    await choose("Manage members");
+    fillStorage();
+    await tap("Remove Moss Otter");
+    expect(memberCount()).toBe(3);
+    expect(screen.getAllByText(t("storage.writeFailed.title"))).toHaveLength(2);
   });
 
   test("a removed member keeps their row, with an Undo", async () => {

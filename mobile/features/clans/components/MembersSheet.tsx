@@ -1,19 +1,20 @@
 import type { Clan } from "@rivalry/core/clan";
 import { byName, type TrackedPlayer } from "@rivalry/core/player";
+import { useMutation } from "@tanstack/react-query";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { surfaces } from "@/components/ui/Card";
-import { Row } from "@/components/ui/layout";
+import { ErrorText } from "@/components/ui/Field";
+import { Column, Row } from "@/components/ui/layout";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { SHEET_LIST_PROPS, Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { gap } from "@/constants/theme";
 import { membersOf, removeMember, restoreMember } from "@/data/clans";
 import { useTracker } from "@/data/store";
-import { ignoreSaveError } from "@/data/transact";
 import { t } from "@/locales";
 
 export function MembersSheet({ clan, onClose }: { clan: Clan; onClose: () => void }): ReactNode {
@@ -43,16 +44,22 @@ function MemberRow({ clanId, member }: { clanId: string; member: TrackedPlayer }
   const presentId = useTracker(({ clans, players }) =>
     clans.get(clanId)?.memberIds.find((one) => one === id || players.get(one)?.nameKey === nameKey),
   );
+  const change = useMutation({
+    mutationFn: () => (presentId ? removeMember(clanId, presentId) : restoreMember(clanId, member)),
+  });
   return (
     <Row style={surfaces.ruled}>
-      <Txt tone={presentId ? "ink" : "quiet"} style={!presentId && styles.removed} grow>
-        {name}
-      </Txt>
+      <Column space="none" grow>
+        <Txt tone={presentId ? "ink" : "quiet"} style={!presentId && styles.removed}>
+          {name}
+        </Txt>
+        {change.isError && <ErrorText message={t("storage.writeFailed.title")} />}
+      </Column>
       {presentId ? (
         <RoundButton
           icon={X}
           label={t("clans.removeMember", { name })}
-          onPress={() => removeMember(clanId, presentId).catch(ignoreSaveError)}
+          onPress={() => change.mutate()}
         />
       ) : (
         <>
@@ -60,7 +67,7 @@ function MemberRow({ clanId, member }: { clanId: string; member: TrackedPlayer }
             kind="quiet"
             label={t("clans.undo")}
             aria-label={t("clans.undoRemoval", { name })}
-            onPress={() => restoreMember(clanId, member).catch(ignoreSaveError)}
+            onPress={() => change.mutate()}
           />
           <Txt kind="small" tone="quiet">
             {t("clans.removed")}
