@@ -1,6 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 import { inventNames } from "@rivalry/testing/histories";
-import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
 
 import { dayAndTime } from "@/locales/format";
@@ -18,18 +17,14 @@ import {
   world,
 } from "../support/app";
 import { phone } from "../support/phone";
+import { CLAN, sharedCsv, sharedText, standings } from "../support/standings";
 
 const NAMES = inventNames(5);
 const [OTTER, HERON, PIKE] = NAMES;
-const CLAN = `/clan/${idOf("clan", "Bog Lanterns")}`;
 const statsWith = (xp, kills = { Zulrah: 0, Vorkath: 0 }) =>
   buildStats({ baseLevel: 50, xp: { mining: 200_000 + xp }, kills });
 
 const status = () => screen.getByTestId("competition-status");
-const standings = () =>
-  screen
-    .getAllByTestId(/^standing-/)
-    .map(({ props }) => props.accessibilityLabel ?? props["aria-label"]);
 
 async function openForm(...metrics) {
   await launch(CLAN, {
@@ -61,7 +56,7 @@ test("a week runs from its opening to its closing sync, and its result is kept a
   world.hiscores.set(PIKE, statsWith(1_345_054));
   skip(DAY_MS);
   await settle(2_000);
-  expect(status()).toHaveTextContent(/Reed Pike won/);
+  expect(status()).toHaveTextContent(/Reed Pike wonWith \+1,345,054 XP/);
   expect(phone.reminders).toEqual([]);
 
   world.hiscores.set(PIKE, statsWith(2_000_000));
@@ -74,6 +69,35 @@ test("a week runs from its opening to its closing sync, and its result is kept a
   await tap("menu");
   await tap("Competitions");
   expect(screen.getByText(/Reed Pike won · 13 Jan/)).toBeOnTheScreen();
+});
+
+test("a result is shared with its exact gains and real times, as text and as a file", async () => {
+  await startMiningWeek();
+  world.hiscores.set(PIKE, statsWith(1_345_054));
+  skip(DAY_MS);
+  await settle(2_000);
+  expect((await sharedText()).split("\n").slice(1, 7)).toEqual([
+    "Mining week",
+    "Mining · 6 Jan, 12:02 – 13 Jan, 12:02",
+    "Reed Pike won",
+    "3 of 5 gained",
+    "",
+    "1. Reed Pike    +1,345,054 🥇",
+  ]);
+  expect((await sharedCsv()).slice(0, 2)).toEqual([
+    "Place,Name,Mining XP gained,From,To",
+    "1,Reed Pike,1345054,2027-01-06 12:02,2027-01-13 12:02",
+  ]);
+});
+
+test("the form keeps what was typed until its competition starts", async () => {
+  await openForm("metric-mining");
+  await type("competition-name-input", "Rock week");
+  for (const target of ["Back", "menu", "new-competition", "competition-submit"]) await tap(target);
+  expect(screen.getByRole("heading", { name: "Rock week" })).toBeOnTheScreen();
+  expect(status()).toHaveTextContent(/^Mining/);
+  for (const target of ["Back", "menu", "new-competition"]) await tap(target);
+  expect(screen.getByTestId("competition-name-input")).toHaveDisplayValue("");
 });
 
 test.each([

@@ -3,13 +3,21 @@ import { DAY_MS } from "@rivalry/core/time";
 import { inventNames } from "@rivalry/testing/histories";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
-import { File } from "expo-file-system";
 import { act } from "expo-router/testing-library";
-import { Platform, Share } from "react-native";
+import { Platform } from "react-native";
 
 import { launch, screen, tap, world } from "../support/app";
 import { phone } from "../support/phone";
-import { CLAN, chooseMetric, choosePeriod, clanOf, fisher, standings } from "../support/standings";
+import {
+  CLAN,
+  chooseMetric,
+  choosePeriod,
+  clanOf,
+  fisher,
+  sharedCsv,
+  sharedText,
+  standings,
+} from "../support/standings";
 
 const steady = () =>
   fisher("Steady", ...Array.from({ length: 61 }, (_, day) => [60 - day, 1e6 + 10_000 * day]));
@@ -19,14 +27,6 @@ const week = () => [
   fisher("007", [60, 5_000, 0]),
   fisher("Unwatched", [26, 1_000_000], [0, 3_600_000]),
 ];
-
-async function sharedText() {
-  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-  await tap("share-button");
-  await tap("share-text");
-  await tap("Close");
-  return share.mock.calls.at(-1)[0].message;
-}
 
 async function pickDay(testID, date) {
   const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => undefined);
@@ -134,10 +134,8 @@ describe("sharing", () => {
       "2. Steady        +70,000 🥈",
     ]);
 
-    await tap("share-button");
-    await tap("share-csv");
+    const lines = await sharedCsv();
     expect(phone.sharedUris).toEqual([expect.stringMatching(/bog-lanterns-standings\.csv$/)]);
-    const lines = (await new File(phone.sharedUris[0]).text()).split("\r\n");
     expect(lines.map((line) => line.split(",").slice(0, 3).join())).toEqual([
       "Place,Name,XP gained",
       "1,Burst,400000",

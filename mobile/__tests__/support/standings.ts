@@ -1,8 +1,11 @@
 import { DAY_MS } from "@rivalry/core/time";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
+import { File } from "expo-file-system";
+import { Share } from "react-native";
 
 import { screen, tap } from "./app";
+import { phone } from "./phone";
 
 export const CLAN = `/clan/${idOf("clan", "Bog Lanterns")}`;
 
@@ -34,4 +37,17 @@ export async function chooseMetric(key) {
 export async function choosePeriod(period) {
   await tap("period-picker");
   await tap(`period-${period}`);
+}
+
+export async function sharedText() {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
+  await tap("share-button");
+  await tap("share-text");
+  await tap("Close");
+  return share.mock.calls.at(-1)[0].message;
+}
+
+export async function sharedCsv() {
+  for (const target of ["share-button", "share-csv", "Close"]) await tap(target);
+  return (await new File(phone.sharedUris.at(-1)).text()).split("\r\n");
 }

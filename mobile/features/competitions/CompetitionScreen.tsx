@@ -14,6 +14,7 @@ import { useTracker } from "@/data/store";
 import { openPlayer } from "@/features/players";
 import { SyncButton, useSync } from "@/features/sync";
 import { t } from "@/locales";
+import { short } from "@/locales/format";
 
 import { ClosingChoice } from "./components/ClosingChoice";
 import { CompetitionHero } from "./components/CompetitionHero";
@@ -31,7 +32,7 @@ export function CompetitionScreen({ id }: { id: string }): ReactNode {
 
 function CompetitionDetail({ competition }: { competition: Competition }): ReactNode {
   const standings = useStandings(competition);
-  const entries = useEntries(competition, standings);
+  const entries = useEntries(competition, standings, short);
   const { phase, players } = standings;
   const isLive = phase !== "finished" && phase !== "overdue";
   const sync = useSync(players.map(({ id }) => id));
@@ -42,7 +43,7 @@ function CompetitionDetail({ competition }: { competition: Competition }): React
       title={competition.name}
       actions={
         <>
-          <ShareStandings {...parts} entries={entries} />
+          <ShareStandings {...parts} />
           {isLive && <SyncButton sync={sync} />}
           <CompetitionMenu competition={competition} isRunning={phase === "running"} />
         </>

@@ -5,7 +5,7 @@ import { OVERALL_METRIC, type Metric } from "@rivalry/core/game";
 import { HOUR_MS } from "@rivalry/core/time";
 import { format } from "date-fns/format";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
@@ -18,6 +18,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { useNow } from "@/components/ui/useNow";
 import { createCompetition } from "@/data/competitions";
+import { currentDatabase, perDatabase } from "@/data/database";
 import { useTracker } from "@/data/store";
 import { ignoreSaveError } from "@/data/transact";
 import { AGE_REFRESH_MS } from "@/features/sync";
@@ -32,16 +33,28 @@ type Fields = { metrics: Metric[]; name: string; days: string; time: string };
 
 const DEFAULTS: Fields = { metrics: [OVERALL_METRIC], name: "", days: "7", time: "" };
 
+/** By clan. What was typed is still there when the user comes back to the form. */
+const draftsOf = perDatabase(() => new Map<string, Fields>());
+
 export function NewCompetitionScreen({ clanId = "" }: { clanId?: string }): ReactNode {
   const clan = useTracker((state) => state.clans.get(clanId));
   return clan ? <CompetitionForm clan={clan} /> : <MissingScreen message={t("missing.clan")} />;
 }
 
 function CompetitionForm({ clan }: { clan: Clan }): ReactNode {
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: DEFAULTS,
+  const [drafts] = useState(() => draftsOf(currentDatabase()));
+  const { control, formState, handleSubmit, setError, subscribe } = useForm({
+    defaultValues: drafts.get(clan.id) ?? DEFAULTS,
     resolver: zodResolver(competitionFormSchema),
   });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void drafts.set(clan.id, values),
+      }),
+    [subscribe, drafts, clan.id],
+  );
   const metrics = useController({ control, name: "metrics" }).field;
   const name = useController({ control, name: "name" }).field;
   const days = useController({ control, name: "days" }).field;
@@ -54,6 +67,7 @@ function CompetitionForm({ clan }: { clan: Clan }): ReactNode {
   const submit = handleSubmit(async (fields) => {
     const message = await start(clan, fields);
     if (message) setError("root", { message });
+    else drafts.delete(clan.id);
   });
   return (
     <Screen title={t("competitions.new")}>

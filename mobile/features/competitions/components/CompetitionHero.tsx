@@ -12,7 +12,7 @@ import { t } from "@/locales";
 import { dayAndTime, short, signed } from "@/locales/format";
 
 import type { Standings } from "../hooks/useStandings";
-import { kindOf, metricsText, spanText } from "../utils/competitionText";
+import { kindOf, metricsText, spanText, winningGainText } from "../utils/competitionText";
 
 type Props = { competition: Competition; standings: Standings };
 
@@ -33,6 +33,11 @@ export function CompetitionHero({ competition, standings }: Props): ReactNode {
         <Txt kind={isNarrow ? "heading" : "title"} tone="gold" align="center">
           {status}
         </Txt>
+        {result?.scores[0] && (
+          <Txt kind="strong" align="center">
+            {winningGainText(competition, result.scores[0])}
+          </Txt>
+        )}
         <Txt kind="small" align="center">
           {spanText(competition)}
         </Txt>

@@ -50,7 +50,7 @@ function Line({
   const line = t("competitions.line", { name, summary });
   return (
     <Touchable
-      testID="competition-line"
+      testID="competition-status"
       label={moreCount > 0 ? `${line}, ${t("common.andMore", { count: moreCount })}` : line}
       onPress={() =>
         router.navigate(moreCount > 0 ? `/competitions?clan=${clanId}` : `/competition/${id}`)

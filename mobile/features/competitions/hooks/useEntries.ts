@@ -6,7 +6,7 @@ import { amountText } from "@/components/game/labels";
 import type { StandingEntry } from "@/components/game/standings/entry";
 import { useTracker } from "@/data/store";
 import { useStaleness } from "@/features/sync";
-import { short, signed } from "@/locales/format";
+import { signed } from "@/locales/format";
 
 import { closeCallText, countedText, kindOf } from "../utils/competitionText";
 import type { Standings } from "./useStandings";
@@ -15,6 +15,7 @@ import type { Standings } from "./useStandings";
 export function useEntries(
   competition: Competition,
   { scores, players, phase }: Standings,
+  show: (value: number) => string,
 ): StandingEntry[] {
   const meId = useTracker((state) => state.settings.meId);
   const stalenessOf = useStaleness();
@@ -28,9 +29,9 @@ export function useEntries(
       name,
       place: index + 1,
       medal: medalFor(index + 1, gain),
-      figure: signed(gain ?? 0, short),
+      figure: signed(gain ?? 0, show),
       spokenFigure: `+${amountText(kindOf(competition), gain ?? 0)}`,
-      note: mark ?? staleness?.text ?? closeCallText(score, [all[index - 1], all[index + 1]]),
+      note: mark ?? staleness?.text ?? closeCallText(score, [all[index - 1], all[index + 1]], show),
       noteTone: staleness?.tone,
       isMe: playerId !== null && playerId === meId,
     };

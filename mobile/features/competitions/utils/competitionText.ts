@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 
 import { amountText } from "@/components/game/labels";
 import { t } from "@/locales";
-import { dayAndTime, short, signed } from "@/locales/format";
+import { dayAndTime, signed } from "@/locales/format";
 
 export function kindOf({ metrics }: Competition): MetricKind {
   return metrics[0]?.kind ?? "skill";
@@ -48,12 +48,13 @@ export function countedText({ countedFrom, countedTo }: Score): string | undefin
   return countedTo ? t("competitions.countedTo", { when: dayAndTime(countedTo) }) : undefined;
 }
 
-/** Where a neighbour's short figure looks the same, what really parts the two. */
+/** Where a neighbour's figure looks the same, what really parts the two. */
 export function closeCallText(
   { gain }: Score,
   neighbours: readonly (Score | undefined)[],
+  show: (value: number) => string,
 ): string | undefined {
-  const alike = neighbours.filter((other) => short(other?.gain) === short(gain));
+  const alike = neighbours.filter((other) => other && show(other.gain ?? 0) === show(gain ?? 0));
   if (alike.length === 0) return undefined;
   return alike.every((other) => other?.gain === gain) ? t("competitions.tied") : signed(gain ?? 0);
 }
@@ -70,10 +71,12 @@ export function describeCompetitionResult(
   }
   return {
     title: t("competitions.wonBy", { winner: winner.name, name }),
-    detail: t("competitions.wonWith", {
-      amount: amountText(kindOf(competition), winner.gain ?? 0),
-    }),
+    detail: winningGainText(competition, winner),
   };
+}
+
+export function winningGainText(competition: Competition, { gain }: Score): string {
+  return t("competitions.wonWith", { amount: amountText(kindOf(competition), gain ?? 0) });
 }
 
 function timeLeft(ms: number): string {

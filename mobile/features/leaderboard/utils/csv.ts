@@ -36,6 +36,6 @@ export function progressCsv(rows: readonly PlayerProgress[]): string {
 }
 
 /** In local time, and in the one form that spreadsheets of every language read as a date. */
-function timeCell(moment: number | null | undefined): Cell {
+export function timeCell(moment: number | null | undefined): Cell {
   return moment ? format(moment, "yyyy-MM-dd HH:mm") : null;
 }

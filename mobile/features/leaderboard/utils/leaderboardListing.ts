@@ -1,15 +1,16 @@
-import { fillsRange } from "@rivalry/core/history";
+import { fillsRange, type TimeWindow } from "@rivalry/core/history";
 import {
   buildLeaderboard,
   olderPeriod,
   rangeOf,
   valueOf,
+  type GainRange,
   type Leaderboard,
   type LeaderboardRow,
 } from "@rivalry/core/leaderboard";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
-import { coveredText, datesText, sinceText } from "@/components/game/periodText";
+import { datesText, sinceText } from "@/components/game/periodText";
 import { t } from "@/locales";
 import { dayAndTime, exact, short } from "@/locales/format";
 
@@ -45,13 +46,17 @@ export function leaderboardListing(leaderboard: Leaderboard, viewer: Viewer): Li
   }
   return {
     ...listing,
-    periodText:
-      rangeOf(period) && !isFullRange(leaderboard)
-        ? formatDistanceStrict(dates.from, dates.to, { roundingMethod: "floor" })
-        : undefined,
+    periodText: periodText(period, dates),
     total: totalText(leaderboard),
     caption: joined(datesText(dates), countedText(leaderboard)),
   };
+}
+
+function periodText(period: GainRange | TimeWindow, dates: TimeWindow): string | undefined {
+  if (typeof period === "object")
+    return period.to === Infinity ? sinceText(period.from) : undefined;
+  if (fillsRange(dates, period)) return undefined;
+  return formatDistanceStrict(dates.from, dates.to, { roundingMethod: "floor" });
 }
 
 function foldOf({ period, measure }: Leaderboard, { player, value }: LeaderboardRow): Fold | null {
@@ -64,10 +69,11 @@ function postOf(leaderboard: Leaderboard, viewer: Viewer): Omit<Post, "title"> {
   const { rows, period, dates } = leaderboard;
   const since = olderPeriod(leaderboard);
   const older = since && totalText(buildLeaderboard({ ...leaderboard, period: since }));
-  const range = dates && isFullRange(leaderboard) && coveredText(dates, rangeOf(period));
+  const range = rangeOf(period);
+  const rangeName = range && dates && fillsRange(dates, range) && t(`period.${range}`);
   const when = dates ? datesText(dates) : dayAndTime(viewer.typical?.lastSyncedAt ?? viewer.now);
   return {
-    subtitle: joined(titleOf(leaderboard), range, when),
+    subtitle: joined(titleOf(leaderboard), rangeName, when),
     summary: [
       joined(totalText(leaderboard), countedText(leaderboard)),
       since ? `${sinceText(since.from)}: ${older}` : "",
@@ -75,11 +81,6 @@ function postOf(leaderboard: Leaderboard, viewer: Viewer): Omit<Post, "title"> {
     entries: rows.filter((row) => row.value).map(rowEntries(leaderboard, viewer, exact)),
     csv: () => leaderboardCsv(leaderboard),
   };
-}
-
-function isFullRange({ period, dates }: Leaderboard): boolean {
-  const range = rangeOf(period);
-  return range !== null && dates !== null && fillsRange(dates, range);
 }
 
 /** Combat levels and distances to max add up to nothing that a player would use. */

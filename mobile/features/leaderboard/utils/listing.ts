@@ -36,7 +36,7 @@ export type Listing = {
   rows: readonly ListedRow[];
   /** The player whose reading is as old as most. The list gives its age once. */
   typical: TrackedPlayer | undefined;
-  /** "3 days", for gains that fall short of the chosen range and so may not go by its name. */
+  /** In place of the period's name: "Since 25 Dec", or "3 days" for gains that fall short of a range. */
   periodText?: string;
   total?: string;
   caption?: string;
