@@ -4,8 +4,8 @@ import {
   type Competition,
   type CompetitionTerms,
 } from "@rivalry/core/competition";
-import { figuresOf } from "@rivalry/core/game";
-import { buildSeries, type History } from "@rivalry/core/history";
+import { figuresOf, type Metric } from "@rivalry/core/game";
+import { buildHistory, type History, type MetricValue } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
 
 import type { Reading } from "./histories.ts";
@@ -62,7 +62,7 @@ export function withCompetitions(
       .map(({ name, history }) => ({
         playerId: idOf(name),
         name,
-        ...scoreOf(competition, historyOf(history), { from: startAt, to: terms.endAt }),
+        ...scoreOf(competition, historyOf(history, now), { from: startAt, to: terms.endAt }),
       }))
       .sort((one, other) => (other.gain ?? 0) - (one.gain ?? 0));
     return withResult(competition, scores, terms.endAt);
@@ -77,7 +77,7 @@ function withSyncsAt(moments: readonly number[], readings: readonly Reading[]): 
   });
 }
 
-function historyOf(readings: readonly Reading[]): History {
+function historyOf(readings: readonly Reading[], now: number): History {
   const snapshots = readings.map(({ takenAt, confirmedAt = takenAt, source = "auto" }) => ({
     id: String(takenAt),
     takenAt,
@@ -85,15 +85,9 @@ function historyOf(readings: readonly Reading[]): History {
     source,
     isBaseline: false,
   }));
-  return {
-    snapshots,
-    series(metric) {
-      const values = readings.map(({ stats }) => figuresOf(stats, metric).value);
-      return buildSeries(
-        metric.kind,
-        snapshots,
-        values.map((value) => (value === null ? null : { value, level: 0 })),
-      );
-    },
-  };
+  const valuesOf = (metric: Metric): (MetricValue | null)[] =>
+    readings
+      .map(({ stats }) => figuresOf(stats, metric).value)
+      .map((value) => (value === null ? null : { value, level: 0 }));
+  return buildHistory(snapshots, valuesOf, now);
 }

@@ -106,6 +106,7 @@ test("90 minutes are never called 7 days, and the older reading is offered", asy
   await tap("Since 25 Dec");
   expect(standings()).toEqual(["1st, gold medal, Away, XP gained +900,500"]);
   expect(screen.getByText("25 Dec – 6 Jan")).toBeOnTheScreen();
+  expect(screen.getByTestId("period-picker")).toHaveTextContent("Since 25 Dec");
 });
 
 test("two dates rank the gains between them, and must be in order", async () => {

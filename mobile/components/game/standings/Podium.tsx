@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   vacant: { borderColor: palette.raised, borderStyle: "dashed" },
-  moved: { position: "absolute", top: 6, right: gap.sm },
+  moved: { position: "absolute", top: gap.xs, right: 6 },
   words: { flex: 1, alignSelf: "stretch", justifyContent: "center", paddingHorizontal: 2 },
 });

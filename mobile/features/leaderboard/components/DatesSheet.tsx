@@ -1,4 +1,5 @@
-import { rangeWindow, type TimeWindow } from "@rivalry/core/history";
+import type { TimeWindow } from "@rivalry/core/history";
+import { DAY_MS } from "@rivalry/core/time";
 import { endOfDay } from "date-fns/endOfDay";
 import { startOfDay } from "date-fns/startOfDay";
 import { useState, type ReactNode } from "react";
@@ -20,7 +21,7 @@ type Props = {
 /** Asks for a first and a last day, which both count in full. */
 export function DatesSheet({ chosen, onChoose, onClose }: Props): ReactNode {
   const [now] = useState(Date.now);
-  const { from, to } = chosen ?? rangeWindow("7d", now);
+  const { from, to } = chosen ?? { from: now - 6 * DAY_MS, to: now };
   const [days, setDays] = useState({ from, to: Math.min(to, now) });
   const [wasSubmitted, setSubmitted] = useState(false);
   const window = { from: startOfDay(days.from).getTime(), to: endOfDay(days.to).getTime() };
