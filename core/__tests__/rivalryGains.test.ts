@@ -159,7 +159,7 @@ test("a trend says how the gap moved, and in whose favour", () => {
   const trend = (mine, theirs) => {
     const week = ([before, now]) => [cooking(7, before), cooking(0, now)];
     const { totals, gains } = contest(week(mine), week(theirs));
-    return gapTrend(rowOf(totals, "cooking"), rowOf(gains, "cooking"));
+    return gapTrend(rowOf(totals, "cooking"), gains);
   };
   const idle = [13_034_431, 13_034_431];
   expect(trend([12_834_431, 13_034_431], [13_500_000, 13_500_000])).toEqual({
@@ -176,7 +176,19 @@ test("a trend says how the gap moved, and in whose favour", () => {
     favours: "rival",
   });
   expect(trend(idle, [100, 200])).toMatchObject({ movement: "closed", favours: "rival" });
-  expect(trend(idle, idle)).toBeNull();
+  expect(trend(idle, idle)).toBe("steady");
+});
+
+test("gains that stop before my newest reading do not say that a lead was lost", () => {
+  const { totals, gains } = contest(
+    [cooking(7, 100, 5), cooking(0, 230)],
+    [cooking(7, 200), cooking(5, 250)],
+  );
+  expect(gapTrend(rowOf(totals, "cooking"), gains)).toEqual({
+    movement: "outgained",
+    favours: "rival",
+    amount: 50,
+  });
 });
 
 test("the score over time has one point for each sync that read both players", () => {
@@ -197,5 +209,5 @@ test("a boss whose first count came this week has no trend, since that count is 
     [read(7, {}), read(3, { kills: { Obor: 40 } }, 0)],
   );
   expect(rowOf(gains, "Obor")).toMatchObject({ gap: 3, isApproximate: true });
-  expect(gapTrend(rowOf(totals, "Obor"), rowOf(gains, "Obor"))).toBeNull();
+  expect(gapTrend(rowOf(totals, "Obor"), gains)).toBe("unknown");
 });

@@ -1,6 +1,7 @@
 import {
   OVERALL_METRIC,
   figuresOf,
+  isSameMetric,
   metricsOf,
   type BossMetric,
   type Figures,
@@ -63,6 +64,14 @@ export function compareBy(
     skillTally: tally(skills),
     bossTally: tally(bosses),
   };
+}
+
+export function rowOf(
+  { overall, skills, bosses }: Comparison,
+  metric: Metric,
+): ComparedRow | undefined {
+  if (isSameMetric(metric, overall)) return overall;
+  return (metric.kind === "skill" ? skills : bosses).find((row) => row.key === metric.key);
 }
 
 function outcomeOf(gap: number): Outcome {

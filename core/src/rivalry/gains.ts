@@ -19,6 +19,8 @@ export type PairHistory = Record<Side, History>;
 export type GainComparison = Comparison & {
   /** The dates that the gains really run between. */
   covered: TimeWindow;
+  /** They run up to both players' newest readings, and so up to the totals. */
+  isCurrent: boolean;
 };
 
 /** The window for two players' gains: the period, or the part of it in which both were read. */
@@ -48,7 +50,8 @@ export function compareGains(
       isApproximate: !mine.isWhole || !theirs.isWhole,
     };
   });
-  return { ...comparison, covered };
+  const isCurrent = endsAtNewest(history.me, myDates) && endsAtNewest(history.rival, rivalDates);
+  return { ...comparison, covered, isCurrent };
 }
 
 /** Where a gap in the readings cuts a period short: the older reading to offer as "Since". */
@@ -60,6 +63,10 @@ export function olderSharedStart(history: PairHistory, period: TimeWindow): numb
 /** When a player was read, whatever the hiscores hid. */
 export function readingsOf({ snapshots }: History): Series {
   return snapshots.map((snapshot) => ({ ...snapshot, value: 0, level: 0 }));
+}
+
+function endsAtNewest({ snapshots }: History, { to }: TimeWindow): boolean {
+  return to >= (snapshots.at(-1)?.takenAt ?? to);
 }
 
 /** A gain is whole if the row was shown on all of `dates`. A boss that never was has not been killed. */

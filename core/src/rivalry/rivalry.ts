@@ -24,7 +24,7 @@ export const rivalrySchema = z.object({
   remoteId: z.string().nullable(),
   /** Skills, as the feed last judged them. */
   leaders: leadersSchema,
-  /** Skills and bosses, as the user last saw them. Null until the rivalry is first opened. */
+  /** Skills and bosses, as the user last saw them. Null at first, and after a history is replaced. */
   seenLeaders: z.object({ skills: leadersSchema, bosses: leadersSchema }).nullable(),
   /** When the older of the two readings that the user last saw was taken. */
   seenAt: z.int().optional(),

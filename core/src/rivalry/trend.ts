@@ -1,19 +1,26 @@
-import { leaderOf, type ComparedRow } from "./compare.ts";
+import { leaderOf, rowOf, type ComparedRow } from "./compare.ts";
+import type { GainComparison } from "./gains.ts";
 import type { Side } from "./rivalry.ts";
 
 export type GapTrend = {
-  movement: "closed" | "widened" | "flipped";
+  /** "outgained" is all that is known where the gains stop short of the totals. */
+  movement: "closed" | "widened" | "flipped" | "outgained";
   favours: Side;
   /** How far the gap moved. */
   amount: number;
 };
 
-/** Which way a row's gains have moved its gap. Null where they have not, or it is not known. */
-export function gapTrend(total: ComparedRow, gained: ComparedRow): GapTrend | null {
+/** Which way the gains have moved the gap in a row of totals. */
+export function gapTrend(
+  total: ComparedRow,
+  gains: GainComparison | null,
+): GapTrend | "steady" | "unknown" {
+  const gained = gains && rowOf(gains, total);
+  if (!gained || total.isApproximate || gained.isApproximate) return "unknown";
   const favours = leaderOf(gained.gap);
-  if (!favours || total.isApproximate || gained.isApproximate) return null;
+  if (!favours) return "steady";
   return {
-    movement: movementOf(total.gap - gained.gap, total.gap),
+    movement: gains.isCurrent ? movementOf(total.gap - gained.gap, total.gap) : "outgained",
     favours,
     amount: Math.abs(gained.gap),
   };

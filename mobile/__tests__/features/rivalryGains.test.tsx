@@ -147,3 +147,10 @@ test("90 minutes are not called 7 days, and the older reading is offered", async
   expect(screen.getByTestId("period-7d")).not.toBeChecked();
   expect(await sharedText()).toMatch(/Gains, 25 Dec – 6 Jan$/);
 });
+
+test("a week that ends where the rival's readings do is given both its dates", async () => {
+  const heron = daily("Tin Heron", () => fishing(500_000), 4 * DAY_MS);
+  world.isOffline = true;
+  await launch("/rivalries", rivals([steadyOtter(), heron]));
+  expect(screen.getByText("Gains 1–0 (30 Dec – 2 Jan)")).toBeOnTheScreen();
+});

@@ -53,7 +53,6 @@ export const RECORD_KINDS: { [Kind in keyof LinkedRecords]: RecordKind<LinkedRec
     playerIds: ({ meId, rivalId }) => [meId, rivalId],
     onRemove: () => null,
     onMerge: mergeRivalry,
-    onSnapshotsDeleted: (rivalry) => ({ ...rivalry, seenLeaders: null }),
   },
 
   clans: {

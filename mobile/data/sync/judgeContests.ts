@@ -38,5 +38,6 @@ export function resetLeads(draft: Draft, playerId: string): void {
     if (rivalry.meId !== playerId && rivalry.rivalId !== playerId) continue;
     const [me, rival] = [draft.players.get(rivalry.meId), draft.players.get(rivalry.rivalId)];
     rivalry.leaders = judgeLeads({}, me?.stats ?? null, rival?.stats ?? null).leaders;
+    rivalry.seenLeaders = null;
   }
 }

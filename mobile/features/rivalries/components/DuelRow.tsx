@@ -1,5 +1,11 @@
 import { metricName, slugOf, type Metric } from "@rivalry/core/game";
-import { isUntouched, leaderOf, type ComparedRow, type Side } from "@rivalry/core/rivalry";
+import {
+  gapTrend,
+  isUntouched,
+  leaderOf,
+  type ComparedRow,
+  type Side,
+} from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +18,7 @@ import { favourTone, sideTone } from "@/features/scores";
 import { t } from "@/locales";
 import { exact, short } from "@/locales/format";
 
-import { hasFlipped, trendOf, type Contest } from "../utils/contest";
+import { hasFlipped, type Contest } from "../utils/contest";
 import { describeRow, marked, subjectOf, trendText, valueText } from "../utils/rowText";
 import { Gap } from "./Gap";
 import { SIDE_ALIGN } from "./ScoreLine";
@@ -98,14 +104,10 @@ function noteOf(
     const text = t("rivalry.lastLook.tookLead", { name: subjectOf(duel, leader) });
     return { favours: leader, text, spoken: text };
   }
-  const trend = trendOf(contest, row);
-  return (
-    trend && {
-      favours: trend.favours,
-      text: trendText(duel, trend, short),
-      spoken: trendText(duel, trend),
-    }
-  );
+  const trend = gapTrend(row, contest.basis === "totals" ? contest.gains : null);
+  if (trend === "steady" || trend === "unknown") return null;
+  const [text, spoken] = [trendText(duel, trend, short), trendText(duel, trend)];
+  return { favours: trend.favours, text, spoken };
 }
 
 const styles = StyleSheet.create({

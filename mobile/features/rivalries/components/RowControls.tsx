@@ -8,7 +8,7 @@ import { Segments } from "@/components/ui/Segments";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette } from "@/constants/theme";
-import { weekText } from "@/features/scores";
+import { gainsWeekText } from "@/features/scores";
 import { t } from "@/locales";
 
 import type { Contest } from "../utils/contest";
@@ -72,7 +72,7 @@ export function RowControls({ contest, choice, onChange }: Props): ReactNode {
       </Row>
       {basis === "totals" && gains && (
         <Txt kind="tiny" tone="quiet" align="center" style={styles.dates}>
-          {t("rivalry.trend.covered", { when: weekText(gains.covered) })}
+          {t("rivalry.trend.covered", { when: gainsWeekText(gains) })}
         </Txt>
       )}
     </Column>

@@ -1,4 +1,5 @@
 import { metricName, type Metric } from "@rivalry/core/game";
+import { rowOf } from "@rivalry/core/rivalry";
 import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
 
@@ -8,7 +9,7 @@ import { Txt } from "@/components/ui/Txt";
 import { DuelChart } from "@/features/progress";
 import { t } from "@/locales";
 
-import { rowOf, type Contest } from "../utils/contest";
+import type { Contest } from "../utils/contest";
 import { overtakeText } from "../utils/rowText";
 import { SideBySide } from "./SideBySide";
 

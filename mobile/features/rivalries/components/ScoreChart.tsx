@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { LineChart, type Line } from "@/components/game/chart/LineChart";
+import { amountText } from "@/components/game/labels";
 import { PeriodPicker } from "@/components/game/PeriodPicker";
 import { datesText } from "@/components/game/periodText";
 import { ErrorCard } from "@/components/states/StateCard";
@@ -15,7 +16,7 @@ import { gap } from "@/constants/theme";
 import { useRangeWindow } from "@/data/history/useHistory";
 import { sideTone, useGains, type Duel } from "@/features/scores";
 import { t } from "@/locales";
-import { NO_VALUE, signed } from "@/locales/format";
+import { NO_VALUE } from "@/locales/format";
 
 const MEASURES = ["xpGap", "skillsLed"] as const;
 type Measure = (typeof MEASURES)[number];
@@ -76,16 +77,14 @@ function linesOf(duel: Duel, { xpGap, skillsLed }: ScoreOverTime, measure: Measu
 
   const read: Line["read"] = (moment) => {
     const held = heldAt(xpGap, moment);
-    return { value: held ? t("game.xp", { amount: signed(held.y) }) : NO_VALUE };
+    if (!held) return { value: NO_VALUE };
+    const amount = amountText("skill", Math.abs(held.y));
+    const outcome = held.y > 0 ? "winning" : "losing";
+    return {
+      value: held.y ? t(`rivalry.spoken.totals.${outcome}`, { amount }) : t("rivalry.spoken.tied"),
+    };
   };
-  return [
-    {
-      name: t("rivalry.history.lead", { name: duel.me.name }),
-      tone: sideTone(duel, "me"),
-      path: xpGap,
-      read,
-    },
-  ];
+  return [{ name: duel.me.name, tone: sideTone(duel, "me"), path: xpGap, read }];
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,7 @@ export function ScoreLine({ duel, tally, kind, renderSide }: Props): ReactNode {
       <Row>
         {renderSide("me")}
         <Txt kind={kind} tight aria-hidden>
-          {total > 0 ? `${winning} : ${losing}` : NO_VALUE}
+          {total > 0 ? `${winning}–${losing}` : NO_VALUE}
         </Txt>
         {renderSide("rival")}
       </Row>

@@ -42,7 +42,7 @@ export function ScorePicture({ contest }: { contest: Contest }): ReactNode {
         {contestTitle(contest).toUpperCase()}
       </PictureText>
       <PictureText x={WIDTH / 2} y={110} size={42} anchor="middle">
-        {`${winning} : ${losing}`}
+        {`${winning}–${losing}`}
       </PictureText>
       <Rect y={124} width={WIDTH} height={8} rx={4} fill={palette.hairline} />
       {SIDES.map((side) => (

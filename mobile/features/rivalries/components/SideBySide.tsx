@@ -11,7 +11,7 @@ import { favourTone } from "@/features/scores";
 import { t } from "@/locales";
 import { NO_VALUE, exact } from "@/locales/format";
 
-import { rowOf, type Contest } from "../utils/contest";
+import type { Contest } from "../utils/contest";
 import { trendText } from "../utils/rowText";
 import { SIDE_ALIGN, SideName } from "./ScoreLine";
 
@@ -56,23 +56,30 @@ export function SideBySide({ contest, row, children }: Props): ReactNode {
 /** How a row of totals has moved in the period, with its dates. */
 function Movement({ contest, row }: { contest: Contest; row: ComparedRow }): ReactNode {
   const { duel, gains } = contest;
-  const gained = gains && rowOf(gains, row);
-  const isKnown = gained && !gained.isApproximate && !row.isApproximate;
-  const trend = isKnown ? gapTrend(row, gained) : null;
+  const trend = gapTrend(row, gains);
+  if (!gains || trend === "unknown")
+    return (
+      <Txt kind="small" tone="quiet" align="center">
+        {t("rivalry.trend.notEnough")}
+      </Txt>
+    );
+
+  const isSteady = trend === "steady";
   return (
-    <Txt kind="small" tone={favourTone(duel, trend?.favours ?? null)} align="center">
-      {isKnown
-        ? t("rivalry.trend.when", {
-            trend: trend ? trendText(duel, trend) : t("rivalry.trend.steady"),
-            dates: datesText(gains.covered),
-          })
-        : t("rivalry.trend.notEnough")}
-    </Txt>
+    <Row wrap style={styles.movement}>
+      <Txt kind="small" tone={favourTone(duel, isSteady ? null : trend.favours)} align="center">
+        {isSteady ? t("rivalry.trend.steady") : trendText(duel, trend)}
+      </Txt>
+      <Txt kind="small" tone="quiet">
+        {datesText(gains.covered)}
+      </Txt>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   sides: { alignItems: "flex-start" },
+  movement: { justifyContent: "center", rowGap: 0 },
   verdict: {
     alignItems: "center",
     padding: gap.ms,

@@ -1,6 +1,7 @@
 import { flipsSince, type ComparedRow, type Rivalry } from "@rivalry/core/rivalry";
+import { focusManager } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useState, useSyncExternalStore } from "react";
 
 import { rememberView } from "@/data/rivalries";
 import { ignoreSaveError } from "@/data/transact";
@@ -10,19 +11,27 @@ import { olderReadingOf } from "../utils/contest";
 
 type LastLook = { seenAt: number | undefined; flipped: readonly ComparedRow[] };
 
-/** When the user last looked and what has flipped since. Both hold until the screen is closed. */
+/** When the user last looked and what has flipped since. Both hold until they leave the screen or the app. */
 export function useLastLook(rivalry: Rivalry, duel: Duel): LastLook {
-  const { totals, isMirrored } = duel;
+  const { me, rival, totals, isMirrored } = duel;
+  const isAppInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const readAt = olderReadingOf(duel);
-  const [last] = useState(() => ({
+  const begin = () => ({
+    isAppInFront,
+    me,
+    rival,
     seenAt: rivalry.seenAt ?? readAt,
     seenLeaders: rivalry.seenLeaders ?? flipsSince(null, totals, isMirrored).seenLeaders,
-  }));
+  });
+  const [last, setLast] = useState(begin);
+  // No lead was won where a player's stats were replaced, as after "I had the wrong person".
+  const wasReplaced = rivalry.seenLeaders === null && (last.me !== me || last.rival !== rival);
+  if (wasReplaced || last.isAppInFront !== isAppInFront) setLast(begin());
   const { flipped, seenLeaders } = flipsSince(last.seenLeaders, totals, isMirrored);
 
-  const isFocused = useIsFocused();
+  const isSeen = useIsFocused() && isAppInFront;
   useEffect(() => {
-    if (isFocused) rememberView(rivalry.id, { seenLeaders, seenAt: readAt }).catch(ignoreSaveError);
-  }, [isFocused, rivalry.id, seenLeaders, readAt]);
+    if (isSeen) rememberView(rivalry.id, { seenLeaders, seenAt: readAt }).catch(ignoreSaveError);
+  }, [isSeen, rivalry.id, seenLeaders, readAt]);
   return { seenAt: last.seenAt, flipped };
 }

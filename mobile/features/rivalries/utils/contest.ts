@@ -1,13 +1,6 @@
 import { isSameMetric, type Metric } from "@rivalry/core/game";
 import type { Range } from "@rivalry/core/history";
-import {
-  gapTrend,
-  type RivalryPeriod,
-  type ComparedRow,
-  type Comparison,
-  type GainComparison,
-  type GapTrend,
-} from "@rivalry/core/rivalry";
+import type { Comparison, GainComparison, RivalryPeriod } from "@rivalry/core/rivalry";
 
 import type { Basis, Duel } from "@/features/scores";
 
@@ -35,19 +28,6 @@ export function contestOf(
   if (period === "total")
     return { duel, basis: "totals", range: null, comparison: duel.totals, gains, flipped };
   return gains && { duel, basis: "gains", range: period, comparison: gains, gains, flipped: [] };
-}
-
-export function rowOf(
-  { overall, skills, bosses }: Comparison,
-  metric: Metric,
-): ComparedRow | undefined {
-  if (isSameMetric(metric, overall)) return overall;
-  return (metric.kind === "skill" ? skills : bosses).find((row) => row.key === metric.key);
-}
-
-export function trendOf({ basis, gains }: Contest, row: ComparedRow): GapTrend | null {
-  const gained = basis === "totals" && gains && rowOf(gains, row);
-  return gained ? gapTrend(row, gained) : null;
 }
 
 export function hasFlipped({ flipped }: Contest, row: Metric): boolean {

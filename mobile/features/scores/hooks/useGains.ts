@@ -8,7 +8,7 @@ import {
 import { useHistories, useRangeWindow } from "@/data/history/useHistory";
 import { t } from "@/locales";
 
-import { scoreText, weekText } from "../utils/scoreText";
+import { gainsWeekText, scoreText } from "../utils/scoreText";
 import type { Duel } from "./useDuel";
 
 export type Gains = {
@@ -40,7 +40,7 @@ export function useWeekScore(duel: Duel): { text: string; lead: number } | null 
   const { winning, losing } = gains.skillTally;
   const text = t("score.week", {
     score: scoreText(gains.skillTally),
-    when: weekText(gains.covered),
+    when: gainsWeekText(gains),
   });
   return winning + losing > 0 ? { text, lead: winning - losing } : null;
 }

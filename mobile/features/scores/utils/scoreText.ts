@@ -1,6 +1,7 @@
 import { fillsRange, type TimeWindow } from "@rivalry/core/history";
-import { leaderOf, type Tally } from "@rivalry/core/rivalry";
+import { leaderOf, type GainComparison, type Tally } from "@rivalry/core/rivalry";
 
+import { datesText } from "@/components/game/periodText";
 import { t } from "@/locales";
 import { day } from "@/locales/format";
 
@@ -23,7 +24,7 @@ export function summaryText(duel: Duel, { winning, losing, total }: Tally, basis
   const won = Math.max(winning, losing);
   return leader
     ? t(`score.${basis}.named`, { name: duel[leader].name, won, total })
-    : t(`score.${basis}.tied`, { won });
+    : t(`score.${basis}.tied`, { won, total });
 }
 
 /** "this week" where the gains fill one, or else "since 4 Jan". */
@@ -31,4 +32,9 @@ export function weekText(covered: TimeWindow): string {
   return fillsRange(covered, "7d")
     ? t("score.thisWeek")
     : t("score.since", { day: day(covered.from) });
+}
+
+/** The same for a rivalry's week, or both dates where one player's readings stop early. */
+export function gainsWeekText({ covered, isCurrent }: GainComparison): string {
+  return isCurrent ? weekText(covered) : t("score.dates", { dates: datesText(covered) });
 }
