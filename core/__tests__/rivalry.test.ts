@@ -168,3 +168,15 @@ test("what was seen from one side is no flip when seen from the other", () => {
     { key: "Zulrah", outcome: "losing" },
   ]);
 });
+
+test("a kill count that the hiscores drop and restore changes no lead", () => {
+  const look = (seen, mine) => {
+    const [me, rival] = [mine, { Zulrah: 12 }].map((kills) => buildStats({ kills }));
+    return flipsSince(seen, compareStats(me, rival), false);
+  };
+  const first = look(null, { Zulrah: 500 });
+  for (const dropped of [{ Zulrah: 0 }, {}]) {
+    const during = look(first.seenLeaders, dropped);
+    expect([during.flipped, look(during.seenLeaders, { Zulrah: 500 }).flipped]).toEqual([[], []]);
+  }
+});

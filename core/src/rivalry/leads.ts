@@ -47,7 +47,11 @@ function followLeads<Row extends ComparedRow>(
   for (const row of rows) {
     const leader = leaderOf(isMirrored ? -row.gap : row.gap);
     if (!leader || row.isApproximate) continue;
-    if ((ownValue(previous, row.key) ?? leader) !== leader) flipped.push(row);
+    if ((ownValue(previous, row.key) ?? leader) !== leader) {
+      // A former leader has some of it, so the hiscores have only dropped their count for a while.
+      if (!row.me.value || !row.rival.value) continue;
+      flipped.push(row);
+    }
     leaders[row.key] = leader;
   }
   return { leaders, flipped };
