@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { startTransition, useEffect, useState } from "react";
 
 /**
@@ -6,10 +7,11 @@ import { startTransition, useEffect, useState } from "react";
  */
 export function useGrowingLimit(first: number, step: number, total: number): number {
   const [limit, setLimit] = useState(first);
+  const isInFront = useIsFocused();
   useEffect(() => {
-    if (limit >= total) return;
+    if (limit >= total || !isInFront) return;
     const frame = requestAnimationFrame(() => startTransition(() => setLimit(limit + step)));
     return () => cancelAnimationFrame(frame);
-  }, [limit, step, total]);
+  }, [limit, step, total, isInFront]);
   return limit;
 }

@@ -1,22 +1,28 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- An import would load them during launch. */
 import { useEffect } from "react";
 
-const PAUSE_MS = 200;
-
 /** Each brings those that it uses, so the order spreads the work. */
-const FEATURES = [
-  () => require("@/features/races"),
+const MODULES = [
   () => require("@/features/progress"),
   () => require("@/features/rivalries"),
+  () => require("victory-native"),
+  () => require("@/features/feed"),
   () => require("@/features/leaderboard"),
   () => require("@/features/clans"),
-  () => require("@/features/feed"),
 ];
 
-/** Loads the other screens' code once Home is up, so that no first tap has to wait for it. */
+/** Safari has no idle callback. */
+const whenIdle: (work: () => void) => void = globalThis.requestIdleCallback ?? setTimeout;
+
+/** Loads the other screens' code while nothing else is to do, so that no first tap waits for it. */
 export function usePreloadedScreens(): void {
   useEffect(() => {
-    const timers = FEATURES.map((load, index) => setTimeout(load, (index + 2) * PAUSE_MS));
-    return () => timers.forEach(clearTimeout);
+    const waiting = [...MODULES];
+    const loadNext = (): void => {
+      waiting.shift()?.();
+      if (waiting.length > 0) whenIdle(loadNext);
+    };
+    whenIdle(loadNext);
+    return () => void waiting.splice(0);
   }, []);
 }
