@@ -48,9 +48,7 @@ export async function startCluster(): Promise<Cluster> {
 }
 
 /** A new, empty database on the server that the URL names. */
-export async function scratchDatabase(
-  serverUrl: string,
-): Promise<{
+export async function scratchDatabase(serverUrl: string): Promise<{
   url: string;
   execute: (statement: string) => Promise<void>;
   drop: () => Promise<void>;

@@ -1,4 +1,4 @@
-import { OVERALL, isKnownSkill, type KnownSkill, type SkillKey, Metric } from "@rivalry/core/game";
+import { OVERALL, isKnownSkill, type KnownSkill, type SkillKey } from "@rivalry/core/game";
 import type { LucideIcon } from "lucide-react-native";
 import Anvil from "lucide-react-native/icons/anvil";
 import Axe from "lucide-react-native/icons/axe";
@@ -24,7 +24,6 @@ import Skull from "lucide-react-native/icons/skull";
 import Sparkle from "lucide-react-native/icons/sparkle";
 import Sprout from "lucide-react-native/icons/sprout";
 import Sword from "lucide-react-native/icons/sword";
-import Swords from "lucide-react-native/icons/swords";
 import VenetianMask from "lucide-react-native/icons/venetian-mask";
 import WandSparkles from "lucide-react-native/icons/wand-sparkles";
 import type { ReactNode } from "react";
@@ -72,12 +71,4 @@ export function skillTint(key: SkillKey): string {
 export function SkillIcon({ skill, size = 18 }: { skill: SkillKey; size?: number }): ReactNode {
   const { Icon, tint } = lookOf(skill);
   return <Icon color={tint} size={size} />;
-}
-
-export function RowIcon({ row, size = 18 }: { row: Metric; size?: number }): ReactNode {
-  return row.kind === "skill" ? (
-    <SkillIcon skill={row.key} size={size} />
-  ) : (
-    <Swords color={palette.quiet} size={size} />
-  );
 }

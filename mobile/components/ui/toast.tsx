@@ -4,8 +4,6 @@ import FlashMessage, { showMessage, type MessageComponentProps } from "react-nat
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FADE_MS, corner, gap, palette } from "@/constants/theme";
-import { shareText } from "@/lib/shareText";
-import { t } from "@/locales";
 
 import { Txt } from "./Txt";
 import { useAnnouncement } from "./useAnnouncement";
@@ -16,14 +14,6 @@ const ABOVE_TABS_PT = 76;
 
 export function toast(message: string, description?: string): void {
   showMessage({ message, description, duration: description ? 1.5 * SHOWN_MS : SHOWN_MS });
-}
-
-/** Opens the share sheet, or says that the text was copied where there is none. */
-export function shareWithToast(text: string): void {
-  shareText(text).then(
-    (result) => result === "copied" && toast(t("common.copied")),
-    () => toast(t("common.shareFailed")),
-  );
 }
 
 export function ToastHost(): ReactNode {

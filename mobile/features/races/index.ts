@@ -1,4 +1,3 @@
 export { RaceList, RaceRow } from "./components/RaceList";
 export { NewRaceScreen } from "./NewRaceScreen";
 export { RaceScreen } from "./RaceScreen";
-export { raceHeadline } from "./utils/raceText";

@@ -1,4 +1,4 @@
-export { AGE_REFRESH_MS, LastSynced, lastSyncedText } from "./components/LastSynced";
+export { AGE_REFRESH_MS, LastSynced } from "./components/LastSynced";
 export { StaleNote } from "./components/StaleNote";
 export { SyncButton } from "./components/SyncButton";
 export { SyncStatus } from "./components/SyncStatus";
