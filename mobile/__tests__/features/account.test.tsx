@@ -178,6 +178,17 @@ describe("Delete all my data", () => {
     expect(await pike.call(`GET /challenges/${id}`)).toMatchObject({ acceptedPlayerName: null });
   });
 
+  test("does not claim that an account which another phone deleted is still there", async () => {
+    const { email } = await becomeRivals();
+    await server.request("DELETE /me", { token: await server.signIn(email) });
+    await confirmDeletion();
+    await enterCode(email);
+    expect(screen.getByText(/unless you have deleted it already/)).toBeOnTheScreen();
+    await tap("Delete anyway");
+    await expectEmptyPhone();
+    expect(screen.getByText(/unless it was deleted earlier/)).toBeOnTheScreen();
+  });
+
   describe("after signing in with another address", () => {
     async function reachWarning() {
       const rivals = await becomeRivals();
@@ -203,7 +214,7 @@ describe("Delete all my data", () => {
       await reachWarning();
       await tap("Delete anyway");
       await expectEmptyPhone();
-      expect(screen.getByText(/this phone used is still on the server/)).toBeOnTheScreen();
+      expect(screen.getByText(/this phone used stays on the server/)).toBeOnTheScreen();
     });
   });
 

@@ -211,6 +211,16 @@ describe("while another account is signed in", () => {
     expect(await results()).toHaveLength(1);
   });
 
+  test("the rival's own account finds the same race, with one result", async () => {
+    const { pike } = await becomeRivals();
+    await startRace();
+    await switchAccount(pike.email);
+    await restart(`/race/${race().id}`);
+    await play("Moss Otter", 10_000);
+    expect([...stored().races.values()]).toMatchObject([OTTER_WINS]);
+    expect(await results()).toHaveLength(1);
+  });
+
   test("a deleted race is not forgotten, and so does not come back", async () => {
     const { email } = await becomeRivals();
     await startRace();

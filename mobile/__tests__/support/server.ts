@@ -143,10 +143,12 @@ export async function switchAccount(email = undefined) {
 
 /** Someone on another phone, who talks to the server directly. */
 export async function friend(name) {
-  const token = await server.signIn(newAddress());
+  const email = newAddress();
+  const token = await server.signIn(email);
   const call = async (route, body = undefined) =>
     (await server.request(route, { token, body })).body;
   return {
+    email,
     call,
     challenge: () => call("POST /challenges", { playerName: name }),
     accept: (id) => call(`POST /challenges/${id}/accept`, { playerName: name }),

@@ -17,11 +17,19 @@ export async function createSharedRace(race: NewRace): Promise<string> {
   return shared.clientId ?? shared.id;
 }
 
+/** Its two parties know a race by different ids, and both may sign in on one phone. */
+function idOfCopy({ races }: Draft, shared: SharedRace): string {
+  const id = shared.clientId ?? shared.id;
+  if (races.has(id)) return id;
+  return [...races.values()].find(({ remoteId }) => remoteId === shared.id)?.id ?? id;
+}
+
 /** Makes or updates the phone's copy, which holds the server's figures alone. */
 export function storeSharedRace(draft: Draft, shared: SharedRace): void {
-  const id = shared.clientId ?? shared.id;
+  if (draft.sharing.deletedRaceIds.includes(shared.id)) return;
+  const id = idOfCopy(draft, shared);
   const copy = draft.races.get(id);
-  if (copy ? !isRaceOpen(copy) : draft.sharing.deletedRaceIds.includes(shared.id)) return;
+  if (copy && !isRaceOpen(copy)) return;
 
   const challenge = acceptedChallenges(draft).find((one) => one.id === shared.challengeId);
   const mineFirst = playersOf(draft, challenge)?.map((player) => player.id);
