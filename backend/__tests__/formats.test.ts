@@ -75,6 +75,7 @@ describe.each(DATABASES)("an earlier database on %s", (kind) => {
       { status: "expired", startAt: null, endAt: null },
       { status: "expired", endAt: startAt + 1 },
       { status: "expired" },
+      { status: "active", skillKey: "buy cheap gold" },
     ].map((fields, index) => {
       const state = JSON.stringify({
         ...{ skillKey: "mining", targetXp: 10_000, durationDays: 1, winnerName: null },

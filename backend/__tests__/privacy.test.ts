@@ -6,7 +6,7 @@ import { DAY_MS } from "@rivalry/core/time";
 import { startProvider } from "@rivalry/testing/oidc";
 import { describe, expect, it } from "vitest";
 
-import { sweepExpired } from "../src/services/sweep.ts";
+import { sweepExpired, sweepUnsharedEvents } from "../src/services/sweep.ts";
 import { TERMS, levelUp, outcomeOf, partnerUp } from "./support/client.ts";
 import {
   DATABASES,
@@ -92,6 +92,7 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     const sweptAfter = async (days) => {
       await advanceClock(days * DAY_MS);
       await sweepExpired(context);
+      await sweepUnsharedEvents(context);
       return dump();
     };
 
@@ -99,6 +100,15 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     const rows = await sweptAfter(1);
     expect(rows).toMatchObject({ challenges: [{ id: kept.id }], events: [{ playerName: OTTER }] });
     expect(JSON.stringify(rows)).not.toMatch(/tin heron/i);
+  });
+
+  it("clears the events of one whose only challenge went with its challenger", async () => {
+    const { partners, now, dump, context } = await startWorld(database);
+    const { otter, heron } = await partners();
+    await heron.ok("POST /events", { events: [levelUp(HERON, 70, now())] });
+    await otter.ok("DELETE /me");
+    await sweepUnsharedEvents(context);
+    expect(JSON.stringify(await dump())).not.toMatch(/tin heron/i);
   });
 
   it("holds no address, code or token in the database or the log", async () => {

@@ -6,7 +6,7 @@ import { describeCause } from "./errors.ts";
 import type { Context } from "./services/context.ts";
 import { shareHiscoresPause } from "./services/hiscoresPause.ts";
 import type { RaceSchedule } from "./services/races/schedule.ts";
-import { sweepExpired } from "./services/sweep.ts";
+import { sweepExpired, sweepUnsharedEvents } from "./services/sweep.ts";
 
 /** Starts the work that no request asks for. Gives a function that stops it. */
 export async function startJobs(
@@ -32,9 +32,10 @@ export async function startJobs(
   }
 
   await repeat(10 * MINUTE_MS, "Expired records were not cleared", () => sweepExpired(context));
-  await repeat(DAY_MS, "The database file was not rewritten", () =>
-    scrubDeleted(context, Infinity),
-  );
+  await repeat(DAY_MS, "Deleted and unshared records were not cleared", async () => {
+    await sweepUnsharedEvents(context);
+    await scrubDeleted(context, Infinity);
+  });
   await repeat(SECOND_MS, "The hiscores' pause was not shared", () => shareHiscoresPause(context));
   void repeat(SECOND_MS, "A race was not judged", () => schedule.judgeDue());
   return () => timers.forEach(clearInterval);

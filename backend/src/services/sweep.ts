@@ -1,22 +1,20 @@
 import { LISTED_AFTER_END_MS } from "@rivalry/core/api";
+import { sql, type RawBuilder } from "kysely";
 
-import { inTransaction, type Context } from "./context.ts";
+import type { ChallengeRow } from "../db/schema.ts";
+import type { Context } from "./context.ts";
 
 const EXPIRING = ["sessions", "codes", "nonces", "counters", "racers"] as const;
-/** Keeps each transaction short, however much has piled up. */
+/** These keep each statement short, however much has piled up. */
 const CHALLENGES_PER_BATCH = 100;
+const ACCOUNTS_PER_BATCH = 500;
 
-/** Deletes what has expired, and challenges that have left both parties' lists. */
-export async function sweepExpired(context: Context): Promise<void> {
-  const { db, now } = context;
+/** Deletes what has expired, and challenges that have left both parties' lists, with their races. */
+export async function sweepExpired({ db, now }: Context): Promise<void> {
   for (const table of EXPIRING) {
     await db.deleteFrom(table).where("expiresAt", "<=", now()).execute();
   }
-  while ((await inTransaction(context, deleteOldChallenges)) === CHALLENGES_PER_BATCH);
-}
 
-/** Their races go with them, and so do the events of a party who has no accepted challenge left. */
-async function deleteOldChallenges({ db, now }: Context): Promise<number> {
   const before = now() - LISTED_AFTER_END_MS;
   const old = db
     .selectFrom("challenges")
@@ -25,34 +23,36 @@ async function deleteOldChallenges({ db, now }: Context): Promise<number> {
       row("endedAt", "<=", before).or(row("acceptedAt", "is", null).and("expiresAt", "<=", before)),
     )
     .limit(CHALLENGES_PER_BATCH);
-  const deleted = await db
-    .deleteFrom("challenges")
-    .where("id", "in", old)
-    .returning(["challengerUserId", "acceptedByUserId"])
-    .execute();
-  if (deleted.length === 0) return 0;
+  const batch = db.deleteFrom("challenges").where("id", "in", old);
+  while ((await batch.executeTakeFirstOrThrow()).numDeletedRows > 0n);
+}
 
-  const withoutPartner = db
-    .selectFrom("accounts")
-    .select("id")
-    .where(
-      "id",
-      "in",
-      deleted.flatMap((row) => Object.values(row)),
-    )
-    .where(({ not, exists, selectFrom }) => {
-      const accepted = selectFrom("challenges")
-        .select("challenges.id")
-        .where("acceptedAt", "is not", null)
-        .where((row) =>
-          row("challengerUserId", "=", row.ref("accounts.id")).or(
-            "acceptedByUserId",
-            "=",
-            row.ref("accounts.id"),
-          ),
-        );
-      return not(exists(accepted));
-    });
-  await db.deleteFrom("events").where("userId", "in", withoutPartner).execute();
-  return deleted.length;
+/** Deletes the events of users with no accepted challenge left, however the last one went. */
+export async function sweepUnsharedEvents({ db }: Context): Promise<void> {
+  for (let after = ""; ; ) {
+    const accounts = await db
+      .selectFrom("accounts")
+      .select("id")
+      .where("id", ">", after)
+      .orderBy("id")
+      .limit(ACCOUNTS_PER_BATCH)
+      .execute();
+    const last = accounts.at(-1)?.id;
+    if (last === undefined) return;
+
+    const alone = db
+      .selectFrom("accounts")
+      .select("id")
+      .where("id", ">", after)
+      .where("id", "<=", last)
+      .where(isNoParty("challengerUserId"))
+      .where(isNoParty("acceptedByUserId"));
+    await db.deleteFrom("events").where("userId", "in", alone).execute();
+    after = last;
+  }
+}
+
+function isNoParty(party: keyof ChallengeRow): RawBuilder<boolean> {
+  return sql`not exists (select 1 from challenges
+    where ${sql.ref(party)} = accounts.id and "acceptedAt" is not null)`;
 }

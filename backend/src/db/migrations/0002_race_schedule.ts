@@ -1,4 +1,4 @@
-import { KNOWN_SKILLS, OVERALL } from "@rivalry/core/game";
+import { KNOWN_SKILLS, OVERALL, isKnownSkill } from "@rivalry/core/game";
 import { DAY_MS } from "@rivalry/core/time";
 import {
   sql,
@@ -11,6 +11,7 @@ const required = (column: Column): Column => column.notNull();
 
 /** As much of a race's stored state as this migration reads. */
 type OldState = {
+  skillKey: string;
   status: string;
   durationDays: number;
   startAt: number | null;
@@ -19,7 +20,7 @@ type OldState = {
 };
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  // A skill's name could be any text, which the partner's feed printed.
+  // A skill's name could be any text, which the partner's phone printed. So could a race's.
   const skills = sql.join([...KNOWN_SKILLS, OVERALL]);
   await sql`delete from events where "skillKey" not in (${skills})`.execute(db);
 
@@ -77,6 +78,10 @@ async function addRaceSchedule(db: Kysely<unknown>): Promise<void> {
   );
   for (const row of rows) {
     const old = JSON.parse(row.state) as OldState;
+    if (!isKnownSkill(old.skillKey)) {
+      await sql`delete from races where id = ${row.id}`.execute(db);
+      continue;
+    }
     const dueAt = old.status === "scheduled" || old.status === "active" ? 0 : null;
     const participants = old.participants.map((racer) => ({ ...racer, readAt: racer.finishedAt }));
     const state = JSON.stringify({ ...old, participants, calledOff: callOffCause(old) });
