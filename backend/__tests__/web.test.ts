@@ -51,6 +51,21 @@ describe("the browser build", () => {
     expect(headers.has("Cross-Origin-Opener-Policy")).toBe(false);
   });
 
+  it("leaves every other reply a policy that runs nothing, and pages their own", async () => {
+    const { call } = (await withBuild({ PUBLIC_URL: "https://rivalry.test" })).stranger();
+    for (const [route, source] of [
+      ["GET /me/shared", "none"],
+      ["GET /health/live", "none"],
+      ["GET /rivalry/1", "self"],
+    ]) {
+      expect(Object.fromEntries((await call(route)).headers)).toMatchObject({
+        "content-security-policy": expect.stringContaining(`default-src '${source}'`),
+        "strict-transport-security": expect.stringContaining("max-age"),
+        "x-content-type-options": "nosniff",
+      });
+    }
+  });
+
   it("is absent, with its relay, when it is turned off", async () => {
     const browser = (await withBuild({ WEB_APP: "off" })).stranger();
     for (const route of ["GET /", relayed(OTTER)]) {
@@ -99,7 +114,8 @@ describe("a challenge link without the browser build", () => {
   it("shows the challenger, the expiry and a way into the app, while it is open", async () => {
     const { user, stranger, advanceClock } = await startWorld();
     const { id, expiresAt } = await (await user()).ok("POST /challenges", { playerName: OTTER });
-    const page = await stranger().ok(`GET /challenge/${id}`);
+    const { body: page, headers } = await stranger().call(`GET /challenge/${id}`);
+    expect(headers.get("Content-Security-Policy")).toMatch(/style-src [^;]*'unsafe-inline'/);
     expect(page).toContain(`${OTTER} challenges you`);
     expect(page).toContain(`expires on ${new Date(expiresAt).getUTCDate()} `);
     expect(page).toContain(`<a href="rivalrytracker://challenge/${id}">Open in app</a>`);

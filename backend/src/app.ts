@@ -5,11 +5,11 @@ import swagger from "@fastify/swagger";
 import { API_TIMEOUT_MS, MAX_BODY_BYTES } from "@rivalry/core/api";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { jsonSchemaTransform, validatorCompiler } from "fastify-type-provider-zod";
-import type { ZodType } from "zod";
+import { compile, type ZodType } from "zod";
 
 import type { Config } from "./config.ts";
 import { ApiError, handleError } from "./errors.ts";
-import { addHeaders, limitCalls } from "./protections.ts";
+import { addHeaders, addPageHeaders, limitCalls } from "./protections.ts";
 import { VERSION } from "./release.ts";
 import { appLinksRouter } from "./routers/appLinks.ts";
 import { authRouter } from "./routers/auth.ts";
@@ -39,11 +39,10 @@ export function createApp(config: Config, log: LogSink): FastifyInstance {
   });
   app.setValidatorCompiler(validatorCompiler);
   // Parsing drops whatever the schema does not list, and is quicker than the provider's encoding.
-  app.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<ZodType>(({ schema }) => {
+    const compiled = compile(schema);
+    return (data) => JSON.stringify(compiled.parse(data));
+  });
   app.setErrorHandler(handleError);
   app.decorateRequest("userId", "");
 
@@ -78,7 +77,12 @@ export async function addRoutes(
     await limitCalls(api);
     api.addHook("onRequest", guardRoutes(services.context));
     for (const router of API_ROUTERS) await api.register(router, services);
-    if (!hasWebApp) await api.register(linkPagesRouter, services);
+    if (!hasWebApp) {
+      await api.register(async (pages) => {
+        await addPageHeaders(pages, config);
+        await pages.register(linkPagesRouter, services);
+      });
+    }
     api.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
   });
   if (config.WEB_APP) {
@@ -89,7 +93,10 @@ export async function addRoutes(
   }
 
   if (hasWebApp) {
-    await app.register(webAppRouter, { root: webRoot });
+    await app.register(async (pages) => {
+      await addPageHeaders(pages, config);
+      await pages.register(webAppRouter, { root: webRoot });
+    });
   } else {
     app.setNotFoundHandler(() => {
       throw new ApiError("notFound");

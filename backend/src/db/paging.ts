@@ -3,28 +3,38 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 
 type Moment = "createdAt" | "occurredAt";
 
-/** Newest first from the cursor, with one row more than the page, to tell if another follows. */
+/** The last row of the page before, and one row more than the page, to tell if another follows. */
+export type PageBounds = { lastTime: number; lastId: string; rows: number };
+
+export function boundsOf({ cursor, limit }: PageQuery): PageBounds {
+  const rows = limit + 1;
+  if (cursor === undefined) return { lastTime: Number.MAX_SAFE_INTEGER, lastId: "", rows };
+  const cut = cursor.indexOf("_");
+  return { lastTime: Number(cursor.slice(0, cut)), lastId: cursor.slice(cut + 1), rows };
+}
+
+/** Newest first. */
 export function paged<Tables, Name extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Name, Row>,
-  moment: Moment,
-  { cursor, limit }: PageQuery,
+  bounds: PageBounds,
 ): SelectQueryBuilder<Tables, Name, Row> {
-  // With the limit as a parameter, SQLite compiles the statement again on every run.
-  const ordered = query
-    .orderBy(sql.ref(moment), "desc")
+  return query
+    .where(isAfterCursor("createdAt", "id", bounds))
+    .orderBy(sql.ref("createdAt"), "desc")
     .orderBy(sql.ref("id"), "desc")
-    .limit(sql.lit(limit + 1));
-  return cursor === undefined ? ordered : ordered.where(isAfterCursor(moment, "id", cursor));
+    .limit(rowCount(bounds.rows));
 }
 
-export function isAfterCursor(moment: Moment, id: string, cursor?: string): RawBuilder<boolean> {
-  if (cursor === undefined) return sql`true`;
-  const cut = cursor.indexOf("_");
-  const [lastTime, lastId] = [Number(cursor.slice(0, cut)), cursor.slice(cut + 1)];
-  return sql`(${sql.ref(moment)}, ${sql.ref(id)}) < (${lastTime}, ${lastId})`;
+export function isAfterCursor(moment: Moment, id: string, bounds: PageBounds): RawBuilder<boolean> {
+  return sql`(${sql.ref(moment)}, ${sql.ref(id)}) < (${bounds.lastTime}, ${bounds.lastId})`;
 }
 
-/** The page in the rows of a `paged` query. */
+/** With a bare parameter as its limit, SQLite compiles a statement again on every run. */
+export function rowCount(rows: number): RawBuilder<number> {
+  return sql`cast(${rows} as integer)`;
+}
+
+/** The page in the rows that its bounds gave. */
 export function pageOf<Key extends Moment, Item extends Record<Key, number> & { id: string }>(
   rows: Item[],
   moment: Key,

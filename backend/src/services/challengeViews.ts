@@ -10,8 +10,9 @@ import {
 } from "@rivalry/core/api";
 import type { SelectQueryBuilder } from "kysely";
 
-import { pageOf, paged } from "../db/paging.ts";
-import type { ChallengeRow, Tables } from "../db/schema.ts";
+import { compiledOnce } from "../db/compiledOnce.ts";
+import { boundsOf, pageOf, paged, type PageBounds } from "../db/paging.ts";
+import type { ChallengeRow, Db, Tables } from "../db/schema.ts";
 import { ApiError } from "../errors.ts";
 import type { Context } from "./context.ts";
 
@@ -44,10 +45,10 @@ export function isParty(row: ChallengeRow, userId: string): boolean {
 /** The challenge as one of its two parties sees it. */
 export function challengeFor(context: Context, userId: string, row: ChallengeRow): Challenge {
   return {
-    ...row,
-    status: statusOf(row, context.now()),
     url: `${context.publicUrl()}/challenge/${row.id}`,
     role: roleOf(userId, row),
+    ...row,
+    status: statusOf(row, context.now()),
   };
 }
 
@@ -81,38 +82,43 @@ export async function readChallenge(
     : previewOf(row, context.now());
 }
 
+/** The user's challenges that had neither expired nor ended by `since`. */
+type Live = { userId: string; since: number };
+
+const livePage = compiledOnce(({ db }, args: Live & PageBounds) =>
+  paged(live(db, args).selectAll(), args).compile(),
+);
+
+const liveSides = compiledOnce(({ db }, args: Live) =>
+  live(db, args).select(PARTNER_COLUMNS).compile(),
+);
+
 export async function listChallenges(
   context: Context,
   userId: string,
   page: PageQuery,
 ): Promise<Page<Challenge>> {
-  const listed = liveSince(context, userId, context.now() - LISTED_AFTER_END_MS);
-  const rows = await paged(listed, "createdAt", page).execute();
+  const since = context.now() - LISTED_AFTER_END_MS;
+  const rows = await livePage(context, { userId, since, ...boundsOf(page) });
   const challenges = rows.map((row) => challengeFor(context, userId, row));
   return pageOf(challenges, "createdAt", page);
 }
 
 /** The user's open challenges, and the accepted ones that have not been ended. */
-export function liveChallenges(context: Context, userId: string): Promise<ChallengeRow[]> {
-  return liveSince(context, userId, context.now()).where("endedAt", "is", null).execute();
+export async function countLiveChallenges(context: Context, userId: string): Promise<number> {
+  const rows = await liveSides(context, { userId, since: context.now() });
+  return rows.filter(({ endedAt }) => endedAt === null).length;
 }
 
 export async function partnersOf(context: Context, userId: string): Promise<Partner[]> {
-  const live = liveSince(context, userId, context.now());
-  const rows = await live.clearSelect().select(PARTNER_COLUMNS).execute();
-  return rows.flatMap((row) => partnerIn(userId, row) ?? []);
+  const rows = await liveSides(context, { userId, since: context.now() });
+  return rows.map((row) => partnerIn(userId, row)).filter((partner) => partner !== null);
 }
 
-/** The user's challenges that had neither expired nor ended by that moment. */
-function liveSince(
-  { db }: Context,
-  userId: string,
-  moment: number,
-): SelectQueryBuilder<Tables, "challenges", ChallengeRow> {
+function live(db: Db, { userId, since }: Live): SelectQueryBuilder<Tables, "challenges", object> {
   return db
     .selectFrom("challenges")
-    .selectAll()
     .where((row) => row("challengerUserId", "=", userId).or("acceptedByUserId", "=", userId))
-    .where((row) => row("endedAt", "is", null).or("endedAt", ">", moment))
-    .where((row) => row("status", "!=", "open").or("expiresAt", ">", moment));
+    .where((row) => row("endedAt", "is", null).or("endedAt", ">", since))
+    .where((row) => row("status", "!=", "open").or("expiresAt", ">", since));
 }

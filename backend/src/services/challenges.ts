@@ -12,7 +12,7 @@ import { callOff } from "@rivalry/core/race";
 import type { ChallengeRow } from "../db/schema.ts";
 import { ApiError } from "../errors.ts";
 import { asUser } from "./accounts.ts";
-import { challengeFor, isParty, liveChallenges, previewOf } from "./challengeViews.ts";
+import { challengeFor, countLiveChallenges, isParty, previewOf } from "./challengeViews.ts";
 import { inTransaction, type Context } from "./context.ts";
 import { updateOpenRaces } from "./races/rows.ts";
 import { randomText } from "./secrets.ts";
@@ -132,6 +132,6 @@ function lockChallenge(tx: Context, id: string): Promise<ChallengeRow> {
 }
 
 async function requireRoom(tx: Context, userId: string): Promise<void> {
-  const live = await liveChallenges(tx, userId);
-  if (live.length >= MAX_LIVE_CHALLENGES) throw new ApiError("tooManyChallenges");
+  const count = await countLiveChallenges(tx, userId);
+  if (count >= MAX_LIVE_CHALLENGES) throw new ApiError("tooManyChallenges");
 }

@@ -8,12 +8,21 @@ import {
 } from "@rivalry/core/api";
 import { OVERALL, isKnownSkill, nameKeyOf } from "@rivalry/core/game";
 
+import { compiledOnce } from "../db/compiledOnce.ts";
 import { newestEvents, type EventSource } from "../db/newestEvents.ts";
 import { isMissingParent } from "../db/open.ts";
 import { pageOf } from "../db/paging.ts";
 import { ApiError } from "../errors.ts";
 import { partnersOf, type Partner } from "./challengeViews.ts";
 import type { Context } from "./context.ts";
+
+const countEvents = compiledOnce(({ db }, args: { userId: string }) =>
+  db
+    .selectFrom("events")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where("userId", "=", args.userId)
+    .compile(),
+);
 
 /**
  * Gives the number of events that were new and that a partner will see. The commonest write takes no
@@ -25,13 +34,9 @@ export async function storeEvents(
   events: UploadedEvent[],
 ): Promise<number> {
   const { db, now } = context;
-  const [partners, { stored }] = await Promise.all([
+  const [partners, [stored]] = await Promise.all([
     partnersOf(context, userId),
-    db
-      .selectFrom("events")
-      .select(({ fn }) => fn.countAll<number>().as("stored"))
-      .where("userId", "=", userId)
-      .executeTakeFirstOrThrow(),
+    countEvents(context, { userId }),
   ]);
   const rows = events
     // A partner's feed prints the skill's name.
@@ -41,7 +46,7 @@ export async function storeEvents(
     .filter((event) => wouldPartnerSee(event, partners))
     .map((event) => ({ ...event, userId, nameKey: nameKeyOf(event.playerName) }));
   if (rows.length === 0) return 0;
-  if (stored + rows.length > MAX_STORED_EVENTS) throw new ApiError("tooManyEvents");
+  if ((stored?.count ?? 0) + rows.length > MAX_STORED_EVENTS) throw new ApiError("tooManyEvents");
 
   const { numInsertedOrUpdatedRows } = await db
     .insertInto("events")
@@ -59,7 +64,7 @@ export async function listEvents(
 ): Promise<Page<SharedEvent>> {
   const partners = query.scope === "everyone" ? await partnersOf(context, userId) : [];
   const rows = await newestEvents(context, [[userId, null, 0], ...sourcesOf(partners)], query);
-  const events = rows.map((row) => ({ isMine: row.userId === userId, ...row }));
+  const events = rows.map((row) => Object.assign(row, { isMine: row.userId === userId }));
   return pageOf(events, "occurredAt", query);
 }
 

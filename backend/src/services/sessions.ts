@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { SESSION_LIFETIME_MS, type Session } from "@rivalry/core/api";
 
+import { compiledOnce } from "../db/compiledOnce.ts";
 import type { Context } from "./context.ts";
 import { randomText } from "./secrets.ts";
 
@@ -26,16 +27,18 @@ export async function startSession(
   return { token, userId };
 }
 
-export async function userOfToken(
-  { db, now, hash }: Context,
-  token: string,
-): Promise<string | null> {
-  const session = await db
+const liveSession = compiledOnce(({ db }, args: { tokenHash: string; now: number }) =>
+  db
     .selectFrom("sessions")
     .select("userId")
-    .where("tokenHash", "=", hash("token", token))
-    .where("expiresAt", ">", now())
-    .executeTakeFirst();
+    .where("tokenHash", "=", args.tokenHash)
+    .where("expiresAt", ">", args.now)
+    .compile(),
+);
+
+export async function userOfToken(context: Context, token: string): Promise<string | null> {
+  const tokenHash = context.hash("token", token);
+  const [session] = await liveSession(context, { tokenHash, now: context.now() });
   return session?.userId ?? null;
 }
 

@@ -29,7 +29,7 @@ export async function sweepExpired({ db, now }: Context): Promise<void> {
 
 /** Deletes the events of users with no accepted challenge left, however the last one went. */
 export async function sweepUnsharedEvents({ db }: Context): Promise<void> {
-  for (let after = ""; ; ) {
+  for (let after = ""; ;) {
     const accounts = await db
       .selectFrom("accounts")
       .select("id")

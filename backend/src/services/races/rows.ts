@@ -1,19 +1,11 @@
-import type { SharedRace } from "@rivalry/core/api";
 import type { RaceState } from "@rivalry/core/race";
 
 import type { RaceRow } from "../../db/schema.ts";
 import type { Context } from "../context.ts";
 import { stateColumns } from "./timing.ts";
 
-export function stateOf(row: RaceRow): RaceState {
+export function stateOf(row: Pick<RaceRow, "state">): RaceState {
   return JSON.parse(row.state) as RaceState;
-}
-
-export function raceFor(userId: string, row: RaceRow): SharedRace {
-  const { id, challengeId, createdAt, nextJudgeAt } = row;
-  const isMine = row.creatorId === userId;
-  const clientId = isMine ? row.clientId : null;
-  return { id, challengeId, createdAt, isMine, clientId, nextJudgeAt, ...stateOf(row) };
 }
 
 /** One race, or all of a challenge's. */
