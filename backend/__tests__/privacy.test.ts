@@ -4,15 +4,20 @@ import { join } from "node:path";
 import { sidesOf } from "@rivalry/core/api";
 import { DAY_MS } from "@rivalry/core/time";
 import { startProvider } from "@rivalry/testing/oidc";
-import { describe, expect, it } from "vitest";
+import { sql } from "kysely";
+import { describe, expect, it, vi } from "vitest";
 
+import { inTransaction } from "../src/services/context.ts";
+import { lockOpenRaces, updateOpenRaces } from "../src/services/races/rows.ts";
 import { sweepExpired, sweepUnsharedEvents } from "../src/services/sweep.ts";
 import { TERMS, levelUp, outcomeOf, partnerUp } from "./support/client.ts";
+import { startRacers } from "./support/race.ts";
 import {
   DATABASES,
   HERON,
   OTTER,
   PIKE,
+  POSTGRES_URL,
   closedAfterTest,
   startWorld,
   tempFolder,
@@ -138,6 +143,24 @@ describe.each(DATABASES)("privacy on %s", (database) => {
     expect(kept).not.toMatch(new RegExp(`\\b${inbox.codeFor("heron@example.test")}\\b`));
   });
 });
+
+it.runIf(POSTGRES_URL).each(["otter", "heron"])(
+  "deletes %s's account while their race is being saved, with no deadlock",
+  async (leaver) => {
+    const world = await startRacers("PostgreSQL");
+    const { id } = await world.start();
+    const waiting = sql`select 1 from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+    let deletion;
+    await inTransaction(world.context, async (tx) => {
+      await lockOpenRaces(tx, ["id", id]);
+      deletion = outcomeOf(world[leaver], "DELETE /me");
+      await vi.waitUntil(async () => (await waiting.execute(world.context.db)).rows.length, 4_000);
+      await updateOpenRaces(tx, ["id", id], (race) => race);
+    });
+    expect(await deletion).toBe("204");
+  },
+);
 
 it("leaves no deleted user's name in the SQLite file or its log", async () => {
   const folder = tempFolder();

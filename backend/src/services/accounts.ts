@@ -1,6 +1,6 @@
 import { scrubDeleted } from "../db/scrub.ts";
 import { ApiError } from "../errors.ts";
-import { inTransaction, type Context } from "./context.ts";
+import { inTransaction, locked, type Context } from "./context.ts";
 import { resetRateLimit } from "./rateLimits.ts";
 
 /**
@@ -13,12 +13,8 @@ export function asUser<T>(
   work: (tx: Context) => Promise<T>,
 ): Promise<T> {
   return inTransaction(context, async (tx) => {
-    const { numUpdatedRows } = await tx.db
-      .updateTable("accounts")
-      .set((row) => ({ createdAt: row.ref("createdAt") }))
-      .where("id", "=", userId)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw new ApiError("signedOut");
+    const account = tx.db.selectFrom("accounts").select("id").where("id", "=", userId);
+    await locked(tx, account).executeTakeFirstOrThrow(() => new ApiError("signedOut"));
     return work(tx);
   });
 }
@@ -34,6 +30,13 @@ export async function setPushToken(
 /** Sessions, events, races and the user's own challenges go with the account's row. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   await asUser(context, userId, async (tx) => {
+    // In one order, so that two partners who both leave do not wait for each other.
+    const challenges = tx.db
+      .selectFrom("challenges")
+      .select("id")
+      .where((row) => row("challengerUserId", "=", userId).or("acceptedByUserId", "=", userId))
+      .orderBy("id");
+    await locked(tx, challenges).execute();
     // A challenge that the user accepted belongs to its challenger, and has to stay used.
     await tx.db
       .updateTable("challenges")

@@ -13,7 +13,7 @@ import type { ChallengeRow } from "../db/schema.ts";
 import { ApiError } from "../errors.ts";
 import { asUser } from "./accounts.ts";
 import { challengeFor, countLiveChallenges, isParty, previewOf } from "./challengeViews.ts";
-import { inTransaction, type Context } from "./context.ts";
+import { inTransaction, locked, type Context } from "./context.ts";
 import { updateOpenRaces } from "./races/rows.ts";
 import { randomText } from "./secrets.ts";
 import { checkRateLimit } from "./rateLimits.ts";
@@ -121,14 +121,9 @@ export async function lockOwnChallenge(
   return row;
 }
 
-/** An update that changes nothing holds the row to the end of the transaction, on both databases. */
 function lockChallenge(tx: Context, id: string): Promise<ChallengeRow> {
-  return tx.db
-    .updateTable("challenges")
-    .set((row) => ({ createdAt: row.ref("createdAt") }))
-    .where("id", "=", id)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new ApiError("notFound"));
+  const challenge = tx.db.selectFrom("challenges").selectAll().where("id", "=", id);
+  return locked(tx, challenge).executeTakeFirstOrThrow(() => new ApiError("notFound"));
 }
 
 async function requireRoom(tx: Context, userId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { RaceState } from "@rivalry/core/race";
 
 import type { RaceRow } from "../../db/schema.ts";
-import type { Context } from "../context.ts";
+import { locked, type Context } from "../context.ts";
 import { stateColumns } from "./timing.ts";
 
 export function stateOf(row: Pick<RaceRow, "state">): RaceState {
@@ -13,13 +13,8 @@ type RaceFilter = [column: "id" | "challengeId", id: string];
 
 /** Only open races are given, so a result that is stored never changes. */
 export function lockOpenRaces(tx: Context, [column, id]: RaceFilter): Promise<RaceRow[]> {
-  return tx.db
-    .updateTable("races")
-    .set((race) => ({ createdAt: race.ref("createdAt") }))
-    .where(column, "=", id)
-    .where("dueAt", "is not", null)
-    .returningAll()
-    .execute();
+  const races = tx.db.selectFrom("races").selectAll().where(column, "=", id);
+  return locked(tx, races.where("dueAt", "is not", null)).execute();
 }
 
 /** A race that is still open after the change is read as soon as it may be. */
