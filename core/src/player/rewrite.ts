@@ -1,6 +1,5 @@
-// Changes to a history that is already stored: deleting a snapshot, and joining two histories.
 import type { EventDraft } from "../feed/index.ts";
-import { withTimesInOrder, type Snapshot } from "../history/index.ts";
+import type { Snapshot } from "../history/index.ts";
 import { findDoubt } from "./doubt.ts";
 import { NO_HISTORY, type TrackedPlayer } from "./player.ts";
 import { addSnapshot, type PlayerUpdate } from "./reading.ts";
@@ -46,24 +45,4 @@ export function withoutSnapshot(
   if (player.held || doubt !== "tooMuchXp") return { player, snapshots };
   const reading = { stats, table: player.table, askedAt: readAt, readAt, isBaseline: false };
   return { player: { ...player, held: { ...reading, doubt, since } }, snapshots };
-}
-
-/** One player with this id, from what was tracked under their former name and their current one. */
-export function joinHistories(
-  former: PlayerHistory,
-  current: PlayerHistory,
-  id: string,
-): PlayerHistory {
-  const player = {
-    ...current.player,
-    id,
-    addedAt: Math.min(former.player.addedAt, current.player.addedAt),
-    clanOnly: former.player.clanOnly && current.player.clanOnly,
-  };
-  const dated = [former, current].flatMap(({ snapshots }) => {
-    const ordered = withTimesInOrder(snapshots, Infinity);
-    return snapshots.map((snapshot, i) => ({ snapshot, at: ordered[i]?.takenAt ?? 0 }));
-  });
-  dated.sort((one, other) => one.at - other.at);
-  return { player, snapshots: dated.map(({ snapshot }) => snapshot) };
 }

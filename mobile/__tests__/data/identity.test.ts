@@ -288,6 +288,16 @@ describe("a merge", () => {
     ]);
   });
 
+  test("is refused with someone who was a little ahead while both were tracked", async () => {
+    const phone = await openPhone();
+    await phone.add(OTTER, mining(5_000));
+    await phone.add(HERON, mining(100));
+    await phone.play(HERON, mining(200));
+    phone.hiscores.remove(HERON);
+    await phone.play(OTTER, mining(6_000));
+    expect((await planRename(player(HERON), OTTER)).kind).toBe("taken");
+  });
+
   test("is refused with a tracked name whose stats cannot follow", async () => {
     await twoNames();
     expect((await planRename(player(HERON), OTTER)).kind).toBe("taken");

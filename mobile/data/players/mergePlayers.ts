@@ -1,9 +1,9 @@
 import { playerIdsOf, withPlayers } from "@rivalry/core/feed";
-import { joinHistories, type PlayerHistory, type TrackedPlayer } from "@rivalry/core/player";
+import { joinHistories } from "@rivalry/core/player";
 import { createDraft, type Draft as Mutable } from "immer";
 
 import { currentDatabase } from "../database";
-import { readSnapshots } from "../storage/archive";
+import { withSnapshots } from "../storage/archive";
 import { changeLinked, removeFromDraft } from "../storage/linkedRecords";
 import type { Records } from "../storage/records";
 import { useTracker } from "../store";
@@ -36,11 +36,9 @@ export async function mergeInDraft(draft: Draft, merge: Merge): Promise<void> {
       : event,
   );
 
-  const read = async (player: TrackedPlayer): Promise<PlayerHistory> => ({
-    player,
-    snapshots: await readSnapshots(currentDatabase().disk, player),
-  });
-  await replaceHistory(draft, joinHistories(await read(former), await read(current), keptId));
+  const { disk } = currentDatabase();
+  const [older, newer] = [await withSnapshots(disk, former), await withSnapshots(disk, current)];
+  await replaceHistory(draft, joinHistories(older, newer, keptId));
   renameInDraft(draft, keptId, current.name);
 }
 

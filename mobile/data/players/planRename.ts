@@ -8,6 +8,8 @@ import {
   type TrackedPlayer,
 } from "@rivalry/core/player";
 
+import { currentDatabase } from "../database";
+import { withSnapshots } from "../storage/archive";
 import { useTracker } from "../store";
 import { lookUpName, type LookupFailure } from "../sync/lookUpName";
 import { syncPlayers } from "../sync/syncPlayers";
@@ -36,8 +38,9 @@ export async function planRename(
   }
 
   const outcome = await syncPlayers([tracked.id, player.id], { urgent: true });
+  const [{ players }, { disk }] = [useTracker.getState(), currentDatabase()];
+  const edited = await withSnapshots(disk, players.get(player.id) ?? player);
+  const typed = await withSnapshots(disk, players.get(tracked.id) ?? tracked);
   if (signal?.aborted) return { kind: "cancelled" };
-  if (outcome === "offline") return { kind: "offline" };
-  const { players } = useTracker.getState();
-  return planMerge(players.get(player.id) ?? player, players.get(tracked.id) ?? tracked);
+  return outcome === "offline" ? { kind: outcome } : planMerge(edited, typed);
 }

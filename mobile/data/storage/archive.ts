@@ -1,6 +1,6 @@
 // A player's archive is their snapshots before the latest, which lives in the player's record.
 import type { Snapshot } from "@rivalry/core/history";
-import { addSnapshot, type TrackedPlayer } from "@rivalry/core/player";
+import { addSnapshot, type PlayerHistory, type TrackedPlayer } from "@rivalry/core/player";
 
 import { storageKeys } from "@/constants/storageKeys";
 
@@ -37,6 +37,10 @@ export async function readArchive(
 export async function readSnapshots(disk: Disk, player: TrackedPlayer): Promise<Snapshot[]> {
   const older = (await readArchive(disk, player, -Infinity)).flatMap(unpackChunk);
   return player.latest ? [...older, player.latest] : older;
+}
+
+export async function withSnapshots(disk: Disk, player: TrackedPlayer): Promise<PlayerHistory> {
+  return { player, snapshots: await readSnapshots(disk, player) };
 }
 
 /** The write that moves the player's latest snapshot to the end of their archive. */

@@ -75,7 +75,7 @@ function FixRow({ player, onFix }: { player: TrackedPlayer; onFix: () => void })
   const trouble = troubleOf(player);
   return (
     <Row style={styles.line}>
-      <Column space="none" grow>
+      <Column space="none" grow style={styles.words}>
         <Txt kind="note">{player.name}</Txt>
         <Txt kind="small" tone={trouble ? "trail" : "quiet"}>
           {t(trouble ? `sync.causes.${trouble}` : "sync.unread")}
@@ -95,4 +95,5 @@ function FixRow({ player, onFix }: { player: TrackedPlayer; onFix: () => void })
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: gap.xs, paddingRight: gap.sm },
   line: { minHeight: 44 },
+  words: { paddingVertical: gap.xs },
 });
