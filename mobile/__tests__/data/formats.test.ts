@@ -1,17 +1,15 @@
 import { readFileSync } from "node:fs";
 
-import { expect, test } from "vitest";
+import { OVERALL_METRIC } from "@rivalry/core/game";
+import { describe, expect, test, vi } from "vitest";
 
-import { openPhone, player, snapshotsOf, state, storedEvents } from "./phone";
+import { restoreBackup } from "@/data/backup/restoreBackup";
+import { writeBackup } from "@/data/backup/writeBackup";
 
-const sampleOf = (release) =>
-  new Map(
-    Object.entries(
-      JSON.parse(
-        readFileSync(new URL(`../formats/storage-${release}.json`, import.meta.url), "utf8"),
-      ),
-    ),
-  );
+import { gainOf, openPhone, player, snapshotsOf, state, storedEvents } from "./phone";
+
+const fileOf = (name) => readFileSync(new URL(`../formats/${name}`, import.meta.url));
+const sampleOf = (name) => new Map(Object.entries(JSON.parse(fileOf(`storage-${name}.json`))));
 
 async function openStored(entries, limits = {}) {
   const phone = await openPhone();
@@ -86,4 +84,87 @@ test("the copy of a latest snapshot that a kill left in format 1's history is no
   const chunk = JSON.parse(sample.get(key));
   await openStored(sample.set(key, JSON.stringify({ ...chunk, ids: [...chunk.ids, latest.id] })));
   expect(await snapshotsOf("Moss Otter")).toHaveLength(36);
+});
+
+describe("the samples of format 2", () => {
+  const backup = fileOf("backup-format-2.jsonl");
+  const linesOf = (text) =>
+    String(text)
+      .trim()
+      .split("\n")
+      .map((line) => JSON.parse(line));
+  const valuesOf = (text) => Object.fromEntries(linesOf(text).slice(1, -1));
+
+  async function openSample(open) {
+    vi.setSystemTime(linesOf(backup)[0].exportedAt);
+    await open();
+    expect([state().status, state().problem]).toEqual(["ready", null]);
+  }
+
+  async function expectWhole() {
+    const { settings, sync, sharing, rivalries, races, competitions } = state();
+    const [me, heron, pike, eel] = ["Moss Otter", "Tin Heron", "Reed Pike", "No Such Eel"].map(
+      player,
+    );
+    const snapshots = await snapshotsOf("Moss Otter");
+    expect(snapshots.map(({ skills }) => skills.fishing.xp)).toEqual([
+      ...Array.from({ length: 35 }, (_, day) => 700_000 + 10_000 * day),
+      1_040_000,
+    ]);
+    expect(me).toMatchObject({
+      id: settings.meId,
+      latest: { source: "manual" },
+      lastReal: { mining: { level: 50 } },
+      countPeaks: { zulrah: 533 },
+    });
+    const gains = await Promise.all([
+      gainOf("Moss Otter", { kind: "boss", key: "Zulrah" }),
+      gainOf("Moss Otter", { kind: "boss", key: "Tallow Wyrm" }),
+      gainOf("Moss Otter", { kind: "activity", key: "Rifts closed" }),
+      gainOf("Reed Pike", OVERALL_METRIC),
+    ]);
+    expect(gains.map(({ amount }) => amount)).toEqual([33, 34, 68, 0]);
+    expect(heron.held).toMatchObject({
+      doubt: "tooMuchXp",
+      stats: { skills: { overall: { level: 2_376 } } },
+    });
+    expect([pike.latest.isBaseline, eel.syncState, eel.clanOnly]).toEqual([true, "notFound", true]);
+
+    expect([...rivalries.values()]).toMatchObject([
+      { period: "7d", remoteId: sharing.challenges[1].id },
+    ]);
+    expect([...races.values()]).toMatchObject([
+      { remoteId: null, status: "finished", winnerName: "Moss Otter" },
+      { remoteId: expect.any(String), status: "active", isMine: false },
+    ]);
+    expect([...competitions.values()]).toMatchObject([
+      { name: "Fishing week", result: { scores: [{ playerId: me.id, gain: 70_000 }] } },
+      { name: "Snake hunt", result: null, entrants: { length: 4 } },
+    ]);
+    expect(sharing.challenges.map(({ status }) => status)).toEqual(["open", "accepted"]);
+    expect(sync).toMatchObject({ unreadIds: [pike.id], pause: { lengthMs: 300_000 } });
+    expect(settings.mutedTypes).toEqual(["milestone"]);
+    expect(new Set((await storedEvents()).map(({ type }) => type))).toEqual(
+      new Set(["raceResult", "leadChange", "levelUp", "competitionResult", "milestone"]),
+    );
+  }
+
+  // This one too was stopped in the middle of adding a clan.
+  test("what a phone stored opens whole", async () => {
+    await openSample(() => openStored(sampleOf("format-2")));
+    await expectWhole();
+    expect([...state().clans.values()].map(({ name }) => name)).toEqual([
+      "Bog Lanterns",
+      "Fen Lights",
+    ]);
+  });
+
+  test("a backup restores whole, and no field is missing from the next one", async () => {
+    const read = async (start, length) => backup.subarray(start, start + length);
+    await openSample(() => openPhone().then(() => restoreBackup({ size: backup.length, read })));
+    await expectWhole();
+    let text = "";
+    await writeBackup((piece) => (text += piece));
+    expect(valuesOf(text)).toMatchObject(valuesOf(backup));
+  });
 });
