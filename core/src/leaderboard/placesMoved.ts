@@ -10,6 +10,7 @@ type Earlier = Rated & { isKnown: boolean };
  * so that showing the top of a long list unpacks only the histories of those near the top.
  */
 export function placesMoved(leaderboard: Leaderboard): (row: LeaderboardRow) => number {
+  const { rows, period } = leaderboard;
   const known = new Map<LeaderboardRow, Earlier>();
   function earlier(row: LeaderboardRow): Earlier {
     const rated = known.get(row) ?? aWeekAgo(leaderboard, row);
@@ -20,11 +21,12 @@ export function placesMoved(leaderboard: Leaderboard): (row: LeaderboardRow) => 
   return (row) => {
     if (!row.place || !row.value || !earlier(row).isKnown) return 0;
     const mine = earlier(row);
-    // No one's total was higher a week ago than it is now.
-    const least = leaderboard.period === "total" ? (mine.value ?? 0) : 0;
-    const wereAhead = leaderboard.rows.filter(
-      (other) =>
-        other !== row && (other.value ?? -1) >= least && bestFirst(earlier(other), mine) < 0,
+    // Totals only rise, so whoever is still behind where this row stood was behind it then.
+    const isBehind = (other: LeaderboardRow): boolean =>
+      other !== row && bestFirst(rate(other.player, other.value), mine) > 0;
+    const end = period === "total" ? rows.findIndex(isBehind) : -1;
+    const wereAhead = (end < 0 ? rows : rows.slice(0, end)).filter(
+      (other) => other !== row && other.value !== null && bestFirst(earlier(other), mine) < 0,
     );
     return wereAhead.length + 1 - row.place;
   };
