@@ -63,8 +63,6 @@ export function MetricSheet({
     ...(withoutOverall ? [] : [OVERALL_METRIC]),
     ...kinds.flatMap((kind): Metric[] => metricsOf(kind, readings)),
   ]);
-  // The first kind fills the sheet, so it opens without waiting for the others.
-  const kindCount = useDeferredValue(kinds.length, 1);
   const wideColumns = useIsNarrow() ? 1 : 2;
   const metrics = offered.filter(({ key }) => matches(key, search));
   const others = extras.filter(({ label }) => matches(label, search));
@@ -127,11 +125,13 @@ export function MetricSheet({
             />
           ))}
         </OptionGroup>
-        {kinds.slice(0, kindCount).map((kind) => (
-          <OptionGroup key={kind} title={t(`game.${STATS_FIELDS[kind]}`)}>
-            {metrics.filter((metric) => metric.kind === kind).map(draw)}
-          </OptionGroup>
-        ))}
+        <FirstThenRest>
+          {kinds.map((kind) => (
+            <OptionGroup key={kind} title={t(`game.${STATS_FIELDS[kind]}`)}>
+              {metrics.filter((metric) => metric.kind === kind).map(draw)}
+            </OptionGroup>
+          ))}
+        </FirstThenRest>
         {metrics.length + others.length === 0 && (
           <Txt tone="quiet">{t("metricPicker.noMatch")}</Txt>
         )}
@@ -143,6 +143,12 @@ export function MetricSheet({
       )}
     </Sheet>
   );
+}
+
+/** The first group fills the sheet, so it opens without waiting for the others. */
+function FirstThenRest({ children }: { children: readonly ReactElement[] }): ReactNode {
+  const count = useDeferredValue(children.length, 1);
+  return children.slice(0, count);
 }
 
 /** By any part of the name, or by its initials: players say "cox" and "kbd". */

@@ -26,6 +26,9 @@ export function FeedScreen(): ReactNode {
   const [filter, setFilter] = useState<FeedFilter>("everyone");
   const feed = useFeed(filter);
   const now = useMinute();
+  const contests = useTracker(
+    useShallow(({ races, rivalries, competitions }) => ({ races, rivalries, competitions })),
+  );
   const sync = useSync(
     useTracker(useShallow((state) => playerIdsIn(state, filter))),
     feed.refreshPartners,
@@ -53,7 +56,7 @@ export function FeedScreen(): ReactNode {
         renderItem={({ item, index }) => (
           <>
             <DayHeading at={item.occurredAt} after={feed.rows[index - 1]?.occurredAt} now={now} />
-            <EventCard row={item} now={now} />
+            <EventCard row={item} contests={contests} now={now} />
           </>
         )}
         initialNumToRender={9}

@@ -4,7 +4,6 @@ import { router } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
 import { surfaces } from "@/components/ui/Card";
@@ -12,9 +11,8 @@ import { Column, spokenAs } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
 import { gap, palette, type Tone } from "@/constants/theme";
-import { useTracker } from "@/data/store";
 
-import { describeRow, pathOfRow } from "../utils/rowText";
+import { describeRow, pathOfRow, type Contests } from "../utils/rowText";
 
 const TONES: Record<EventType, Record<"edge" | "detail", Tone>> = {
   levelUp: { edge: "outline", detail: "ink" },
@@ -24,9 +22,11 @@ const TONES: Record<EventType, Record<"edge" | "detail", Tone>> = {
   competitionResult: { edge: "gold", detail: "quiet" },
 };
 
-export function EventCard({ row, now }: { row: FeedRow; now: number }): ReactNode {
-  const path = useTracker((state) => pathOfRow(row, state, now));
-  const { title, detail } = useTracker(useShallow((state) => describeRow(row, state)));
+type Props = { row: FeedRow; contests: Contests; now: number };
+
+export function EventCard({ row, contests, now }: Props): ReactNode {
+  const path = pathOfRow(row, contests, now);
+  const { title, detail } = describeRow(row, contests);
   const when = lightFormat(row.occurredAt, "HH:mm");
   const label = `${title}: ${detail}, ${when}`;
   const frame = { testID: "feed-row", style: [surfaces.card, styles.card] };

@@ -2,11 +2,12 @@ import {
   feedRows,
   withPlayers,
   withoutKnown,
+  type FeedEvent,
   type FeedFilter,
   type FeedRow,
 } from "@rivalry/core/feed";
 import { useIsFocused } from "expo-router";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { useStoredFeed, type StoredFeed } from "@/data/feed/useStoredFeed";
@@ -22,23 +23,8 @@ export function useFeed(filter: FeedFilter): Feed {
   const isShown = useIsFocused();
   const { events, ...stored } = useStoredFeed(filter, isShown);
   const partners = usePartnerEvents();
-  // Names alone, or each reply of a sync would draw the feed again.
-  const names = useTracker(
-    useShallow(({ players }) => new Map([...players].map(([id, { name }]) => [id, name]))),
-  );
   const isEveryone = filter === "everyone";
-
-  const rows = useMemo(() => {
-    const present = ({ id }: { id: string }): { id: string; name: string } | undefined => {
-      const name = names.get(id);
-      return name === undefined ? undefined : { id, name };
-    };
-    const own = events.flatMap((event) => withPlayers(event, present) ?? []);
-    // A partner's older events wait until ours have been read as far back, to keep the order.
-    const readBackTo = stored.hasMore ? (events.at(-1)?.occurredAt ?? Infinity) : -Infinity;
-    const shared = isEveryone ? withoutKnown(partners.events, [...own, ...events]) : [];
-    return feedRows([...own, ...shared.filter((event) => event.occurredAt >= readBackTo)]);
-  }, [events, names, stored.hasMore, isEveryone, partners.events]);
+  const rows = useRows(events, stored.hasMore, isEveryone ? partners.events : []);
 
   const needsMore = isShown && rows.length < SCREENFUL && !stored.isReading && !stored.hasFailed;
   useEffect(() => {
@@ -54,4 +40,24 @@ export function useFeed(filter: FeedFilter): Feed {
     },
     refreshPartners: partners.refresh,
   };
+}
+
+function useRows(
+  stored: readonly FeedEvent[],
+  hasOlder: boolean,
+  shared: readonly FeedEvent[],
+): FeedRow[] {
+  // Names alone, or each reply of a sync would draw the feed again.
+  const names = useTracker(
+    useShallow(({ players }) => new Map([...players].map(([id, { name }]) => [id, name]))),
+  );
+  const present = ({ id }: { id: string }): { id: string; name: string } | undefined => {
+    const name = names.get(id);
+    return name === undefined ? undefined : { id, name };
+  };
+  const own = stored.flatMap((event) => withPlayers(event, present) ?? []);
+  // A partner's older events wait until ours have been read as far back, to keep the order.
+  const readBackTo = hasOlder ? (stored.at(-1)?.occurredAt ?? Infinity) : -Infinity;
+  const others = withoutKnown(shared, [...own, ...stored]);
+  return feedRows([...own, ...others.filter((event) => event.occurredAt >= readBackTo)]);
 }

@@ -10,6 +10,9 @@ import { exact } from "@/locales/format";
 
 export const FEED_PATH = "/feed";
 
+/** What an event can be about, beside a player. */
+export type Contests = Pick<Records, "races" | "rivalries" | "competitions">;
+
 export function describeRow(
   row: FeedRow,
   { competitions }: Pick<Records, "competitions">,
@@ -51,7 +54,7 @@ function describeAchievement(row: FeedRow & Achievement): string {
 /** The race or rivalry while it lasts, and otherwise the skill's chart. A partner's event has none. */
 export function pathOfRow(
   row: FeedRow,
-  { races, rivalries, competitions }: Pick<Records, "races" | "rivalries" | "competitions">,
+  { races, rivalries, competitions }: Contests,
   now: number,
 ): string | null {
   if (row.type === "competitionResult")

@@ -20,7 +20,9 @@ type Props = { player: TrackedPlayer; week: Week | null; gainTone: Tone };
 /** Bosses and activities: this week's first, then this month's, and the rest in the game's order. */
 export function CountLists({ player, week, gainTone }: Props): ReactNode {
   const month = useRangeWindow("30d");
-  const { history } = useHistory(player, month.from);
+  const { history, hasFailed } = useHistory(player, month.from);
+  if (!history && !hasFailed) return null;
+
   const countsOf = (kind: "boss" | "activity"): Count[] =>
     statRows(kind, player, week)
       .map((row) => ({
@@ -41,8 +43,19 @@ export function CountLists({ player, week, gainTone }: Props): ReactNode {
       above: killed.length + done.length,
     },
   ];
-  const limit = useGrowingLimit(0, ROWS_PER_STEP, bosses.length + done.length);
+  return <GrowingLists lists={lists} total={bosses.length + done.length} gainTone={gainTone} />;
+}
 
+type ListsProps = {
+  /** `above` counts the rows of the lists before it. */
+  lists: readonly { title: string; note?: string; rows: readonly Count[]; above: number }[];
+  total: number;
+  gainTone: Tone;
+};
+
+/** Apart from working the rows out, so that each step draws only its new ones. */
+function GrowingLists({ lists, total, gainTone }: ListsProps): ReactNode {
+  const limit = useGrowingLimit(0, ROWS_PER_STEP, total);
   return lists
     .filter(({ rows, above }) => rows.length > 0 && above < limit)
     .map(({ title, note, rows, above }) => (

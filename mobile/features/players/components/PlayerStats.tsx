@@ -20,9 +20,10 @@ export function PlayerStats({ player }: { player: TrackedPlayer }): ReactNode {
   const { week } = useWeek(player);
   // Green is only for what is good for me.
   const gainTone = useTracker(({ settings }) => (settings.meId === player.id ? "lead" : "ink"));
+  const skillCount = Object.keys(player.stats?.skills ?? {}).length;
+  const limit = useGrowingLimit(TILES_PER_STEP, TILES_PER_STEP, skillCount);
   const skills = statRows("skill", player, week);
   const note = gainsNote(skills, week);
-  const limit = useGrowingLimit(TILES_PER_STEP, TILES_PER_STEP, skills.length);
   return (
     <>
       <View>
@@ -33,8 +34,8 @@ export function PlayerStats({ player }: { player: TrackedPlayer }): ReactNode {
           </Txt>
         )}
       </View>
-      <SkillGrid rows={skills.slice(0, limit)} gainTone={gainTone} />
-      {limit >= skills.length && <CountLists player={player} week={week} gainTone={gainTone} />}
+      <SkillGrid rows={skills} limit={limit} gainTone={gainTone} />
+      {limit >= skillCount && <CountLists player={player} week={week} gainTone={gainTone} />}
     </>
   );
 }

@@ -16,12 +16,12 @@ import { exact, short, signed, spoken } from "@/locales/format";
 
 import { withGainSpoken, type StatRow } from "../utils/statRows";
 
-type Props = { rows: readonly StatRow<"skill">[]; gainTone: Tone };
+type Props = { rows: readonly StatRow<"skill">[]; limit: number; gainTone: Tone };
 
-export function SkillGrid({ rows, gainTone }: Props): ReactNode {
+export function SkillGrid({ rows, limit, gainTone }: Props): ReactNode {
   return (
     <Grid columns={useIsNarrow() ? 2 : 3}>
-      {rows.map((row) => (
+      {rows.slice(0, limit).map((row) => (
         <SkillTile key={row.metric.key} row={row} gainTone={gainTone} />
       ))}
     </Grid>
