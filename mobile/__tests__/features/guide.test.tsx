@@ -1,6 +1,7 @@
+import { DAY_MS } from "@rivalry/core/time";
 import { buildStats } from "@rivalry/testing/stats";
 
-import { launch, savedPlayer, screen, tap } from "../support/app";
+import { launch, restart, savedPlayer, screen, skip, tap, world } from "../support/app";
 
 const me = (recipe) => ({
   me: "Moss Otter",
@@ -19,6 +20,15 @@ test("a skill's page has my progress, methods by band and the whole XP table", a
   expect(screen.getByLabelText(/^Level 82, Minnows, .*13 levels to go$/)).toBeOnTheScreen();
   expect(await screen.findByLabelText("Level 99: 13,034,431 XP")).toBeOnTheScreen();
   expect(screen.getByLabelText("Level 69, your level: 668,051 XP")).toBeOnTheScreen();
+});
+
+test("an old level says its age", async () => {
+  await launch("/guide/attack", me({ levels: { attack: 93 } }));
+  expect(screen.queryByTestId("stale-note")).toBeNull();
+  world.isOffline = true;
+  skip(3 * DAY_MS);
+  await restart("/guide/attack");
+  expect(screen.getByTestId("stale-note")).toHaveTextContent(/Last synced 3 days ago/);
 });
 
 test("at 93 the methods start from the top band, and the starter quest comes last", async () => {

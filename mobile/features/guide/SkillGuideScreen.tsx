@@ -12,6 +12,7 @@ import { Page } from "@/components/ui/Page";
 import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { useMe } from "@/data/store";
+import { StaleNote } from "@/features/sync";
 import { t } from "@/locales";
 import { exact } from "@/locales/format";
 
@@ -38,6 +39,7 @@ export function SkillGuideScreen({ skill }: { skill: string }): ReactNode {
             {mine && <Txt kind="small">{t("game.xp", { amount: exact(mine.xp) })}</Txt>}
           </Row>
           {mine && <LevelProgress xp={mine.xp} />}
+          {me && <StaleNote players={[me]} />}
           {!me && (
             <Button
               kind="main"
