@@ -147,6 +147,11 @@ describe("axes", () => {
     expect(valueAxis([-200, 200]).ticks).toEqual([-200, -100, 0, 100, 200]);
   });
 
+  test("a month has as many date labels as fit, evenly spaced", () => {
+    const { ticks } = timeAxis([NOW - 30 * DAY_MS, NOW], 4);
+    expect(ticks.map((at) => Math.round((at - ticks[0]) / DAY_MS))).toEqual([0, 8, 16, 24]);
+  });
+
   test("level lines show only when few are in view", () => {
     expect(levelLines([700_000, 900_000]).map(({ level }) => level)).toEqual([70, 71, 72]);
     expect([levelLines([0, 900_000]), levelLines([14e6, 30e6])]).toEqual([[], []]);

@@ -43,8 +43,8 @@ export function timeAxis([first, last]: Span, maxTicks: number): { span: Span; t
   if (first === last) return { span: [first - MINUTE_MS, last + MINUTE_MS], ticks: [first] };
 
   const [from, to] = [new Date(first), new Date(last)];
-  // The library's steps of two days start afresh each month, which spaces them unevenly.
-  const isFewDays = last - first > 2 * DAY_MS && last - first < 28 * DAY_MS;
+  // The library's steps of two days start afresh each month, and its weeks leave a month two labels.
+  const isFewDays = last - first > 2 * DAY_MS && last - first < 62 * DAY_MS;
   const all = isFewDays ? timeDay.range(from, to) : timeTicks(from, to, maxTicks + 1);
   const stride = Math.ceil(all.length / maxTicks);
   const spaced = all.filter((_, index) => index % stride === 0).map(Number);

@@ -185,6 +185,15 @@ test("a rival starts from zero too, and is read out by name", async () => {
   expect(readout()).toMatch(/Moss Otter, 1,530,000 XP.*Tin Heron, 5,000,000 XP/);
 });
 
+test("there is no snapshot to delete before the player's first, where only the rival has a dot", async () => {
+  const players = [saved(ME, [0, mining(1_000)]), saved(RIVAL, [5, mining(5)], [0, mining(9)])];
+  await launch(chartOf(ME, `skill=mining&rival=${idOf(RIVAL)}`), { players });
+  expect(screen.getByTestId("delete-snapshot")).toBeEnabled();
+  await scrubTo(0);
+  expect(readout()).toMatch(/Moss Otter, —, No reading yet/);
+  expect(screen.getByTestId("delete-snapshot")).toBeDisabled();
+});
+
 test("bars say what was trained, and an average over a gap sets no record", async () => {
   const morning = new Date(ago(12)).setHours(9, 0, 0, 0);
   const after = (hours) => (Date.now() - morning - hours * HOUR_MS) / DAY_MS;

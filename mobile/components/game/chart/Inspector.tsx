@@ -22,14 +22,15 @@ type Props = {
   momentAt: (x: number) => number;
   read: (stop: number) => ReadoutText;
   drawCursor: (stop: number) => ReactNode;
-  onDelete?: (stop: number) => void;
+  /** Offers to delete the snapshot at a stop. There is none before `from`. */
+  deletion?: { from: number; onDelete: (stop: number) => void };
   /** The plot, which is not drawn again as the cursor moves. */
   children: ReactNode;
 };
 
 /** Lets a finger, the arrows or a screen reader choose a moment of a plot, and reads it out. */
 export function Inspector(props: Props): ReactNode {
-  const { label, stops, left, momentAt, read, drawCursor, onDelete, children } = props;
+  const { label, stops, left, momentAt, read, drawCursor, deletion, children } = props;
   // A moment and not an index, so that the choice outlasts a change of metric, range or history.
   const [chosen, setChosen] = useState<number>();
   const index = indexOf(stops, chosen);
@@ -46,12 +47,13 @@ export function Inspector(props: Props): ReactNode {
   return (
     <View>
       <Readout {...text}>
-        {onDelete && (
+        {deletion && (
           <RoundButton
             testID="delete-snapshot"
             icon={Trash}
             label={t("snapshot.delete")}
-            onPress={() => onDelete(stop)}
+            disabled={stop < deletion.from}
+            onPress={() => deletion.onDelete(stop)}
             style={styles.rare}
           />
         )}

@@ -71,7 +71,8 @@ export function LineChart(props: Props): ReactNode {
   );
   return (
     <Inspector
-      {...{ label, left, drawCursor, onDelete }}
+      {...{ label, left, drawCursor }}
+      deletion={onDelete && { from: lines[0]?.path[0]?.x ?? Infinity, onDelete }}
       stops={chartStops(lines)}
       momentAt={(x) => geometry.momentAt(x + AIM_PT)}
       read={(moment) => ({
