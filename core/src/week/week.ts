@@ -6,13 +6,11 @@ import {
   gainBetween,
   gainsByMetric,
   olderStart,
-  rangeHolding,
   rangeWindow,
   usualDates,
   type Gain,
   type History,
   type MetricGain,
-  type Range,
   type TimeWindow,
 } from "../history/index.ts";
 
@@ -20,8 +18,8 @@ import {
 export type Week = TimeWindow & {
   /** It may be called "this week". */
   isWhole: boolean;
-  /** The range whose chart shows it. */
-  range: Range;
+  /** After a break: the older reading that it runs from, in place of seven days ago. */
+  since: number | undefined;
   /** Null where the hiscores hide Overall. */
   overall: Gain | null;
   levels: number;
@@ -42,7 +40,8 @@ export function weekOf(stats: Stats | null, history: History, now: number): Week
   const from = olderStart(series, window);
   const longer = from === null ? null : gainBetween(series, { ...window, from });
   const isAfterBreak = Boolean(longer?.amount) && !gainBetween(series, window)?.amount;
-  const shown = longer && isAfterBreak ? { ...window, from: longer.from } : window;
+  const since = isAfterBreak ? longer?.from : undefined;
+  const shown = { ...window, from: since ?? window.from };
 
   const gainsOf = (kind: MetricKind): ReturnType<typeof gainsByMetric> =>
     gainsByMetric(kind, stats, history, shown);
@@ -56,7 +55,7 @@ export function weekOf(stats: Stats | null, history: History, now: number): Week
     from: dates.from,
     to: dates.to,
     isWhole: !isAfterBreak && fillsRange(dates, "7d"),
-    range: isAfterBreak ? rangeHolding(dates.from, now) : "7d",
+    since,
     overall,
     levels: overall?.levels ?? sum(skill, ({ gain }) => gain.levels),
     kills: sum(boss, ({ gain }) => gain.amount),

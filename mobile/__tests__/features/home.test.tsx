@@ -53,6 +53,9 @@ describe("my week", () => {
     skip(12 * DAY_MS);
     await syncDay(12);
     expect(labelOf("my-week")).toMatch(/^6 Jan – 18 Jan: \+1,230,010 XP/);
+    await tap("my-week");
+    expect(screen.getByTestId("chart-gain")).toHaveTextContent("+1,230,010 XP");
+    await tap("Back");
     skip(DAY_MS);
     await syncDay(13);
     expect(labelOf("my-week")).toMatch(/^18 Jan – 19 Jan: \+123,001 XP, .*\+1,353,011 since 6 Jan/);
@@ -155,6 +158,13 @@ describe("with friends and a clan", () => {
     );
     await tap("Clans");
     expect(screen.getByTestId("clan-total-xp")).toBeOnTheScreen();
+  });
+
+  test("a large clan is read in steps, and its line counts every member", async () => {
+    const members = Array.from({ length: 45 }, (_, index) => `Newt ${index}`);
+    const players = members.map((name) => dailyPlayer(name, 9, busy, { clanOnly: true }));
+    await launch("/", { players, clans: [{ name: "Newts", members }] });
+    expect(await screen.findByLabelText(/^Newts\. \+38,745,315 XP\. 45 of 45/)).toBeOnTheScreen();
   });
 
   test("old figures say their age, and a name that is not found can be edited there", async () => {

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Settings from "lucide-react-native/icons/settings";
-import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, type ScrollView } from "react-native";
 
 import { Monogram } from "@/components/game/Monogram";
@@ -12,6 +12,7 @@ import { usePageProps } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
+import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
 import { gap, palette } from "@/constants/theme";
 import { useMe, useTracker } from "@/data/store";
@@ -29,7 +30,7 @@ export function HomeScreen(): ReactNode {
   const [unfoldedIds, setUnfoldedIds] = useState<readonly string[]>([]);
   const items = listHomeItems({ players, clans }, me?.id, unfoldedIds);
   const sync = useSync([...players.keys()]);
-  const hasPainted = useHasPainted();
+  const hasPainted = useAfterPaint(true, false);
   const [isTyping, setTyping] = useState(false);
   const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard(isTyping);
 
@@ -78,7 +79,7 @@ export function HomeScreen(): ReactNode {
           renderItem={renderItem}
           initialNumToRender={me ? 3 : 6}
           maxToRenderPerBatch={6}
-          windowSize={5}
+          windowSize={3}
           ListHeaderComponent={
             <HomeHeader
               me={me}
@@ -98,15 +99,6 @@ export function HomeScreen(): ReactNode {
       </IsRestoringProvider>
     </Screen>
   );
-}
-
-function useHasPainted(): boolean {
-  const [hasPainted, setPainted] = useState(false);
-  useEffect(() => {
-    const callback = requestAnimationFrame(() => startTransition(() => setPainted(true)));
-    return () => cancelAnimationFrame(callback);
-  }, []);
-  return hasPainted;
 }
 
 const styles = StyleSheet.create({ hint: { paddingTop: gap.sm } });

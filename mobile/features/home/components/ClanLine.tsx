@@ -1,6 +1,5 @@
 import type { Clan } from "@rivalry/core/clan";
 import { slugOf } from "@rivalry/core/game";
-import { clanGain } from "@rivalry/core/leaderboard";
 import { needsUser } from "@rivalry/core/player";
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
@@ -11,21 +10,20 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Txt } from "@/components/ui/Txt";
 import { palette } from "@/constants/theme";
 import { membersOf } from "@/data/clans";
-import { useHistories, useRangeWindow } from "@/data/history/useHistory";
 import { useTracker } from "@/data/store";
 import { weekText } from "@/features/scores";
 import { useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 import { short, signed } from "@/locales/format";
 
+import { useClanWeek } from "../hooks/useClanWeek";
+
 /** Kept from the start, so that a long name does not wrap anew when the gain arrives. */
 const GAIN_WIDTH_PT = 84;
 
 export function ClanLine({ clan }: { clan: Clan }): ReactNode {
   const members = useTracker(useShallow(({ players }) => membersOf(clan, players)));
-  const window = useRangeWindow("7d");
-  const { histories } = useHistories(members, window.from);
-  const gain = histories && clanGain(members, histories, window);
+  const gain = useClanWeek(members);
   const stalenessOf = useStaleness();
 
   // A member who is not found would make the whole clan look as old as their last reading.

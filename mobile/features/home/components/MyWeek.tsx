@@ -36,7 +36,7 @@ export function MyWeek({ me }: { me: TrackedPlayer }): ReactNode {
     <Touchable
       testID="my-week"
       label={text.spoken}
-      onPress={() => openChart(me.id, OVERALL_METRIC, { range: week?.range ?? "7d" })}
+      onPress={() => openChart(me.id, OVERALL_METRIC, { range: "7d", since: week?.since })}
       style={{ minHeight }}
     >
       <Row space="xs">

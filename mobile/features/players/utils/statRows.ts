@@ -30,7 +30,7 @@ export function statRows<Kind extends MetricKind>(
   return metricsOf(kind, [stats]).map((metric) => {
     const gain = week?.gains[kind].find((one) => one.metric.key === metric.key)?.gain;
     // The chart of a row with a gain opens on that same gain.
-    const open = (): void => openChart(id, metric, { range: gain && week?.range });
+    const open = (): void => openChart(id, metric, gain && { range: "7d", since: week?.since });
     return { ...figuresOf(stats, metric), metric, gain, open };
   });
 }

@@ -13,7 +13,6 @@ import { gap } from "@/constants/theme";
 import { t } from "@/locales";
 
 import { useCharted } from "../hooks/useCharted";
-import { useChartRange } from "../hooks/useChartRange";
 import { tracesOf, windowFor, type ChartView } from "../utils/traces";
 import { LineNotes } from "./ChartNotes";
 import { Plot } from "./Plot";
@@ -28,9 +27,8 @@ type Props = { me: TrackedPlayer; rival: TrackedPlayer; metric: Metric; range?: 
 /** Two players' chart of one metric, for a sheet. */
 export function DuelChart({ me, rival, metric, range: firstRange }: Props): ReactNode {
   const width = usePageWidth();
-  const [range, setRange] = useChartRange(firstRange);
   const [view, setView] = useState<ChartView>("gain");
-  const { charted, period, hasFailed, retry } = useCharted(me, rival, range);
+  const { charted, range, setRange, period, hasFailed, retry } = useCharted(me, rival, firstRange);
   const traces = charted && tracesOf(charted, metric, windowFor(charted, period));
 
   if (me.snapshotCount < 2 && rival.snapshotCount < 2) return <NoLine />;

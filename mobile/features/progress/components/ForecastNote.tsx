@@ -1,5 +1,6 @@
-import type { Metric } from "@rivalry/core/game";
-import { forecastOf, type Goal } from "@rivalry/core/history";
+import type { SkillKey } from "@rivalry/core/game";
+import { FORECAST_RANGE, forecastOf, type Goal } from "@rivalry/core/history";
+import type { TrackedPlayer } from "@rivalry/core/player";
 import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { format } from "date-fns/format";
 import Gauge from "lucide-react-native/icons/gauge";
@@ -9,21 +10,20 @@ import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
 import { useNow } from "@/components/ui/useNow";
 import { palette } from "@/constants/theme";
+import { useHistory, useRangeWindow } from "@/data/history/useHistory";
 import { t } from "@/locales";
 import { day, short } from "@/locales/format";
-
-import type { Charted } from "../utils/traces";
 
 const DAYS_IN = { months: 30.44, years: 365.25 };
 const MAX_DAYS = 60;
 const MAX_MONTHS = 36;
 
-type Props = { charted: Charted; metric: Metric };
+type Props = { player: TrackedPlayer; skill: SkillKey };
 
-export function ForecastNote({ charted: { player, history }, metric }: Props): ReactNode {
+export function ForecastNote({ player, skill }: Props): ReactNode {
   const now = useNow(MINUTE_MS);
-  const forecast =
-    metric.kind === "skill" && player.stats && forecastOf(metric.key, player.stats, history, now);
+  const { history } = useHistory(player, useRangeWindow(FORECAST_RANGE).from);
+  const forecast = history && player.stats && forecastOf(skill, player.stats, history, now);
   if (!forecast) return null;
 
   const { goal, reachedAt, perDay } = forecast;

@@ -7,7 +7,7 @@ import {
 } from "@rivalry/core/game";
 import { gainBetween, gainsByMetric, type Range, type TimeWindow } from "@rivalry/core/history";
 import { readingsOf } from "@rivalry/core/rivalry";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { coveredText } from "@/components/game/periodText";
@@ -16,6 +16,7 @@ import { Column } from "@/components/ui/layout";
 import { SectionTitle } from "@/components/ui/SectionTitle";
 import { Segments } from "@/components/ui/Segments";
 import { Txt } from "@/components/ui/Txt";
+import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { t } from "@/locales";
 
 import type { Charted } from "../utils/traces";
@@ -24,18 +25,25 @@ import { GainRow } from "./GainRow";
 type Props = {
   charted: Charted;
   window: TimeWindow;
+  /** Null while the window is not one of the ranges. */
+  range: Range | null;
   chosen: Metric;
   onChoose: (metric: Metric) => void;
 };
 
 /** What the player gained in, largest first. A tap charts a row. */
-export function GainsList({ range, ...list }: Props & { range: Range | null }): ReactNode {
+export function GainsList(props: Props): ReactNode {
+  const dates = gainBetween(readingsOf(props.charted.history), props.window);
+  return dates && <List {...props} dates={dates} />;
+}
+
+type ListProps = Props & { dates: TimeWindow };
+
+function List(list: ListProps): ReactNode {
   const [pickedKind, setKind] = useState<MetricKind>();
   const kind = pickedKind ?? list.chosen.kind;
-  const dates = gainBetween(readingsOf(list.charted.history), list.window);
   // The rows unpack every metric and mostly lie off the screen, so the chart does not wait for them.
-  const rows = useDeferredValue(dates && <Rows {...list} kind={kind} dates={dates} />, null);
-  if (!dates) return null;
+  const drawn = useAfterPaint<ListProps | null>(list, null);
 
   const kinds = METRIC_KINDS.map((value) => ({
     value,
@@ -44,14 +52,14 @@ export function GainsList({ range, ...list }: Props & { range: Range | null }): 
   }));
   return (
     <Column space="ms">
-      <SectionTitle title={t("chart.gains")} note={coveredText(dates, range)} />
+      <SectionTitle title={t("chart.gains")} note={coveredText(list.dates, list.range)} />
       <Segments label={t("chart.gains")} segments={kinds} value={kind} onChange={setKind} />
-      {rows}
+      {drawn && <Rows {...drawn} kind={pickedKind ?? drawn.chosen.kind} />}
     </Column>
   );
 }
 
-function Rows(props: Props & { kind: MetricKind; dates: TimeWindow }): ReactNode {
+function Rows(props: ListProps & { kind: MetricKind }): ReactNode {
   const { charted, window, kind, dates, chosen, onChoose } = props;
   const [isUnfolded, setUnfolded] = useState(false);
   const { gained, unchanged } = gainsByMetric(kind, charted.player.stats, charted.history, window);

@@ -19,7 +19,6 @@ import { SyncButton, SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { useCharted } from "../hooks/useCharted";
-import { useChartRange } from "../hooks/useChartRange";
 import { olderStartFor, tracesOf, windowFor, type ChartView } from "../utils/traces";
 import { ChartCard } from "./ChartCard";
 import { ForecastNote } from "./ForecastNote";
@@ -27,12 +26,14 @@ import { GainsList } from "./GainsList";
 import { Records } from "./Records";
 import { RivalPicker } from "./RivalPicker";
 
-type Props = { player: TrackedPlayer; first: { metric: Metric; range?: Range; rivalId?: string } };
+type Props = {
+  player: TrackedPlayer;
+  first: { metric: Metric; range?: Range; since: number | null; rivalId?: string };
+};
 
 export function Progress({ player, first }: Props): ReactNode {
   const [metric, setMetric] = useState(first.metric);
-  const [range, setRange] = useChartRange(first.range);
-  const [since, setSince] = useState<number | null>(null);
+  const [since, setSince] = useState(first.since);
   const [view, setView] = useState<ChartView>("gain");
   const [rivalId, setRivalId] = useState(first.rivalId);
   const rival = usePlayer(rivalId === player.id ? undefined : rivalId);
@@ -40,7 +41,11 @@ export function Progress({ player, first }: Props): ReactNode {
   const sync = useSync(players.map(({ id }) => id));
   const page = useRef<ScrollView>(null);
 
-  const { charted, shownRange, period, hasFailed, retry } = useCharted(player, rival, range);
+  const { charted, range, setRange, shownRange, period, hasFailed, retry } = useCharted(
+    player,
+    rival,
+    first.range,
+  );
   const window = charted && windowFor(charted, since ? { ...period, from: since } : period);
   const traces = window && tracesOf(charted, metric, window);
   const older = traces && !since && olderStartFor(traces, period);
@@ -85,7 +90,7 @@ export function Progress({ player, first }: Props): ReactNode {
         ) : null}
         <FixList players={players} />
         <SyncStatus sync={sync} />
-        {charted && <ForecastNote charted={charted[0]} metric={metric} />}
+        {metric.kind === "skill" && <ForecastNote player={player} skill={metric.key} />}
         {traces && <Records trace={traces[0]} kind={metric.kind} />}
         {window && player.snapshotCount > 1 && (
           <GainsList
