@@ -22,6 +22,8 @@ export function useFixedRows<Item>(
   items: readonly Item[],
   heightOf: (item: Item) => number,
   draw: (item: Item) => ReactElement,
+  /** How much the header may have shrunk since it was measured, bringing more rows into sight. */
+  slackPt = 0,
 ): FixedRows<Item> {
   const view = useRef({ header: 0, top: 0, height: Infinity });
   const offsets = runningTotals(items.map(heightOf));
@@ -41,7 +43,7 @@ export function useFixedRows<Item>(
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const { offset, length } = getItemLayout(null, index);
     const { top, height } = view.current;
-    const isInSight = offset + length > top && offset < top + height;
+    const isInSight = offset + length > top && offset - slackPt < top + height;
     return <Slot item={item} draw={draw} isInSight={isInSight} />;
   }
 

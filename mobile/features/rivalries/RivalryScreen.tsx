@@ -80,7 +80,7 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
         onRace={() => race()}
       />
       <SyncStatus sync={sync} />
-      <RaceList rivalry={rivalry} />
+      <Races id={id} />
     </>
   );
   return (
@@ -106,4 +106,10 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
       )}
     </Screen>
   );
+}
+
+/** Apart, so that storing what the user has seen or chosen does not draw the whole list again. */
+function Races({ id }: { id: string }): ReactNode {
+  const rivalry = useTracker((state) => state.rivalries.get(id));
+  return rivalry && <RaceList rivalry={rivalry} />;
 }

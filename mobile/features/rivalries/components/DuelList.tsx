@@ -14,6 +14,7 @@ import { t } from "@/locales";
 import type { Contest } from "../utils/contest";
 import { DuelRow } from "./DuelRow";
 import { FILTER_LEADERS, RowControls, type RowChoice } from "./RowControls";
+import { foldedHeight } from "./SkillTiles";
 
 const ROW_HEIGHT_PT = 56;
 /** The screen's header and the controls, which are in view whenever one of them is tapped. */
@@ -31,10 +32,8 @@ type Props = {
 export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactNode {
   const [choice, setChoice] = useState<RowChoice>({ kind: "skills", filter: "all", order: "game" });
   const [showsIdle, setShowsIdle] = useState(false);
-  const { kind, filter, order } = choice;
-  const matching = arrangeRows<ComparedRow>(contest?.comparison[kind] ?? [], filter, order);
-  const idle = contest?.basis === "gains" ? matching.filter(isUntouched) : [];
-  const rows = [...matching.filter((row) => !idle.includes(row)), ...(showsIdle ? idle : [])];
+  const { kind, filter } = choice;
+  const { rows, foldedCount } = listedRows(contest, choice, showsIdle);
 
   const height = Math.round(useRowScale() * ROW_HEIGHT_PT);
   const { listProps, onHeaderLayout } = useFixedRows(
@@ -43,6 +42,7 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
     (row) => (
       <>{contest && <DuelRow contest={contest} row={row} height={height} onPress={onOpenRow} />}</>
     ),
+    contest ? foldedHeight(contest) : 0,
   );
   // A short list keeps a screen's height, or the controls would jump from under the finger.
   const minHeight = Math.max(
@@ -64,14 +64,14 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
       ListFooterComponent={
         contest && (
           <View style={{ minHeight }}>
-            {rows.length < matching.length && (
+            {foldedCount > 0 && (
               <Button
                 kind="quiet"
-                label={t("rivalry.gains.showIdle", { count: idle.length })}
+                label={t("rivalry.gains.showIdle", { count: foldedCount })}
                 onPress={() => setShowsIdle(true)}
               />
             )}
-            {matching.length === 0 && filter !== "all" && (
+            {rows.length === 0 && filter !== "all" && (
               <Txt kind="note" tone="quiet" align="center" style={styles.empty}>
                 {t(`rivalry.empty.${kind}`, { name: contest.duel[FILTER_LEADERS[filter]].name })}
               </Txt>
@@ -81,6 +81,18 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
       }
     />
   );
+}
+
+/** Among gains, rows in which neither has gained come last, and are folded away at first. */
+function listedRows(
+  contest: Contest | null,
+  { kind, filter, order }: RowChoice,
+  showsIdle: boolean,
+): { rows: ComparedRow[]; foldedCount: number } {
+  const matching = arrangeRows<ComparedRow>(contest?.comparison[kind] ?? [], filter, order);
+  const idle = contest?.basis === "gains" ? matching.filter(isUntouched) : [];
+  const rows = [...matching.filter((row) => !idle.includes(row)), ...(showsIdle ? idle : [])];
+  return { rows, foldedCount: matching.length - rows.length };
 }
 
 const styles = StyleSheet.create({ empty: { paddingTop: gap.lg } });

@@ -20,6 +20,13 @@ import { Gap } from "./Gap";
 
 /** The least that four tiles need, at the usual text size. */
 const FOUR_COLUMNS_PT = 288;
+const TILE_HEIGHT_PT = 52;
+
+/** About how much shorter the grid is for leaving out the skills with no gains. */
+export function foldedHeight(contest: Contest): number {
+  const idleCount = contest.comparison.skills.length - tiledSkills(contest).length;
+  return Math.floor(idleCount / 4) * (TILE_HEIGHT_PT + gap.xs);
+}
 
 type Props = { contest: Contest; onOpenRow: (metric: Metric) => void };
 
@@ -94,7 +101,7 @@ function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNod
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: gap.xs },
   tile: {
-    minHeight: 52,
+    minHeight: TILE_HEIGHT_PT,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",

@@ -1,4 +1,4 @@
-import { flipsSince, type ComparedRow, type Rivalry } from "@rivalry/core/rivalry";
+import { flipsSince, type ComparedRow, type Rivalry, type Side } from "@rivalry/core/rivalry";
 import { focusManager } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState, useSyncExternalStore } from "react";
@@ -9,6 +9,9 @@ import type { Duel } from "@/features/scores";
 
 import { olderReadingOf } from "../utils/contest";
 
+/** What had been seen when this look began, and how things stood then. */
+type Start = Pick<Rivalry, "seenAt" | "seenLeaders"> & Pick<Duel, Side> & { isAppInFront: boolean };
+
 type LastLook = { seenAt: number | undefined; flipped: readonly ComparedRow[] };
 
 /** When the user last looked and what has flipped since. Both hold until they leave the screen or the app. */
@@ -16,7 +19,7 @@ export function useLastLook(rivalry: Rivalry, duel: Duel): LastLook {
   const { me, rival, totals, isMirrored } = duel;
   const isAppInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const readAt = olderReadingOf(duel);
-  const begin = () => ({
+  const begin = (): Start => ({
     isAppInFront,
     me,
     rival,

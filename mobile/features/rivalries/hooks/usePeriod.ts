@@ -1,5 +1,5 @@
 import type { Rivalry, RivalryPeriod } from "@rivalry/core/rivalry";
-import { useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 
 import { useHistories, useRangeWindow } from "@/data/history/useHistory";
 import { rememberView } from "@/data/rivalries";
@@ -19,9 +19,12 @@ type Periods = {
   choose: (choice: Choice) => void;
 };
 
-/** A rivalry opens on the period that was last chosen for it. */
-export function usePeriod({ id, createdAt, period }: Rivalry, { me, rival }: Duel): Periods {
-  const [chosen, setChosen] = useState<Choice>(period ?? "total");
+/** A rivalry opens on the period that was last chosen for it, which is stored once it has been drawn. */
+export function usePeriod(rivalry: Rivalry, { me, rival }: Duel): Periods {
+  const { id, createdAt, period = "total" } = rivalry;
+  const [first] = useState(period);
+  const [picked, choose] = useState<Choice>();
+  const chosen = picked ?? first;
   const [shown, setShown] = useState(chosen);
   const weekAgo = useRangeWindow("7d").from;
   const monthAgo = useRangeWindow("30d").from;
@@ -32,14 +35,16 @@ export function usePeriod({ id, createdAt, period }: Rivalry, { me, rival }: Due
   const { histories, hasFailed } = useHistories([me, rival], startOf(chosen));
   if (shown !== chosen && (histories || hasFailed)) setShown(chosen);
 
+  const drawn = useDeferredValue(shown === picked ? periodOf(picked) : null);
+  useEffect(() => {
+    if (drawn) rememberView(id, { period: drawn }).catch(ignoreSaveError);
+  }, [id, drawn]);
+
   return {
     chosen: periodOf(chosen),
     period: periodOf(shown),
     from: startOf(shown),
-    choose: (choice) => {
-      setChosen(choice);
-      if (typeof choice !== "number") rememberView(id, { period: choice }).catch(ignoreSaveError);
-    },
+    choose,
   };
 }
 
