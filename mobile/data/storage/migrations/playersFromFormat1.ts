@@ -11,6 +11,7 @@ import { CODED_ROWS } from "./format1Rows";
 
 const moment = z.int().nullable();
 const marks = z.record(z.string(), z.object({ level: z.int(), xp: z.int() }));
+const rowName = z.string();
 const list = z.custom<unknown[]>(Array.isArray);
 
 /** Code, level, XP and rank for each skill; then code, kills and rank for each boss. */
@@ -108,7 +109,7 @@ async function dropCopyOfLatest(
 
 function unflatten([skills, bosses]: FlatStats): Stats {
   const nameOf = (code: unknown): string =>
-    z.string().parse(typeof code === "number" ? CODED_ROWS[code] : code);
+    rowName.parse(typeof code === "number" ? CODED_ROWS[code] : code);
   const stats: Stats = { skills: {}, bosses: {}, activities: {} };
   for (let at = 0; at < skills.length; at += 4) {
     const [level = NaN, xp = NaN, rank = NaN] = skills.slice(at + 1, at + 4).map(Number);
