@@ -21,6 +21,10 @@ test.each([
   ["sections by rank", rows((name, i) => `${["**Officers**\n", "", "Members:\n", ""][i]}${name}`)],
   ["a header that comes again", rows((name, i) => `${i % 2 ? "" : "Name,Rank\n"}${name},Opal`)],
   ["our own export", `Place,Name,XP gained\n${rows((name, i) => `${i + 1},${name},5`)}`],
+  [
+    "a title above a table with no header",
+    `Fen Lights\n${rows((name) => `${name},Opal,2024-02-01`)}`,
+  ],
   ["quotes", rows((name) => `“${name}”`)],
   ["a spreadsheet's mark for text", rows((name) => `'${name}`)],
   ["trailing commas", rows((name) => `${name},`)],

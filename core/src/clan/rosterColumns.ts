@@ -84,7 +84,13 @@ function findHeader(rows: readonly RosterRow[], width: number): number {
   );
   if (firstAt < 0) return -1;
   const places = width < 2 ? [firstAt, firstAt + 1] : [firstAt];
-  return places.find((at) => couldBeHeader(rows.slice(at, at + 4))) ?? -1;
+  // With no header, a lone cell above rows that are all fuller is a title.
+  const hasTitle =
+    width > 2 &&
+    rows.every((row, at) => (at < firstAt ? filled(row).length === 1 : filled(row).length > 1));
+  return (
+    places.find((at) => couldBeHeader(rows.slice(at, at + 4))) ?? (hasTitle ? firstAt - 1 : -1)
+  );
 }
 
 function isSurelyHeader({ line, cells }: RosterRow): boolean {
