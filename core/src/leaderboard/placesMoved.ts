@@ -1,7 +1,7 @@
 import { OVERALL_METRIC } from "../game/index.ts";
 import { fillsRange, gainBetween, rangeWindow } from "../history/index.ts";
 import { playerGain, type Leaderboard, type LeaderboardRow } from "./leaderboard.ts";
-import { bestFirst, rate, type Rated } from "./standings.ts";
+import { bestFirst, type Rated } from "./standings.ts";
 
 type Earlier = Rated & { isKnown: boolean };
 
@@ -23,7 +23,7 @@ export function placesMoved(leaderboard: Leaderboard): (row: LeaderboardRow) => 
     const mine = earlier(row);
     // Totals only rise, so whoever is still behind where this row stood was behind it then.
     const isBehind = (other: LeaderboardRow): boolean =>
-      other !== row && bestFirst(rate(other.player, other.value), mine) > 0;
+      other !== row && bestFirst(other, mine) > 0;
     const end = period === "total" ? rows.findIndex(isBehind) : -1;
     const wereAhead = (end < 0 ? rows : rows.slice(0, end)).filter(
       (other) => other !== row && other.value !== null && bestFirst(earlier(other), mine) < 0,
@@ -33,7 +33,8 @@ export function placesMoved(leaderboard: Leaderboard): (row: LeaderboardRow) => 
 }
 
 /** Someone whose past is unknown is rated as they stand today, so that a joiner moves no one. */
-function aWeekAgo(leaderboard: Leaderboard, { player, value }: LeaderboardRow): Earlier {
+function aWeekAgo(leaderboard: Leaderboard, row: LeaderboardRow): Earlier {
+  const { player, value, xp, level } = row;
   const { period, histories, now } = leaderboard;
   const week = rangeWindow("7d", now);
   let earlier: number | null = null;
@@ -46,7 +47,6 @@ function aWeekAgo(leaderboard: Leaderboard, { player, value }: LeaderboardRow): 
     earlier = gain && fillsRange(gain, period) ? gain.amount : null;
   }
 
-  const { xp, level } = rate(player, value);
   const since = gainBetween(histories?.get(player.id)?.series(OVERALL_METRIC) ?? [], week);
   return {
     player,

@@ -4,18 +4,16 @@ import { byName, type TrackedPlayer } from "../player/index.ts";
 const MEDALS = ["gold", "silver", "bronze"] as const;
 export type Medal = (typeof MEDALS)[number];
 
-export type Standing = {
-  player: TrackedPlayer;
-  value: number | null;
+/** A player's value, with the totals that break a tie. */
+export type Rated = { player: TrackedPlayer; value: number | null; xp: number; level: number };
+
+export type Standing = Rated & {
   /** Null for a player with no value, who is listed last. */
   place: number | null;
   medal: Medal | null;
 };
 
-/** A player's value, with the totals that break a tie. */
-export type Rated = { player: TrackedPlayer; value: number | null; xp: number; level: number };
-
-export function rate(player: TrackedPlayer, value: number | null): Rated {
+function rate(player: TrackedPlayer, value: number | null): Rated {
   const overall = visibleSkill(player.stats, OVERALL);
   return { player, value, xp: overall?.xp ?? -1, level: overall?.level ?? -1 };
 }
@@ -37,9 +35,9 @@ export function rankBy(
   return players
     .map((player) => rate(player, valueOf(player)))
     .sort(bestFirst)
-    .map(({ player, value }, index) => {
+    .map(({ player, value, xp, level }, index) => {
       const place = value === null ? null : index + 1;
-      return { player, value, place, medal: medalFor(place, value) };
+      return { player, value, xp, level, place, medal: medalFor(place, value) };
     });
 }
 
