@@ -56,7 +56,7 @@ function Step({ place, entry, onOpen }: StepProps): ReactNode {
   const { name, medal, figure, note, noteTone = "quiet", moved, isMe } = entry;
   const tone = MEDAL_TONES[medal];
   const wash = { borderColor: `${palette[tone]}66`, backgroundColor: `${palette[tone]}14` };
-  const figureKind = place === 1 && !isNarrow ? "heading" : "figure";
+  const figureKind = place === 1 ? "heading" : "figure";
   return (
     <View testID={`podium-${place}`} style={step}>
       <StandingTarget entry={entry} onOpen={onOpen} style={[styles.card, wash]}>
@@ -66,7 +66,7 @@ function Step({ place, entry, onOpen }: StepProps): ReactNode {
           <Txt kind={isNarrow ? "small" : "label"} tone={isMe ? "gold" : "ink"} {...FITTED}>
             {name}
           </Txt>
-          <Txt kind={figureKind} tone={tone} {...FITTED}>
+          <Txt kind={isNarrow ? "strong" : figureKind} tone={tone} {...FITTED}>
             {figure}
           </Txt>
           {note ? (
