@@ -2,7 +2,7 @@ import { findExcess, findRenames, type Excess, type Joiner, type Rename } from "
 import type { Reading, TrackedPlayer } from "@rivalry/core/player";
 import PQueue from "p-queue";
 
-import { joinClan, leaveClan, trackedKeysOf } from "./clans";
+import { joinClan, leaveClan, trackedKeysOf, trackedOnlyThrough } from "./clans";
 import { findByName } from "./players/addPlayer";
 import { countMergeLosses, mergeInDraft, type Merge } from "./players/mergePlayers";
 import { renameInDraft } from "./players/renamePlayer";
@@ -74,10 +74,14 @@ export async function updateRoster(clanId: string, update: RosterUpdate): Promis
     const clan = draft.clans.get(clanId);
     if (!clan) return [];
     const memberCount = clan.memberIds.filter((id) => !leaverIds.includes(id)).length;
-    const excess = findExcess(joiners, { memberCount, trackedKeys: trackedKeysOf(draft) });
+    const isKept = ({ stats }: TrackedPlayer): boolean => stats !== null && !untrack;
+    const trackedKeys = trackedKeysOf(draft);
+    for (const player of trackedOnlyThrough(clan, draft))
+      if (leaverIds.includes(player.id) && !isKept(player)) trackedKeys.delete(player.nameKey);
+    const excess = findExcess(joiners, { memberCount, trackedKeys });
     if (excess) return excess;
 
-    leaveClan(draft, clan, leaverIds, ({ stats }) => stats !== null && !untrack);
+    leaveClan(draft, clan, leaverIds, isKept);
     const joinedIds = joinClan(draft, clan, joiners);
     for (const rename of renames) {
       const merge = mergeFor(draft, rename);

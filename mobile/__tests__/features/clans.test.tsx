@@ -9,20 +9,13 @@ import { useTracker } from "@/data/store";
 import { t } from "@/locales";
 
 import { launch, restart, savedPlayer, screen, submitName, tap, type, world } from "../support/app";
+import { CLAN, clanOf, standings } from "../support/standings";
 
 const NAMES = inventNames(101);
 const statsOf = (index) =>
   buildStats({ baseLevel: 10 + (index % 80), xp: { mining: 1_000 * index } });
-const CLAN = `/clan/${idOf("clan", "Bog Lanterns")}`;
-const clanOf = (players, more = {}) => ({
-  players,
-  clans: [{ name: "Bog Lanterns", members: players.map(({ name }) => name) }],
-  ...more,
-});
 const members = (count) =>
   NAMES.slice(0, count).map((name, i) => savedPlayer(name, statsOf(i), { clanOnly: true }));
-const standings = () =>
-  screen.getAllByTestId(/^standing-/).map((row) => row.props.accessibilityLabel);
 const trackedNames = () => [...useTracker.getState().players.values()].map(({ name }) => name);
 const memberCount = () => [...useTracker.getState().clans.values()][0].memberIds.length;
 
@@ -244,6 +237,32 @@ describe("updating the roster", () => {
     expect(renamed.map((name) => useTracker.getState().players.get(idOf(name)))).toMatchObject(
       NEW_NAMES.map((name) => ({ name, snapshotCount: 3 })),
     );
+  });
+
+  test("with 200 tracked, a rename takes no room, and untracking a leaver makes some", async () => {
+    const others = Array.from({ length: 197 }, (_, i) => savedPlayer(`Other ${i}`, statsOf(1)));
+    const saved = clanOf(
+      NAMES.slice(0, 3).map((name, i) => savedPlayer(name, statsOf(50 + i), { clanOnly: true })),
+    );
+    await launch(CLAN, { ...saved, players: [...saved.players, ...others] });
+    world.hiscores.set("New Heron", statsOf(51)).set("Oak Vole", statsOf(20));
+    await tap("menu");
+    await tap("update-roster");
+    await type("clan-roster-input", "Moss Otter\nNew Heron\nOak Vole");
+    await tap("clan-submit");
+    expect(screen.getByTestId("roster-renamed")).toHaveTextContent(/Tin Heron is now New Heron/);
+    await tap("roster-confirm");
+    expect(screen.getByText(/1 too many. Untrack those who left/)).toBeOnTheScreen();
+    expect(trackedNames()).toContain("Tin Heron");
+
+    fireEvent(screen.getByLabelText("Untrack them too"), "valueChange", true);
+    await tap("roster-confirm");
+    expect(trackedNames()).toHaveLength(200);
+    expect(trackedNames().filter((name) => !name.startsWith("Other"))).toEqual([
+      "Moss Otter",
+      "New Heron",
+      "Oak Vole",
+    ]);
   });
 
   test("an outage is named, a pair can be unticked, and leavers can be untracked", async () => {

@@ -52,6 +52,8 @@ export function RosterReview({ clan, draft, onEdit }: Props): ReactNode {
       router.dismissTo(`/clan/${clan.id}`);
     },
   });
+  const wayOn = !untrack && dependants.length > 0 ? t("rosterUpdate.makeRoom") : "";
+  const refusal = confirm.data && `${describeExcess(confirm.data)} ${wayOn}`.trim();
   return (
     <>
       <Page>
@@ -102,12 +104,15 @@ export function RosterReview({ clan, draft, onEdit }: Props): ReactNode {
                   : t("rosterUpdate.historyStays")
               }
               isOn={untrack}
-              onChange={setUntrack}
+              onChange={(isOn) => {
+                setUntrack(isOn);
+                confirm.reset();
+              }}
             />
           )}
         </ChangeCard>
       </Page>
-      <FormFooter error={confirm.data && describeExcess(confirm.data)}>
+      <FormFooter error={refusal}>
         <Button
           testID="roster-confirm"
           kind="main"

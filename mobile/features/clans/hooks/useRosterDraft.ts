@@ -12,7 +12,7 @@ import { findNameProblem, nameKeyOf, tidyName } from "@rivalry/core/game";
 import { useEffect, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { membersOf, trackedKeysOf } from "@/data/clans";
+import { membersOf, trackedKeysOf, trackedOnlyThrough } from "@/data/clans";
 import { currentDatabase, perDatabase } from "@/data/database";
 import { useTracker } from "@/data/store";
 
@@ -73,6 +73,9 @@ export function useRosterDraft(clan: Clan | undefined, mode: "add" | "replace"):
       ({ players }) => new Set(clan && membersOf(clan, players).map((one) => one.nameKey)),
     ),
   );
+  const dependantKeys = useTracker(
+    useShallow((state) => (clan ? trackedOnlyThrough(clan, state).map((one) => one.nameKey) : [])),
+  );
   const { text, choice, typedNames, typing, tickedNames } = fields;
   const roster = readRoster(text, { choice });
 
@@ -83,7 +86,10 @@ export function useRosterDraft(clan: Clan | undefined, mode: "add" | "replace"):
   ]);
   const members = listed.filter((name) => memberKeys.has(nameKeyOf(name)));
   const newcomers = listed.filter((name) => !memberKeys.has(nameKeyOf(name)));
-  const occupancy = { memberCount: mode === "add" ? memberKeys.size : members.length, trackedKeys };
+  const occupancy =
+    mode === "add"
+      ? { memberCount: memberKeys.size, trackedKeys }
+      : occupancyOfStayers(members, trackedKeys, dependantKeys);
   const excess = findExcess(newcomers, occupancy);
   const ticked = new Set(tickedNames);
   const change = (changed: Partial<Fields>): void =>
@@ -107,6 +113,19 @@ export function useRosterDraft(clan: Clan | undefined, mode: "add" | "replace"):
     excess,
     discard: () => drafts.delete(key),
   };
+}
+
+/** A leaver who is tracked only through the clan may turn out renamed, or be untracked to make room. */
+function occupancyOfStayers(
+  stayers: readonly string[],
+  trackedKeys: ReadonlySet<string>,
+  dependantKeys: readonly string[],
+): Occupancy {
+  const stayerKeys = new Set(stayers.map(nameKeyOf));
+  const kept = [...trackedKeys].filter(
+    (key) => stayerKeys.has(key) || !dependantKeys.includes(key),
+  );
+  return { memberCount: stayers.length, trackedKeys: new Set(kept) };
 }
 
 function distinctNames(names: readonly string[]): string[] {
