@@ -1,4 +1,4 @@
-import { greatest, max, min, sum } from "d3-array";
+import { max, min, sum } from "d3-array";
 
 import {
   gainBetween,
@@ -8,12 +8,8 @@ import {
   type TimeWindow,
 } from "../history/index.ts";
 import { rankBy } from "../leaderboard/index.ts";
-import { DAY_MS } from "../time/index.ts";
 import { ONE_SYNC_MS, type Competition, type Score } from "./competition.ts";
 import type { Competitor } from "./entrants.ts";
-
-/** A sync that missed a few members is still the clan's sync. */
-const NEARLY_ALL = 0.9;
 
 /** Everyone's score as it stood at a moment, best first. Ties break as on any leaderboard. */
 export function scoresAt(
@@ -64,38 +60,4 @@ function gainInside(series: Series, window: TimeWindow): (TimeWindow & { amount:
   return known.from > known.to
     ? null
     : { ...known, amount: gainBetween(series, known)?.amount ?? 0 };
-}
-
-/**
- * When the clan was last read as a whole, up to its closing sync. Me and my rivals are read more
- * often than the rest, and would gain hours on them if everyone's own last reading counted.
- */
-export function lastClanSync(
-  { createdAt, endAt }: Competition,
-  histories: readonly History[],
-): number | null {
-  const moments = histories
-    .flatMap(({ snapshots }) =>
-      snapshots.flatMap(({ takenAt, confirmedAt }) => [takenAt, confirmedAt]),
-    )
-    .filter((moment) => moment >= createdAt && moment <= endAt + ONE_SYNC_MS);
-  const dayBefore = (max(moments) ?? 0) - DAY_MS;
-  const recent = histories.map(({ snapshots }) =>
-    snapshots.filter(({ confirmedAt }) => confirmedAt >= dayBefore - ONE_SYNC_MS),
-  );
-  const syncs = [...new Set(moments.filter((moment) => moment >= dayBefore))].map((at) => ({
-    at,
-    readCount: recent.filter((snapshots) =>
-      snapshots.some(
-        ({ takenAt, confirmedAt }) => takenAt <= at && confirmedAt >= at - ONE_SYNC_MS,
-      ),
-    ).length,
-  }));
-  const enough = NEARLY_ALL * (max(syncs, (sync) => sync.readCount) ?? 0);
-  return (
-    greatest(
-      syncs.filter((sync) => sync.readCount >= enough),
-      (sync) => sync.at,
-    )?.at ?? null
-  );
 }

@@ -192,6 +192,18 @@ describe("the end", () => {
     ]);
   });
 
+  test("a sync that reached few members, days after the last whole one, is not the clan's", async () => {
+    const phone = await openClan();
+    await start();
+    await nextDay(phone, { [OTTER]: 100, [HERON]: 200, [PIKE]: 50 });
+    const clanSyncAt = Date.now();
+    skip(3 * DAY_MS);
+    await phone.play(OTTER, mined(300));
+    mine(phone, { [HERON]: 500, [PIKE]: 600 });
+    await reachEnd(30 * HOUR_MS);
+    expect(await findLastSync()).toBe(clanSyncAt);
+  });
+
   test("opened 30 hours late, reading everyone gives a result with that real time", async () => {
     await missTheEnd();
     skip(5 * MINUTE_MS);
