@@ -11,8 +11,8 @@ import { RoundButton } from "./RoundButton";
 import { Txt } from "./Txt";
 
 const NARROW_PT = 360;
-/** A clan's name can be far longer than a player's. */
-const LONG_TITLE_LENGTH = 14;
+/** Past this many letters a title, such as a clan's name, is set smaller and may wrap. */
+const MAX_TITLE_LENGTH = { besideActions: 14, alone: 20 };
 
 type Props = {
   title: string;
@@ -29,14 +29,15 @@ export function Screen({ title, isTab, actions, children }: Props): ReactNode {
   const isNarrow = useIsNarrow();
   const [large, small] = isTab ? (["title", "heading"] as const) : (["heading", "figure"] as const);
   const kind = isNarrow ? small : large;
+  const isLong = title.length > MAX_TITLE_LENGTH[actions ? "besideActions" : "alone"];
   return (
     // Android draws edge to edge, so it no longer makes room for the keyboard by itself.
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
       <View style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && <RoundButton icon={ChevronLeft} label={t("common.back")} onPress={goBack} />}
         <Txt
-          kind={title.length > LONG_TITLE_LENGTH ? "strong" : kind}
-          numberOfLines={title.length > LONG_TITLE_LENGTH ? 2 : 1}
+          kind={isLong ? "strong" : kind}
+          numberOfLines={isLong ? 2 : 1}
           role="heading"
           tight
           grow
