@@ -81,6 +81,16 @@ describe("a shared race", () => {
     expect(stored().rivalries).toBe(before);
   });
 
+  test("dates its figures by the server's reading, where the phone's is older", async () => {
+    await becomeRivals();
+    await startRace();
+    world.hiscores.set("Reed Pike", fisher(4_000));
+    await stayAway(3 * HOUR_MS + 10 * MINUTE_MS);
+    await settle(MINUTE_MS);
+    expect(screen.getByText("4,000 / 10,000 XP")).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Last synced 1\d min ago$/)).toHaveLength(2);
+  });
+
   test("counts a hidden skill from its first real value", async () => {
     world.hiscores.set("Reed Pike", buildStats({ baseLevel: 50, hidden: ["fishing"] }));
     await becomeRivals();

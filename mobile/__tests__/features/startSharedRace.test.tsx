@@ -140,6 +140,12 @@ describe("a race from the rival", () => {
     expect(screen.queryByText(NEW_RACE)).toBeNull();
   });
 
+  test("is listed from my side", async () => {
+    await receiveRace();
+    await restart("/rivalries");
+    expect(screen.getByTestId("race-row")).toHaveTextContent(/Moss Otter vs Reed Pike/);
+  });
+
   test("is fetched by Sync on the rivalry", async () => {
     await receiveRace(() => `/rivalry/${rivalryId()}`);
     await tap("sync-button");

@@ -63,7 +63,9 @@ export function RaceList({ rivalry }: { rivalry?: Rivalry }): ReactNode {
 export function RaceRow({ race, namesPair }: { race: Race; namesPair: boolean }): ReactNode {
   const now = useNow(AGE_REFRESH_MS);
   const headline = useTracker((state) => raceHeadline(withOwnReadings(state, race), now));
-  const [first, second] = race.participants.map((racer) => racer.playerName);
+  const isMeSecond = useTracker((state) => state.settings.meId === race.playerIds[1]);
+  const names = race.participants.map((racer) => racer.playerName);
+  const [first, second] = isMeSecond ? [names[1], names[0]] : names;
   return (
     <ListRow
       testID="race-row"

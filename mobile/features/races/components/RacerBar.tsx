@@ -29,7 +29,9 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
         label={t("races.progressSpoken", words)}
         parts={[{ fraction: gain / race.targetXp, tone }]}
       />
-      {isRaceOpen(race) && player && <Freshness player={player} />}
+      {isRaceOpen(race) && player && (
+        <Freshness player={player} serverReadAt={race.remoteId === null ? null : racer.readAt} />
+      )}
       {race.status === "active" && racer.startXp === null && (
         <Txt kind="small" tone="trail">
           {t("races.hidden")}
@@ -44,8 +46,13 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
   );
 }
 
-function Freshness({ player }: { player: TrackedPlayer }): ReactNode {
+type FreshnessProps = { player: TrackedPlayer; serverReadAt: number | null };
+
+/** A shared race's figures come from the server or the phone, whichever read the racer last. */
+function Freshness({ player, serverReadAt }: FreshnessProps): ReactNode {
   const stalenessOf = useStaleness();
+  if (serverReadAt && serverReadAt > (player.lastSyncedAt ?? 0))
+    return <LastSynced at={serverReadAt} />;
   const staleness = stalenessOf(player);
   if (!staleness) return <LastSynced at={player.lastSyncedAt} />;
   return (
