@@ -9,7 +9,7 @@ import {
 import type { TrackedPlayer } from "@rivalry/core/player";
 
 import { currentDatabase, perDatabase } from "../database";
-import { readArchive } from "../storage/archive";
+import { NOTHING_READ, readArchive, type ArchivePart } from "../storage/archive";
 import { unpackInfo, type Chunk } from "../storage/chunk";
 import { unpackMetric } from "../storage/columns";
 
@@ -17,7 +17,7 @@ import { unpackMetric } from "../storage/columns";
 const MAX_CACHED_CHUNKS = 800;
 
 /** The most of a player's archive that has been read. It reaches back to `since`. */
-type Entry = { player: TrackedPlayer; since: number; chunks: Chunk[]; history: History };
+type Entry = ArchivePart & { player: TrackedPlayer; since: number; history: History };
 
 const cacheOf = perDatabase(() => new Map<string, Entry>());
 
@@ -36,11 +36,14 @@ export async function readHistories(
     if (cached) return [player.id, cached];
 
     const since = neededSince(from, player.lastSetbackAt);
-    const chunks = await readArchive(db.disk, player, since);
+    const before = cache.get(player.id);
+    const known = before && hasSameArchive(before.player, player) ? before : NOTHING_READ;
+    const { chunks, keysRead } = await readArchive(db.disk, player, since, known);
     const entry = {
       player,
       since: Math.min(since, chunks[0]?.takenAt[0] ?? since),
       chunks,
+      keysRead,
       history: historyOf(chunks, player.latest),
     };
     cache.delete(player.id);
@@ -62,19 +65,20 @@ export function cachedHistory(player: TrackedPlayer, from: number, mayLag = fals
   const since = neededSince(from, player.lastSetbackAt);
   const entry = cache.get(id);
   const reaches = entry !== undefined && entry.since <= since;
-  const isCurrent =
-    reaches &&
-    entry.player.snapshotCount === snapshotCount &&
-    entry.player.latest?.id === latest?.id;
+  const isCurrent = reaches && hasSameArchive(entry.player, player);
   if (isCurrent && entry.player.latest === latest) return entry.history;
   if (!isCurrent && latest && snapshotCount > 1 && latest.takenAt > since) {
     return mayLag && reaches ? entry.history : null;
   }
 
-  const archive = isCurrent ? entry : { since, chunks: [] };
+  const archive = isCurrent ? entry : { ...NOTHING_READ, since };
   const history = historyOf(archive.chunks, latest);
   cache.set(id, { ...archive, player, history });
   return history;
+}
+
+function hasSameArchive(one: TrackedPlayer, other: TrackedPlayer): boolean {
+  return one.snapshotCount === other.snapshotCount && one.latest?.id === other.latest?.id;
 }
 
 export function historyOf(chunks: readonly Chunk[], latest: Snapshot | null): History {

@@ -15,27 +15,33 @@ export function archiveKeys({ id, snapshotCount }: TrackedPlayer): string[] {
   return Array.from({ length }, (_, number) => storageKeys.history(id, number));
 }
 
-/** Oldest first. It reads back from the newest chunk, as far as the first that starts by `since`. */
+/** The newest of an archive's chunks, oldest first. `keysRead` also counts those that were damaged. */
+export type ArchivePart = { chunks: readonly Chunk[]; keysRead: number };
+
+export const NOTHING_READ: ArchivePart = { chunks: [], keysRead: 0 };
+
+/** Reads back from what is `known`, until a chunk starts by `since`. */
 export async function readArchive(
   disk: Disk,
   player: TrackedPlayer,
   since: number,
-): Promise<Chunk[]> {
-  const chunks: Chunk[] = [];
-  const unread = archiveKeys(player).reverse();
-  let batchSize = since === -Infinity ? MAX_CHUNKS_PER_READ : 1;
-  while (unread.length > 0) {
-    for (const chunk of await disk.read(unread.splice(0, batchSize), decodeChunk)) {
-      if (chunk) chunks.unshift(chunk);
-      if (chunk && (chunk.takenAt[0] ?? 0) <= since) return chunks;
-    }
-    batchSize = Math.min(batchSize * 2, MAX_CHUNKS_PER_READ);
+  known = NOTHING_READ,
+): Promise<ArchivePart> {
+  const keys = archiveKeys(player).reverse();
+  let { chunks, keysRead } = known;
+  while (keysRead < keys.length && (chunks[0]?.takenAt[0] ?? Infinity) > since) {
+    // Most windows need a chunk or two, so the reads start small and double.
+    const wanted = since === -Infinity ? Infinity : Math.max(1, keysRead);
+    const batch = keys.slice(keysRead, keysRead + Math.min(wanted, MAX_CHUNKS_PER_READ));
+    const read = await disk.read(batch.reverse(), decodeChunk);
+    chunks = [...read.filter((chunk) => chunk !== null), ...chunks];
+    keysRead += batch.length;
   }
-  return chunks;
+  return { chunks, keysRead };
 }
 
 export async function readSnapshots(disk: Disk, player: TrackedPlayer): Promise<Snapshot[]> {
-  const older = (await readArchive(disk, player, -Infinity)).flatMap(unpackChunk);
+  const older = (await readArchive(disk, player, -Infinity)).chunks.flatMap(unpackChunk);
   return player.latest ? [...older, player.latest] : older;
 }
 
