@@ -5,7 +5,6 @@ import {
   olderStart,
   sharedWindow,
   usualDates,
-  type Gain,
   type History,
   type Series,
   type TimeWindow,

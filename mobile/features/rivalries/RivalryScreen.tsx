@@ -59,6 +59,7 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
         duel={duel}
         basis={basis}
         comparison={contest?.comparison ?? null}
+        isHistoryRead={read.history !== null}
         onOpenScore={() => setOpened(OVERALL_METRIC)}
       >
         {seenAt !== undefined && <SinceLastLook duel={duel} seenAt={seenAt} flipped={flipped} />}

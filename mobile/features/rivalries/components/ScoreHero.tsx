@@ -21,9 +21,15 @@ import { SIDE_ALIGN, ScoreLine, SideName } from "./ScoreLine";
 
 type Score = { duel: Duel; basis: Basis; comparison: Comparison | null };
 
-type Props = Score & { onOpenScore: () => void; children: ReactNode };
+type Props = Score & {
+  /** Until then, no score does not mean that there are no gains. */
+  isHistoryRead: boolean;
+  onOpenScore: () => void;
+  children: ReactNode;
+};
 
-export function ScoreHero({ duel, basis, comparison, onOpenScore, children }: Props): ReactNode {
+export function ScoreHero(props: Props): ReactNode {
+  const { duel, basis, comparison, isHistoryRead, onOpenScore, children } = props;
   const hiddenCount = comparison?.skillTally.approximate ?? 0;
   return (
     <Hero testID="rivalry-hero" style={styles.hero}>
@@ -40,7 +46,9 @@ export function ScoreHero({ duel, basis, comparison, onOpenScore, children }: Pr
       ) : (
         <Row style={styles.summary}>
           <Txt kind="label" testID="rivalry-summary">
-            {t(basis === "gains" ? "rivalry.gains.none" : "score.awaitingStats")}
+            {basis === "totals"
+              ? t("score.awaitingStats")
+              : isHistoryRead && t("rivalry.gains.none")}
           </Txt>
         </Row>
       )}
