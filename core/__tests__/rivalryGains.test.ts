@@ -79,6 +79,12 @@ describe("a contest of gains", () => {
     expect(gains.covered).toEqual({ from: NOW - 2 * DAY_MS, to: NOW });
   });
 
+  test("is not current where the rival was last read days before me, though I gained nothing", () => {
+    const mine = [cooking(9, 100, 0)];
+    expect(contest(mine, [cooking(9, 100, 3)]).gains.isCurrent).toBe(false);
+    expect(contest(mine, [cooking(9, 100, 0.5)]).gains.isCurrent).toBe(true);
+  });
+
   test("is approximate where a skill was hidden for part of the time", () => {
     const { gains } = contest(
       [read(7, { hidden: ["cooking"] }), cooking(3, 900_000), cooking(0, 900_050)],

@@ -9,6 +9,7 @@ import {
   type Series,
   type TimeWindow,
 } from "../history/index.ts";
+import { DAY_MS } from "../time/index.ts";
 import { compareBy, type Comparison, type Metrics } from "./compare.ts";
 import { SIDES, type Side } from "./rivalry.ts";
 
@@ -65,7 +66,8 @@ export function readingsOf({ snapshots }: History): Series {
 }
 
 function endsAtNewest({ snapshots }: History, { to }: TimeWindow): boolean {
-  return to >= (snapshots.at(-1)?.takenAt ?? to);
+  const newest = snapshots.at(-1);
+  return !newest || to >= Math.max(newest.takenAt, newest.confirmedAt - DAY_MS);
 }
 
 /** A gain is whole if the row was shown on all of `dates`. A boss that never was has not been killed. */

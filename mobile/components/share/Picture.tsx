@@ -72,7 +72,7 @@ export function PictureText({
   return (
     <Text
       fontFamily={typeface[face]}
-      fontSize={Math.min(size, room / emsOf(rest.children, face))}
+      fontSize={Math.min(size, sizeToFit(rest.children, face, room))}
       fill={palette[tone]}
       textAnchor={anchor}
       {...rest}
@@ -82,8 +82,9 @@ export function PictureText({
 
 const LETTER_EMS = { display: 0.68, bold: 0.58, medium: 0.52, regular: 0.52 };
 
-/** An SVG cannot measure its text, so this is a generous estimate of its width. */
-function emsOf(text: string, face: keyof typeof typeface): number {
+/** An SVG cannot measure its text, so this goes by a generous estimate of its width. */
+export function sizeToFit(text: string, face: keyof typeof typeface, width: number): number {
   const count = (letters: RegExp): number => text.match(letters)?.length ?? 0;
-  return LETTER_EMS[face] * (text.length + 0.25 * count(/[A-Z]/g) + 0.6 * count(/[mw]/gi));
+  const letters = text.length + 0.25 * count(/[A-Z]/g) + 0.6 * count(/[mw]/gi);
+  return width / (LETTER_EMS[face] * letters);
 }

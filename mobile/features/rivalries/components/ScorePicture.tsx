@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
 
 import { SkillIcon } from "@/components/game/SkillIcon";
-import { PICTURE_MARGIN, PICTURE_WIDTH, PictureText } from "@/components/share/Picture";
+import { PICTURE_MARGIN, PICTURE_WIDTH, PictureText, sizeToFit } from "@/components/share/Picture";
 import { palette } from "@/constants/theme";
 import { scoreText, sideTone, summaryText, type Duel } from "@/features/scores";
 import { t } from "@/locales";
@@ -36,6 +36,8 @@ export function ScorePicture({ contest }: { contest: Contest }): ReactNode {
   const { overall, skillTally, bossTally } = comparison;
   const { winning, losing, total, approximate } = skillTally;
   const barWidths = { me: (WIDTH * winning) / total, rival: (WIDTH * losing) / total };
+  const nameSizes = SIDES.map((side) => sizeToFit(duel[side].name, "display", WIDTH / 2 - 8));
+  const nameSize = Math.min(18, ...nameSizes);
   return (
     <G transform={`translate(${PICTURE_MARGIN} 0)`}>
       <PictureText x={WIDTH / 2} y={28} size={11} tone="quiet" anchor="middle">
@@ -50,10 +52,9 @@ export function ScorePicture({ contest }: { contest: Contest }): ReactNode {
           <PictureText
             {...EDGES[side]}
             y={62}
-            size={18}
+            size={nameSize}
             face="display"
             tone={sideTone(duel, side)}
-            maxWidth={WIDTH / 2 - 8}
           >
             {duel[side].name}
           </PictureText>
