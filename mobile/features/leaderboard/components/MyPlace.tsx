@@ -42,5 +42,11 @@ const styles = StyleSheet.create({
     paddingTop: gap.xs,
     backgroundColor: palette.page,
   },
-  pin: { flexDirection: "row", alignItems: "center", gap: gap.ms, paddingHorizontal: gap.ms },
+  pin: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: gap.ms,
+    paddingHorizontal: gap.ms,
+    paddingVertical: gap.xs,
+  },
 });

@@ -6,6 +6,7 @@ import { t } from "@/locales";
 import { ago } from "@/locales/format";
 
 import type { Viewer } from "./listing";
+import { joined } from "./measureText";
 
 export function typicalPlayer(players: readonly TrackedPlayer[]): TrackedPlayer | undefined {
   const read = players
@@ -32,6 +33,7 @@ export function staleNote(
   const noteTone = cause ? "trail" : "quiet";
   if (syncedAt === null) return { note: cause ?? t("sync.never"), noteTone };
 
-  const age = dates ?? t("leaderboard.synced", { ago: ago(syncedAt, now) });
-  return { note: cause ? t("sync.withCause", { cause, age }) : age, noteTone };
+  const age = ago(syncedAt, now);
+  if (cause) return { note: joined(cause, dates ?? age), noteTone };
+  return { note: dates ?? t("leaderboard.synced", { ago: age }), noteTone };
 }
