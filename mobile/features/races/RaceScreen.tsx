@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { confirmLoss } from "@/components/ui/ask";
 import { Card } from "@/components/ui/Card";
+import { Column } from "@/components/ui/layout";
 import { Menu } from "@/components/ui/Menu";
 import { Page } from "@/components/ui/Page";
 import { Screen, goBack } from "@/components/ui/Screen";
@@ -17,12 +18,13 @@ import { useTracker } from "@/data/store";
 import { withOwnReadings } from "@/data/sync/judgeRaces";
 import { ignoreSaveError } from "@/data/transact";
 import { FixList } from "@/features/players";
-import { SyncButton, SyncStatus, useSync } from "@/features/sync";
+import { LastSynced, SyncButton, SyncStatus, useStaleness, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { RacerBar } from "./components/RacerBar";
 import { RaceStatus } from "./components/RaceStatus";
 import { SharingNotice } from "./components/SharingNotice";
+import { racersAsRead } from "./utils/racersAsRead";
 
 export function RaceScreen({ id }: { id: string }): ReactNode {
   const race = useTracker((state) => state.races.get(id));
@@ -36,6 +38,11 @@ function RaceDetail({ stored }: { stored: Race }): ReactNode {
   const race = withOwnReadings({ players }, stored);
   const isShared = race.remoteId !== null;
   const sync = useSync(race.playerIds, isShared ? refreshFromServer : undefined);
+  const racers = racersAsRead(race, players);
+  const stalenessOf = useStaleness();
+  const freshTimes = racers.flatMap((racer) =>
+    racer?.lastSyncedAt && !stalenessOf(racer) ? racer.lastSyncedAt : [],
+  );
   const places = race.playerIds[1] === meId ? ([1, 0] as const) : ([0, 1] as const);
   const title = t("races.one", { skill: skillName(race.skillKey) });
 
@@ -67,6 +74,7 @@ function RaceDetail({ stored }: { stored: Race }): ReactNode {
               key={place}
               race={race}
               place={place}
+              player={racers[place]}
               tone={race.playerIds[place] === meId ? "gold" : "rival"}
             />
           ))}
@@ -74,9 +82,14 @@ function RaceDetail({ stored }: { stored: Race }): ReactNode {
         {isRaceOpen(race) && (
           <FixList players={race.playerIds.flatMap((id) => players.get(id) ?? [])} />
         )}
-        <Txt kind="small" tone="quiet" align="center">
-          {t(isShared ? "races.shared" : "races.local")}
-        </Txt>
+        <Column space="xs">
+          <Txt kind="small" tone="quiet" align="center">
+            {t(isShared ? "races.shared" : "races.local")}
+          </Txt>
+          {isRaceOpen(race) && freshTimes.length > 0 && (
+            <LastSynced align="center" at={Math.min(...freshTimes)} />
+          )}
+        </Column>
       </Page>
     </Screen>
   );

@@ -5,16 +5,16 @@ import type { ReactNode } from "react";
 import { Bar } from "@/components/ui/Bar";
 import { Column, Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
-import { usePlayer } from "@/data/store";
-import { LastSynced, useStaleness } from "@/features/sync";
+import { useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 import { dayAndTime, exact } from "@/locales/format";
 
-type Props = { race: Race; place: 0 | 1; tone: "gold" | "rival" };
+type Props = { race: Race; place: 0 | 1; player?: TrackedPlayer; tone: "gold" | "rival" };
 
-export function RacerBar({ race, place, tone }: Props): ReactNode {
+export function RacerBar({ race, place, player, tone }: Props): ReactNode {
   const racer = race.participants[place];
-  const player = usePlayer(race.playerIds[place]);
+  const stalenessOf = useStaleness();
+  const staleness = player && isRaceOpen(race) ? stalenessOf(player) : null;
   const gain = racerGain(racer);
   const words = { name: racer.playerName, gain: exact(gain), target: exact(race.targetXp) };
   return (
@@ -29,8 +29,10 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
         label={t("races.progressSpoken", words)}
         parts={[{ fraction: gain / race.targetXp, tone }]}
       />
-      {isRaceOpen(race) && player && (
-        <Freshness player={player} serverReadAt={race.remoteId === null ? null : racer.readAt} />
+      {staleness && (
+        <Txt kind="small" tone={staleness.tone}>
+          {staleness.text}
+        </Txt>
       )}
       {race.status === "active" && racer.startXp === null && (
         <Txt kind="small" tone="trail">
@@ -43,21 +45,5 @@ export function RacerBar({ race, place, tone }: Props): ReactNode {
         </Txt>
       )}
     </Column>
-  );
-}
-
-type FreshnessProps = { player: TrackedPlayer; serverReadAt: number | null };
-
-/** A shared race's figures come from the server or the phone, whichever read the racer last. */
-function Freshness({ player, serverReadAt }: FreshnessProps): ReactNode {
-  const stalenessOf = useStaleness();
-  if (serverReadAt && serverReadAt > (player.lastSyncedAt ?? 0))
-    return <LastSynced at={serverReadAt} />;
-  const staleness = stalenessOf(player);
-  if (!staleness) return <LastSynced at={player.lastSyncedAt} />;
-  return (
-    <Txt kind="small" tone={staleness.tone}>
-      {staleness.text}
-    </Txt>
   );
 }
