@@ -3,7 +3,7 @@ import { timeDay, timeMonday, type TimeInterval } from "d3-time";
 
 import { DAY_MS, HOUR_MS } from "../time/index.ts";
 import type { Gain } from "./gain.ts";
-import { runningGain } from "./line.ts";
+import { runningGain, type Held } from "./line.ts";
 import type { Series } from "./series.ts";
 import type { TimeWindow } from "./window.ts";
 
@@ -58,11 +58,12 @@ export function bestBar(bars: readonly GainBar[]): GainBar | null {
 }
 
 /** Each rise between two known moments. A rollback takes back the rises that came last before it. */
-function stepsOf(totals: Series): (TimeWindow & { amount: number })[] {
+function stepsOf(totals: readonly Held[]): (TimeWindow & { amount: number })[] {
   const steps = [];
   let kept = Infinity;
   for (let index = totals.length - 1; ; index--) {
-    const [before, after] = [totals[index - 1], totals[index]];
+    const before = totals[index - 1];
+    const after = totals[index];
     if (!before || !after) return steps.reverse();
     kept = Math.min(kept, after.value);
     if (kept > before.value)

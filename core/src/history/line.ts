@@ -1,7 +1,7 @@
 import { LTTB } from "downsample";
 
 import { gainBetween, type Gain } from "./gain.ts";
-import type { Series } from "./series.ts";
+import type { Series, SeriesPoint } from "./series.ts";
 import type { TimeWindow } from "./window.ts";
 
 export type Vertex = { x: number; y: number };
@@ -20,13 +20,16 @@ export function chartLine(series: Series, window: TimeWindow): ChartLine {
   return { dots, path: gain ? pathThrough(coveredBy(series, gain), gain) : [], gain };
 }
 
+/** A value, and the time for which it is known to have held. */
+export type Held = Pick<SeriesPoint, "takenAt" | "confirmedAt" | "value">;
+
 /** The points that a gain covers, each with the gain up to it as its value. */
-export function runningGain(series: Series, gain: Gain): Series {
+export function runningGain(series: Series, gain: Gain): Held[] {
   let [total, before] = [0, gain.first];
   return coveredBy(series, gain).map((point) => {
     if (!point.isBaseline) total += point.value - before.value;
     before = point;
-    return { ...point, value: Math.max(0, total) };
+    return { takenAt: point.takenAt, confirmedAt: point.confirmedAt, value: Math.max(0, total) };
   });
 }
 
@@ -46,7 +49,7 @@ function coveredBy(series: Series, { first, last }: Gain): Series {
   return series.slice(series.indexOf(first), series.lastIndexOf(last) + 1);
 }
 
-function pathThrough(points: Series, covered: TimeWindow): Vertex[] {
+function pathThrough(points: readonly Held[], covered: TimeWindow): Vertex[] {
   const path: Vertex[] = [];
   for (const { takenAt, confirmedAt, value } of points) {
     const [from, to] = [Math.max(takenAt, covered.from), Math.min(confirmedAt, covered.to)];

@@ -33,7 +33,9 @@ export function chartStops(lines: readonly Line[]): number[] {
 
   const isKnown = (day: number): boolean => lines.some(({ path }) => heldAt(path, day)?.x === day);
   return events.flatMap((at, index) => {
-    const nextDay = dayOf(events[index + 1] ?? at);
+    const next = events[index + 1] ?? at;
+    // A long history has thousands of readings hours apart, and the calendar is slow to ask.
+    const nextDay = next - at < SHORTEST_DAY_MS ? at : dayOf(next);
     if (nextDay - at < SHORTEST_DAY_MS) return at;
     const days = timeDay.range(new Date(at + 1), new Date(nextDay));
     return [at, ...days.map(Number).filter(isKnown)];

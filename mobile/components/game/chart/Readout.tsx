@@ -23,7 +23,6 @@ type Props = ReadoutText & {
 };
 
 export function Readout({ title, rows, detailLines = 1, children }: Props): ReactNode {
-  const height = detailLines * textStyles.small.lineHeight * useRowScale();
   return (
     <View testID="chart-readout">
       <Row space="none" style={styles.head}>
@@ -32,23 +31,31 @@ export function Readout({ title, rows, detailLines = 1, children }: Props): Reac
         </Txt>
         {children}
       </Row>
-      {rows.map(({ name, tone, value, detail }) => (
-        <View key={name} style={styles.player}>
-          <Row>
-            <Txt kind="label" tone={tone} tight grow>
-              {name}
-            </Txt>
-            <Txt kind="label" tight>
-              {value}
-            </Txt>
-          </Row>
-          {detail !== undefined && (
-            <Txt kind="small" tone="quiet" tight numberOfLines={detailLines} style={{ height }}>
-              {detail}
-            </Txt>
-          )}
-        </View>
+      {rows.map((row) => (
+        <PlayerLines key={row.name} {...row} detailLines={detailLines} />
       ))}
+    </View>
+  );
+}
+
+function PlayerLines(props: ReadoutRow & { detailLines: number }): ReactNode {
+  const { name, tone, value, detail, detailLines } = props;
+  const height = detailLines * textStyles.small.lineHeight * useRowScale();
+  return (
+    <View style={styles.player}>
+      <Row>
+        <Txt kind="label" tone={tone} tight grow>
+          {name}
+        </Txt>
+        <Txt kind="label" tight>
+          {value}
+        </Txt>
+      </Row>
+      {detail !== undefined && (
+        <Txt kind="small" tone="quiet" tight numberOfLines={detailLines} style={{ height }}>
+          {detail}
+        </Txt>
+      )}
     </View>
   );
 }

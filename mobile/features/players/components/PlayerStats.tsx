@@ -14,7 +14,7 @@ import { CountLists } from "./CountLists";
 import { SkillGrid } from "./SkillGrid";
 
 /** A screenful. */
-const TILES_PER_STEP = 15;
+const TILES_PER_STEP = 12;
 
 export function PlayerStats({ player }: { player: TrackedPlayer }): ReactNode {
   const { week } = useWeek(player);

@@ -10,25 +10,32 @@ import { Ring } from "@/components/ui/Ring";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { gap, type Tone } from "@/constants/theme";
+import { useRowScale } from "@/components/ui/useFixedRows";
+import { gap, textStyles, type Tone } from "@/constants/theme";
 import { t } from "@/locales";
 import { exact, short, signed, spoken } from "@/locales/format";
 
 import { withGainSpoken, type StatRow } from "../utils/statRows";
 
+/** The level, over room for a gain. */
+const TOP_PT = textStyles.heading.lineHeight + textStyles.tiny.lineHeight;
+
 type Props = { rows: readonly StatRow<"skill">[]; limit: number; gainTone: Tone };
 
 export function SkillGrid({ rows, limit, gainTone }: Props): ReactNode {
+  const topPt = TOP_PT * useRowScale();
   return (
     <Grid columns={useIsNarrow() ? 2 : 3}>
       {rows.slice(0, limit).map((row) => (
-        <SkillTile key={row.metric.key} row={row} gainTone={gainTone} />
+        <SkillTile key={row.metric.key} row={row} gainTone={gainTone} topPt={topPt} />
       ))}
     </Grid>
   );
 }
 
-function SkillTile({ row, gainTone }: { row: StatRow<"skill">; gainTone: Tone }): ReactNode {
+type TileProps = { row: StatRow<"skill">; gainTone: Tone; topPt: number };
+
+function SkillTile({ row, gainTone, topPt }: TileProps): ReactNode {
   const { metric, value: xp, level, rank, gain } = row;
   const skill = metric.key;
   const name = skillName(skill);
@@ -44,7 +51,7 @@ function SkillTile({ row, gainTone }: { row: StatRow<"skill">; gainTone: Tone })
       onPress={row.open}
       style={[surfaces.card, styles.tile]}
     >
-      <View style={styles.top}>
+      <View style={[styles.top, { height: topPt }]}>
         <Ring size={36} fraction={isMaxed ? 1 : (progress?.fraction ?? 0)} color={skillTint(skill)}>
           <SkillIcon skill={skill} size={17} />
         </Ring>
@@ -71,13 +78,12 @@ function SkillTile({ row, gainTone }: { row: StatRow<"skill">; gainTone: Tone })
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 10 },
+  tile: { paddingHorizontal: 10, paddingVertical: gap.ms },
   top: {
     flexDirection: "row",
     alignItems: "flex-start",
     justifyContent: "space-between",
-    marginBottom: gap.sm,
   },
   // Out of the flow, so that nothing moves when it arrives.
-  gain: { position: "absolute", right: 0, bottom: -8 },
+  gain: { position: "absolute", right: 0, bottom: 0 },
 });

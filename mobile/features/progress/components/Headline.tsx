@@ -61,7 +61,7 @@ function BigFigure({ amount, kind, tone, width }: FigureProps): ReactNode {
         tone={tone}
         tight
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: lineHeight * fontScale }}
+        style={{ fontSize, lineHeight: lineHeight * Math.max(1, fontSize / largest) }}
       >
         {figure}
         <Text style={{ fontSize: fontSize * UNIT_SCALE }}>

@@ -52,7 +52,8 @@ function Best({ unit, bar: { from, to, amount }, kind, isWide }: BestProps): Rea
           {signed(amount, short)}
         </Txt>
         <Txt kind="small" tone="quiet">
-          {when}
+          {/* A line may break between the two dates, and never inside one. */}
+          {when.replace(/\b \b/g, "\u00a0")}
         </Txt>
       </View>
     </Card>
