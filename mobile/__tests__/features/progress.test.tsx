@@ -185,6 +185,17 @@ test("a rival starts from zero too, and is read out by name", async () => {
   expect(readout()).toMatch(/Moss Otter, 1,530,000 XP.*Tin Heron, 5,000,000 XP/);
 });
 
+test("after my break, both players can be compared since the reading before it", async () => {
+  const players = [
+    saved(ME, [20, mining(1_000)], [1, mining(90_000)], [0, mining(90_500)]),
+    saved(RIVAL, ...daily(44, (i) => mining(1_000 * i))),
+  ];
+  await launch(chartOf(ME, `skill=mining&rival=${idOf(RIVAL)}`), { players });
+  await tap(`Since ${day(ago(20))}`);
+  expect(gain()).toBe("XP gained: +89,500");
+  expect(screen.getByTestId("chart-rival-gain")).toHaveTextContent("Tin Heron · +20,000 XP");
+});
+
 test("there is no snapshot to delete before the player's first, where only the rival has a dot", async () => {
   const players = [saved(ME, [0, mining(1_000)]), saved(RIVAL, [5, mining(5)], [0, mining(9)])];
   await launch(chartOf(ME, `skill=mining&rival=${idOf(RIVAL)}`), { players });

@@ -31,10 +31,14 @@ export function useCharted(
   const players = rival ? [player, rival] : [player];
   const [range, setRange] = useState(linkedRange ?? lastChosenRange);
   const [shownRange, setShownRange] = useState(range);
-  const { histories: wanted, hasFailed, retry } = useHistories(players, useRangeWindow(range).from);
+  const {
+    histories: wanted,
+    hasFailed,
+    retry,
+  } = useHistories(players, useReadFrom(range, players));
   if (wanted && shownRange !== range) setShownRange(range);
   const period = useRangeWindow(shownRange);
-  const { histories } = useHistories(players, period.from);
+  const { histories } = useHistories(players, useReadFrom(shownRange, players));
   const meId = useTracker(({ settings }) => settings.meId);
   useRememberedRange(shownRange);
 
@@ -48,6 +52,11 @@ export function useCharted(
   });
   const charted = own ? (other ? ([own, other] as const) : ([own] as const)) : null;
   return { charted, range, setRange, shownRange, period, hasFailed, retry };
+}
+
+/** A "Since" starts at one player's reading from before the range, where the other's is needed too. */
+function useReadFrom(range: Range, players: readonly TrackedPlayer[]): number {
+  return useRangeWindow(range === "7d" && players.length > 1 ? "30d" : range).from;
 }
 
 /** Stores each change of range, but only once it has been drawn. */
