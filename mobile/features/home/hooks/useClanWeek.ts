@@ -5,7 +5,7 @@ import { useState } from "react";
 
 import { useHistories, useRangeWindow } from "@/data/history/useHistory";
 
-const MEMBERS_PER_STEP = 20;
+const MEMBERS_PER_STEP = 33;
 
 /**
  * Null until every member has been read. They are read a few at a time, and only while Home is in
