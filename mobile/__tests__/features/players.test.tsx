@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { KNOWN_SKILLS } from "@rivalry/core/game";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
+import { HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 import { sampleCompetitions, withCompetitions } from "@rivalry/testing/competitions";
 import { inventHistory, inventNames } from "@rivalry/testing/histories";
 import { idOf } from "@rivalry/testing/savedData";

@@ -1,10 +1,10 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { corner, gap, gradients, palette, type Tone } from "@/constants/theme";
+import { corner, gap, palette, type Tone } from "@/constants/theme";
 
+import { Gradient } from "./Gradient";
 import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { Txt } from "./Txt";
@@ -40,7 +40,7 @@ export function Button({
       style={[styles.button, styles[kind], grow && styles.grow, style]}
       {...rest}
     >
-      {kind === "main" && <LinearGradient colors={gradients.button} style={styles.shine} />}
+      {kind === "main" && <Gradient kind="button" style={styles.shine} />}
       {busy ? (
         <ActivityIndicator aria-hidden color={color} size={18} />
       ) : (

@@ -1,8 +1,9 @@
-import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { corner, gap, gradients, palette } from "@/constants/theme";
+import { corner, gap, palette } from "@/constants/theme";
+
+import { Gradient } from "./Gradient";
 
 export function Card({ style, ...rest }: ViewProps): ReactNode {
   return <View style={[surfaces.card, styles.padded, style]} {...rest} />;
@@ -10,15 +11,7 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
 
 /** The one card of a screen that leads it. */
 export function Hero({ style, ...rest }: ViewProps): ReactNode {
-  return (
-    <LinearGradient
-      colors={gradients.hero}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[styles.hero, styles.padded, style]}
-      {...rest}
-    />
-  );
+  return <Gradient kind="hero" style={[styles.hero, styles.padded, style]} {...rest} />;
 }
 
 export const surfaces = StyleSheet.create({

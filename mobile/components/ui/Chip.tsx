@@ -34,7 +34,13 @@ export function Chip({
       {...rest}
     >
       {before}
-      <Txt kind={textKind} tone={chosen === false ? "quiet" : "ink"} tight style={styles.text}>
+      <Txt
+        kind={textKind}
+        tone={chosen === false ? "quiet" : "ink"}
+        tight
+        adjustsFontSizeToFit
+        style={styles.text}
+      >
         {text ?? rest.label}
       </Txt>
       {after}
