@@ -1,22 +1,6 @@
 import { createInstance } from "i18next";
 
-import charts from "./en.charts.json";
-import clans from "./en.clans.json";
-import home from "./en.home.json";
-import common from "./en.json";
-import leaderboards from "./en.leaderboards.json";
-import rivalries from "./en.rivalries.json";
-import sharing from "./en.sharing.json";
-
-const translation = {
-  ...common,
-  ...charts,
-  ...clans,
-  ...home,
-  ...leaderboards,
-  ...rivalries,
-  ...sharing,
-};
+import translation from "./en.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {
