@@ -2,6 +2,7 @@ import { rangeWindow, type History, type Range, type TimeWindow } from "@rivalry
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
 import { useQuery } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useSyncExternalStore } from "react";
 
 import { cachedHistory, readHistories, type Histories } from "./historyCache";
@@ -35,6 +36,8 @@ export function useHistories(
     queryFn: () => readHistories(players, fromDay),
     initialData: () => fromCache(false),
     placeholderData: () => fromCache(true),
+    // A covered screen neither reads nor redraws, so that it does not hold up the one in front.
+    subscribed: useIsFocused(),
     staleTime: Infinity,
     gcTime: 0,
   });
