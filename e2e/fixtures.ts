@@ -10,8 +10,19 @@ import { savedEntries } from "@rivalry/testing/savedData";
 
 export { expect };
 
+/** The page's calls that have no answer yet. */
+function watchCalls(page) {
+  const calls = new Set();
+  page.on("request", (call) => ["xhr", "fetch"].includes(call.resourceType()) && calls.add(call));
+  page.on("requestfinished", (call) => calls.delete(call));
+  page.on("requestfailed", (call) => calls.delete(call));
+  page.on("domcontentloaded", () => calls.clear());
+  return calls;
+}
+
 /** One browser profile, used as a player would use a phone. */
 export function phoneIn(page, url, hiscores, onWait = () => undefined) {
+  const calls = watchCalls(page);
   const inFront = page.locator(IN_FRONT);
   const byId = (id) => page.getByTestId(id).and(inFront);
   return {
@@ -36,6 +47,8 @@ export function phoneIn(page, url, hiscores, onWait = () => undefined) {
 
     /** Moves the clocks on. Call `page.clock.install()` before opening the app. */
     async wait(ms) {
+      // The jump would make a call under way time out.
+      await expect.poll(() => calls.size).toBe(0);
       await onWait(ms);
       await page.clock.fastForward(ms);
     },

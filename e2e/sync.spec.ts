@@ -72,6 +72,9 @@ test("a sync that failed half-way names those it missed, and reads them after a 
   await expect(phone.byId("sync-progress")).toHaveText("Synced 50/100");
   await expect(phone.byId("clan-fix-list")).toContainText(`50 members to check`);
   await phone.button("Retry").click();
+  // Those who failed have yet to wait out their minute.
+  await expect(phone.byId("sync-progress")).not.toHaveText("Synced 50/100");
+  await expect(phone.text(/Trying again in/)).toBeVisible();
   await phone.wait(MINUTE_MS);
   await expect(phone.byId("sync-progress")).toHaveText("Synced 100/100");
   expect(hiscores.requests).toHaveLength(50);
