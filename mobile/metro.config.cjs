@@ -5,6 +5,11 @@ const DUAL_PACKAGES = /^(react-hook-form|victory-vendor\/.+)$/;
 
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used, so launch and each screen load only what they show.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     DUAL_PACKAGES.test(name) ? { ...context, isESMImport: true } : context,

@@ -1,7 +1,7 @@
 import { thinPath, type Vertex } from "@rivalry/core/history";
 import { useId, type ReactNode } from "react";
 import { Defs, LinearGradient, Stop } from "react-native-svg";
-import type * as Victory from "victory-native";
+import { Area } from "victory-native/lib/components/victory-primitives/area";
 
 import { palette, type Tone } from "@/constants/theme";
 
@@ -13,7 +13,6 @@ const MAX_VERTICES = 140;
 type Props = { path: Vertex[]; tone: Tone; geometry: Geometry; isFilled: boolean };
 
 export function Curve({ path, tone, geometry: { toX, toY, bottom }, isFilled }: Props): ReactNode {
-  const { Area } = loadVictory();
   const fadeId = `fade${useId().replace(/\W/g, "")}`;
   const [stroke, fill] = [palette[tone], isFilled ? `url(#${fadeId})` : "none"];
   return (
@@ -34,10 +33,4 @@ export function Curve({ path, tone, geometry: { toX, toY, bottom }, isFilled }: 
       />
     </>
   );
-}
-
-/** It is large, and an import would load it with every screen that can lead to a chart. */
-function loadVictory(): typeof Victory {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require("victory-native");
 }

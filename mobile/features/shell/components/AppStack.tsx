@@ -7,7 +7,6 @@ import { useCompetitionReminders } from "@/features/competitions";
 import { useNotifications } from "@/features/notifications";
 
 import { useAutomaticSync } from "../hooks/useAutomaticSync";
-import { usePreloadedScreens } from "../hooks/usePreloadedScreens";
 
 const THEME = {
   ...DarkTheme,
@@ -44,6 +43,5 @@ function Services(): null {
   useNotifications();
   useCompetitionReminders();
   useSharing();
-  usePreloadedScreens();
   return null;
 }
