@@ -60,7 +60,7 @@ async function everything() {
   return { histories, rivalries: [...rivalries.values()], clans: [...clans.values()], settings };
 }
 
-test("a chunk gives back exactly what went in", () => {
+test("a chunk gives back exactly what went in, all at once or one after another", () => {
   const snapshot = fc.record({
     id: fc.uuid(),
     stats: anyStats,
@@ -79,6 +79,15 @@ test("a chunk gives back exactly what went in", () => {
       expect(unpackChunk(decodeChunk(JSON.parse(JSON.stringify(packChunk(snapshots)))))).toEqual(
         snapshots,
       );
+
+      const [older, newest] = [snapshots.slice(0, -1), snapshots.at(-1)];
+      const added = packChunk([newest], packChunk(older), older.length);
+      expect(JSON.stringify(added)).toBe(JSON.stringify(packChunk(snapshots)));
+      const kept = older.length >> 1;
+      expect(unpackChunk(packChunk([newest], added, kept))).toEqual([
+        ...older.slice(0, kept),
+        newest,
+      ]);
     }),
     { numRuns: 50 },
   );

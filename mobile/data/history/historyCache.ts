@@ -8,54 +8,84 @@ import {
 } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 
-import { currentDatabase, perDatabase } from "../database";
+import { currentDatabase, perDatabase, type Database } from "../database";
 import { NOTHING_READ, readArchive, type ArchivePart } from "../storage/archive";
 import { unpackInfo, type Chunk } from "../storage/chunk";
 import { unpackMetric } from "../storage/columns";
 
 /** A month of 200 players and a few whole histories: about 30 MB. */
 const MAX_CACHED_CHUNKS = 800;
+const PLAYERS_PER_READ = 24;
 
 /** The most of a player's archive that has been read. It reaches back to `since`. */
 type Entry = ArchivePart & { player: TrackedPlayer; since: number; history: History };
 
 const cacheOf = perDatabase(() => new Map<string, Entry>());
+const readsOf = perDatabase(() => new Map<string, Promise<unknown>>());
 
 /** By player id. */
 export type Histories = ReadonlyMap<string, History>;
 
-/** All that a gain, a chart or a "Since" needs for windows that start at `from` or later. */
+/**
+ * All that a gain, a chart or a "Since" needs for windows that start at `from` or later. It reads a
+ * few players at a time, so that a tap never waits for a whole clan, and stops when `signal` says so.
+ */
 export async function readHistories(
   players: readonly TrackedPlayer[],
   from: number,
-  db = currentDatabase(),
+  signal?: AbortSignal,
 ): Promise<Histories> {
+  const db = currentDatabase();
+  const histories = new Map<string, History>();
+  for (let start = 0; start < players.length && !signal?.aborted; start += PLAYERS_PER_READ) {
+    const some = players.slice(start, start + PLAYERS_PER_READ);
+    const read = await Promise.all(some.map((player) => readInTurn(db, player, from)));
+    for (const [id, history] of read) histories.set(id, history);
+  }
+
   const cache = cacheOf(db);
-  const read = async (player: TrackedPlayer): Promise<[string, History]> => {
-    const cached = cachedHistory(player, from);
-    if (cached) return [player.id, cached];
-
-    const since = neededSince(from, player.lastSetbackAt);
-    const before = cache.get(player.id);
-    const known = before && hasSameArchive(before.player, player) ? before : NOTHING_READ;
-    const { chunks, keysRead } = await readArchive(db.disk, player, since, known);
-    const entry = {
-      player,
-      since: Math.min(since, chunks[0]?.takenAt[0] ?? since),
-      chunks,
-      keysRead,
-      history: historyOf(chunks, player.latest),
-    };
-    cache.delete(player.id);
-    cache.set(player.id, entry);
-    return [player.id, entry.history];
-  };
-  const histories = new Map(await Promise.all(players.map(read)));
-
   let room = MAX_CACHED_CHUNKS;
   for (const [id, { chunks }] of [...cache].reverse())
     if ((room -= chunks.length) < 0) cache.delete(id);
   return histories;
+}
+
+/** Several parts of a screen ask for one player at once, and the later ones then find them cached. */
+async function readInTurn(
+  db: Database,
+  player: TrackedPlayer,
+  from: number,
+): Promise<[string, History]> {
+  const reads = readsOf(db);
+  const start = (): Promise<History> => readHistory(db, player, from);
+  const read = Promise.resolve(reads.get(player.id)).then(start, start);
+  reads.set(player.id, read);
+  try {
+    return [player.id, await read];
+  } finally {
+    if (reads.get(player.id) === read) reads.delete(player.id);
+  }
+}
+
+async function readHistory(db: Database, player: TrackedPlayer, from: number): Promise<History> {
+  const cached = cachedHistory(player, from);
+  if (cached) return cached;
+
+  const cache = cacheOf(db);
+  const since = neededSince(from, player.lastSetbackAt);
+  const before = cache.get(player.id);
+  const known = before && hasSameArchive(before.player, player) ? before : NOTHING_READ;
+  const { chunks, keysRead } = await readArchive(db.disk, player, since, known);
+  const history = historyOf(chunks, player.latest);
+  cache.delete(player.id);
+  cache.set(player.id, {
+    player,
+    since: Math.min(since, chunks[0]?.takenAt[0] ?? since),
+    chunks,
+    keysRead,
+    history,
+  });
+  return history;
 }
 
 /** Null where storage has to be read first. With `mayLag`, the newest snapshots may be missing. */
@@ -84,8 +114,10 @@ function hasSameArchive(one: TrackedPlayer, other: TrackedPlayer): boolean {
 export function historyOf(chunks: readonly Chunk[], latest: Snapshot | null): History {
   const valuesOf = (metric: Metric): (MetricValue | null)[] => {
     const { value, level } = figuresOf(latest, metric);
-    const archived = chunks.flatMap(({ stats, ids }) => unpackMetric(stats, metric, ids.length));
-    return [...archived, value === null ? null : { value, level: level ?? 0 }];
+    const values: (MetricValue | null)[] = [];
+    for (const { stats, ids } of chunks) unpackMetric(stats, metric, ids.length, values);
+    values.push(value === null ? null : { value, level: level ?? 0 });
+    return values;
   };
   const stored = [...chunks.flatMap(unpackInfo), ...(latest ? [latest] : [])];
   return buildHistory(stored, valuesOf, Date.now());

@@ -54,10 +54,8 @@ export async function archiveLatest(disk: Disk, player: TrackedPlayer): Promise<
   if (!player.latest) return [];
   const key = storageKeys.history(player.id, Math.floor((player.snapshotCount - 1) / CHUNK_LENGTH));
   const stored = await disk.readOne(key, decodeChunk);
-  const older = stored
-    ? unpackChunk(stored).slice(0, (player.snapshotCount - 1) % CHUNK_LENGTH)
-    : [];
-  return [[key, JSON.stringify(packChunk([...older, player.latest]))]];
+  const kept = (player.snapshotCount - 1) % CHUNK_LENGTH;
+  return [[key, JSON.stringify(packChunk([player.latest], stored ?? undefined, kept))]];
 }
 
 export function packArchive(playerId: string, snapshots: readonly Snapshot[]): Change[] {

@@ -32,14 +32,18 @@ export function decodeChunk(json: unknown): Chunk {
   return chunkSchema.parse(json);
 }
 
-export function packChunk(snapshots: readonly Snapshot[]): Chunk {
+/** With `earlier`, the snapshots follow at most `kept` of its own. */
+export function packChunk(snapshots: readonly Snapshot[], earlier?: Chunk, kept = 0): Chunk {
+  const ids = earlier?.ids.slice(0, kept) ?? [];
+  const pack = (before: Column | undefined, valueOf: (snapshot: Snapshot) => number): Column =>
+    packColumn(snapshots.map(valueOf), before, ids.length);
   return {
-    ids: snapshots.map((snapshot) => snapshot.id),
-    takenAt: packColumn(snapshots.map((snapshot) => snapshot.takenAt)),
-    heldMs: packColumn(snapshots.map((snapshot) => snapshot.confirmedAt - snapshot.takenAt)),
-    manual: packColumn(snapshots.map((snapshot) => Number(snapshot.source === "manual"))),
-    baseline: packColumn(snapshots.map((snapshot) => Number(snapshot.isBaseline))),
-    stats: packStats(snapshots),
+    ids: [...ids, ...snapshots.map(({ id }) => id)],
+    takenAt: pack(earlier?.takenAt, ({ takenAt }) => takenAt),
+    heldMs: pack(earlier?.heldMs, ({ takenAt, confirmedAt }) => confirmedAt - takenAt),
+    manual: pack(earlier?.manual, ({ source }) => Number(source === "manual")),
+    baseline: pack(earlier?.baseline, ({ isBaseline }) => Number(isBaseline)),
+    stats: packStats(snapshots, earlier?.stats, ids.length),
   };
 }
 

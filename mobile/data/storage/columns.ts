@@ -30,8 +30,15 @@ const ABSENT = -2;
 const ABSENT_ROW = { level: 0, xp: ABSENT, count: ABSENT, rank: 0 };
 type Row = Partial<typeof ABSENT_ROW>;
 
-export function packColumn(values: readonly number[]): Column {
-  const column = values.map((value, index) => value - (values[index - 1] ?? 0));
+/** Packs the values after the first `length` of those in `earlier`. */
+export function packColumn(values: readonly number[], earlier: Column = [], length = 0): Column {
+  const column = earlier.slice(0, length);
+  let before = column.reduce((sum, step) => sum + step, 0);
+  while (column.length < length) column.push(0);
+  for (const value of values) {
+    column.push(value - before);
+    before = value;
+  }
   while (column.at(-1) === 0) column.pop();
   return column;
 }
@@ -45,15 +52,30 @@ export function unpackColumn(column: Column | undefined, length: number): number
   return values;
 }
 
-export function packStats(readings: readonly Stats[]): StatColumns {
+/** Packs the readings after the first `length` of those in `earlier`, which never become objects. */
+export function packStats(
+  readings: readonly Stats[],
+  earlier: StatColumns = {},
+  length = 0,
+): StatColumns {
   const packed: StatColumns = {};
   for (const kind of METRIC_KINDS) {
     const lists = readings.map((stats): Record<string, Row> => stats[STATS_FIELDS[kind]]);
-    const names = [...new Set(lists.flatMap(Object.keys))];
+    const known = earlier[STATS_FIELDS[kind]] ?? [];
+    const added = new Set(lists.flatMap(Object.keys));
+    for (const name of known) added.delete(name);
+    const names = [...known, ...added];
+    const columns = earlier[`${kind}Columns`] ?? [];
     packed[STATS_FIELDS[kind]] = names;
-    packed[`${kind}Columns`] = names.flatMap((name) => {
+    packed[`${kind}Columns`] = names.flatMap((name, position) => {
       const rows = lists.map((list) => ownValue(list, name) ?? ABSENT_ROW);
-      return FIELDS[kind].map((field) => packColumn(rows.map((row) => row[field] ?? 0)));
+      return FIELDS[kind].map((field, index, { length: width }) =>
+        packColumn(
+          rows.map((row) => row[field] ?? 0),
+          columns[position * width + index] ?? [ABSENT_ROW[field]],
+          length,
+        ),
+      );
     });
   }
   return packed;
@@ -101,27 +123,30 @@ function unpackRow(
   }
 }
 
-/** One metric's value in each reading, or null where it is hidden. Other rows stay packed. */
+/** Adds one metric's value in each reading to `found`, or null where it is hidden. Other rows stay packed. */
 export function unpackMetric(
   packed: StatColumns,
   { kind, key }: Metric,
   length: number,
-): (MetricValue | null)[] {
+  found: (MetricValue | null)[],
+): void {
   const columns = packed[`${kind}Columns`] ?? [];
-  const leastXp = key === OVERALL ? sumsOfSkills(packed, length) : [];
-  const found = new Array<MetricValue | null>(length).fill(null);
+  const leastXp = key === OVERALL ? sumsOfSkills(packed, length) : undefined;
+  const start = found.length;
+  for (let i = 0; i < length; i++) found.push(null);
   for (const row of rowsNamed(packed[STATS_FIELDS[kind]] ?? [], key)) {
     const first = row * FIELDS[kind].length;
     const levels = kind === "skill" ? columns[first] : undefined;
     const values = columns[levels ? first + 1 : first] ?? [];
-    for (let i = 0, value = 0, level = 0; i < length; i++) {
-      value += values[i] ?? 0;
-      level += levels?.[i] ?? 0;
-      if (levels ? !isHidden({ level, xp: value }, leastXp[i]) : value >= 0)
-        found[i] = { value, level };
+    for (let i = 0, read = { value: 0, level: 0 }; i < length; i++) {
+      const more = values[i] ?? 0;
+      const moreLevels = levels?.[i] ?? 0;
+      if (more || moreLevels) read = { value: read.value + more, level: read.level + moreLevels };
+      const { value, level } = read;
+      if (levels ? !isHidden({ level, xp: value }, leastXp?.[i]) : value >= 0)
+        found[start + i] = read;
     }
   }
-  return found;
 }
 
 function sumsOfSkills({ skills = [], skillColumns = [] }: StatColumns, length: number): number[] {
