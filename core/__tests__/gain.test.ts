@@ -1,4 +1,5 @@
 import {
+  buildHistory,
   buildSeries,
   chartLine,
   fillsRange,
@@ -174,5 +175,34 @@ test("a reading under a wrong clock moves no other reading's date", () => {
       const others = (list) => list.filter((_, i) => i !== wrong);
       expect(others(times)).toEqual(others(stored).map(({ takenAt }) => takenAt));
     }),
+  );
+});
+
+test("a history's own gain is that of its whole series, through gaps, dips and baselines", () => {
+  const reading = fc.record({
+    afterDays: fc.constantFrom(0, 0.25, 1, 1, 5, 31),
+    heldDays: fc.constantFrom(0, 0, 2),
+    isBaseline: fc.nat(9).map((roll) => roll === 0),
+    read: fc.option(fc.record({ value: fc.nat(20), level: fc.nat(5) })),
+  });
+  const end = fc.oneof(fc.nat(60), fc.constant(Infinity));
+  const kind = fc.constantFrom("skill", "boss");
+  fc.assert(
+    fc.property(fc.array(reading, { size: "+1" }), kind, fc.nat(40), end, (...drawn) => {
+      const [readings, kind, fromDay, days] = drawn;
+      let at = 0;
+      const snapshots = readings.map(({ afterDays, heldDays, isBaseline }, id) => ({
+        id,
+        isBaseline,
+        source: id % 2 ? "manual" : "auto",
+        takenAt: (at += afterDays * DAY_MS),
+        confirmedAt: (at += heldDays * DAY_MS),
+      }));
+      const history = buildHistory(snapshots, () => readings.map(({ read }) => read), at);
+      const window = { from: fromDay * DAY_MS, to: (fromDay + days) * DAY_MS };
+      const metric = { kind, key: "any" };
+      expect(history.gain(metric, window)).toEqual(gainBetween(history.series(metric), window));
+    }),
+    { numRuns: 1_000 },
   );
 });

@@ -1,5 +1,5 @@
 import { figuresOf, xpForLevel } from "@rivalry/core/game";
-import { buildSeries, rangeWindow } from "@rivalry/core/history";
+import { buildHistory, rangeWindow } from "@rivalry/core/history";
 import {
   buildLeaderboard,
   clanGain,
@@ -43,9 +43,8 @@ function member(name, ...readings) {
   const snapshots = readings.map((reading) => ({ confirmedAt: reading.takenAt, ...reading }));
   const valuesOf = (metric) =>
     readings.map(({ stats }) => figuresOf(stats, metric)).map((f) => (f.value === null ? null : f));
-  const series = (metric) => buildSeries(metric.kind, snapshots, valuesOf(metric));
   const stats = readings.at(-1)?.stats ?? null;
-  return { ...newPlayer(name, name, 0), stats, history: { snapshots, series } };
+  return { ...newPlayer(name, name, 0), stats, history: buildHistory(snapshots, valuesOf, NOW) };
 }
 
 const historiesOf = (players) => new Map(players.map(({ id, history }) => [id, history]));
@@ -190,6 +189,10 @@ describe("places", () => {
         expect(today.rows.map(placesMoved(today))).toEqual(
           today.rows.map(({ player, value, place }) => (value ? rowThen(player).place - place : 0)),
         );
+        const moved = placesMoved(today);
+        const top = historiesOf(today.rows.slice(0, 3).map(({ player }) => player));
+        const movedSoFar = placesMoved({ ...today, histories: top });
+        for (const row of today.rows) expect([0, moved(row)]).toContain(movedSoFar(row));
         for (const { player, value } of rank(members, measure, "7d").rows)
           expect(value).toBe(valueOf(player.stats, measure) - rowThen(player).value);
       }),

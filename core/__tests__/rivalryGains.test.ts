@@ -1,5 +1,5 @@
 import { figuresOf } from "@rivalry/core/game";
-import { RANGES, buildSeries, fillsRange, gainBetween, rangeWindow } from "@rivalry/core/history";
+import { RANGES, buildHistory, fillsRange, gainBetween, rangeWindow } from "@rivalry/core/history";
 import {
   compareGains,
   compareStats,
@@ -33,7 +33,7 @@ function historyOf(readings) {
       const { value, level } = figuresOf(stats, metric);
       return value === null ? null : { value, level: level ?? 0 };
     });
-  return { snapshots, series: (metric) => buildSeries(metric.kind, snapshots, valuesOf(metric)) };
+  return buildHistory(snapshots, valuesOf, NOW);
 }
 
 function contest(mine, theirs, period = rangeWindow("7d", NOW)) {

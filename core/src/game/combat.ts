@@ -18,8 +18,12 @@ export type Combat = {
 };
 
 export function combatOf(stats: Stats): Combat {
-  const level = (key: (typeof COMBAT_SKILLS)[number]): number =>
-    visibleSkill(stats, key)?.level ?? 1;
+  let isLowerBound = false;
+  const level = (key: (typeof COMBAT_SKILLS)[number]): number => {
+    const skill = visibleSkill(stats, key);
+    isLowerBound ||= skill === null;
+    return skill?.level ?? 1;
+  };
   const hitpoints = Math.max(STARTING_HITPOINTS, level("hitpoints"));
   const base = level("defence") + hitpoints + Math.floor(level("prayer") / 2);
   const offence = Math.max(
@@ -30,6 +34,6 @@ export function combatOf(stats: Stats): Combat {
   return {
     // 0.25 and 0.325 as fortieths: in whole numbers, no result lands just under a level.
     level: Math.floor((10 * base + 13 * offence) / 40),
-    isLowerBound: COMBAT_SKILLS.some((key) => visibleSkill(stats, key) === null),
+    isLowerBound,
   };
 }

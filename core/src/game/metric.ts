@@ -53,13 +53,14 @@ export function metricsOf<Kind extends MetricKind>(
   readings: readonly (Stats | null)[],
 ): Extract<Metric, { kind: Kind }>[] {
   const order = [...CATALOGUES[kind]];
+  const catalogued = new Set(order.map(plainSpelling));
   const listed = new Set<string>();
   for (const stats of readings) {
     const keys = Object.keys(stats?.[STATS_FIELDS[kind]] ?? {}).reverse();
     keys.forEach((key, index) => {
       if (key === OVERALL || listed.has(plainSpelling(key))) return;
       listed.add(plainSpelling(key));
-      if (order.some((other) => isSameRow(other, key))) return;
+      if (catalogued.has(plainSpelling(key))) return;
       // A row that the catalogue lacks goes before the row that followed it in its own reading.
       const follower = order.findIndex((other) => isSameRow(other, keys[index - 1] ?? ""));
       order.splice(follower === -1 ? order.length : follower, 0, key);

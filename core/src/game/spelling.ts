@@ -26,18 +26,29 @@ export function findRow<T>(rows: Readonly<Record<string, T>>, key: string): T | 
   return spelling === undefined ? undefined : rows[spelling];
 }
 
-const positionsByList = new WeakMap<readonly string[], Map<string, number[]>>();
+type Positions = Map<string, number[]>;
+
+const positionsByList = new WeakMap<readonly string[], Positions>();
+/** Every stored part of every history has its own list, and nearly all are alike. */
+const positionsByNames = new Map<string, Positions>();
 
 /** Where a list of rows that never changes has this one, in any spelling. */
 export function rowsNamed(names: readonly string[], key: string): readonly number[] {
   let positions = positionsByList.get(names);
   if (!positions) {
-    positions = new Map();
-    for (const [position, name] of names.entries()) {
-      const plain = plainSpelling(name);
-      positions.set(plain, positions.get(plain)?.concat(position) ?? [position]);
-    }
+    const text = JSON.stringify(names);
+    positions = positionsByNames.get(text) ?? positionsOf(names);
+    positionsByNames.set(text, positions);
     positionsByList.set(names, positions);
   }
   return positions.get(plainSpelling(key)) ?? [];
+}
+
+function positionsOf(names: readonly string[]): Positions {
+  const positions: Positions = new Map();
+  for (const [position, name] of names.entries()) {
+    const plain = plainSpelling(name);
+    positions.set(plain, positions.get(plain)?.concat(position) ?? [position]);
+  }
+  return positions;
 }

@@ -30,9 +30,16 @@ export function visibleSkill(stats: Stats | null, key: SkillKey): SkillStat | nu
   return stat && !isHidden(stat, key === OVERALL ? sumOfSkills(stats) : 0) ? stat : null;
 }
 
+/** A reading never changes, and every sort of a leaderboard asks for this of each player. */
+const knownSums = new WeakMap<Stats["skills"], number>();
+
 function sumOfSkills({ skills }: Stats): number {
-  let sum = 0;
-  for (const key in skills) if (key !== OVERALL) sum += Math.max(0, skills[key]?.xp ?? 0);
+  let sum = knownSums.get(skills);
+  if (sum === undefined) {
+    sum = 0;
+    for (const key in skills) if (key !== OVERALL) sum += Math.max(0, skills[key]?.xp ?? 0);
+    knownSums.set(skills, sum);
+  }
   return sum;
 }
 
@@ -44,8 +51,11 @@ export function totalXp(stats: Stats | null): number | null {
   return visibleSkill(stats, OVERALL)?.xp ?? null;
 }
 
-export function countMaxedSkills(stats: Stats): number {
-  return Object.keys(stats.skills).filter(
-    (key) => key !== OVERALL && (visibleSkill(stats, key)?.level ?? 0) >= MAX_LEVEL,
-  ).length;
+export function countMaxedSkills({ skills }: Stats): number {
+  let count = 0;
+  for (const key in skills) {
+    const skill = skills[key];
+    if (skill && skill.level >= MAX_LEVEL && key !== OVERALL && !isHidden(skill)) count++;
+  }
+  return count;
 }

@@ -11,7 +11,7 @@ import {
   type Stats,
 } from "../game/index.ts";
 import { DAY_MS } from "../time/index.ts";
-import { gainBetween, type Gain } from "./gain.ts";
+import type { Gain } from "./gain.ts";
 import type { History } from "./history.ts";
 import { rangeWindow, type Range } from "./window.ts";
 
@@ -43,7 +43,7 @@ export function forecastOf(
   now: number,
 ): Forecast | null {
   const gainIn = (skill: SkillKey): Gain | null =>
-    gainBetween(history.series({ kind: "skill", key: skill }), rangeWindow(FORECAST_RANGE, now));
+    history.gain({ kind: "skill", key: skill }, rangeWindow(FORECAST_RANGE, now));
   const gain = gainIn(key);
   if (!gain || gain.to - gain.from < MIN_HISTORY_MS || now - gain.to >= MAX_READING_AGE_MS)
     return null;

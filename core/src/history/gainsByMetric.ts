@@ -1,5 +1,5 @@
 import { metricsOf, type Metric, type MetricKind, type Stats } from "../game/index.ts";
-import { gainBetween, type Gain } from "./gain.ts";
+import type { Gain } from "./gain.ts";
 import type { History } from "./history.ts";
 import type { TimeWindow } from "./window.ts";
 
@@ -14,7 +14,7 @@ export function gainsByMetric(
 ): Record<"gained" | "unchanged", MetricGain[]> {
   const known = metricsOf(kind, [stats])
     .flatMap((metric) => {
-      const gain = gainBetween(history.series(metric), window);
+      const gain = history.gain(metric, window);
       return gain ? { metric, gain } : [];
     })
     .sort((one, other) => other.gain.amount - one.gain.amount);

@@ -1,8 +1,9 @@
 import type { Metric } from "../game/index.ts";
-import { GAIN_REACH_MS } from "./gain.ts";
+import { GAIN_REACH_MS, gainBetween, type Gain } from "./gain.ts";
 import { MAX_DIP_MS, buildSeries, type MetricValue, type Series } from "./series.ts";
 import type { SnapshotInfo } from "./snapshot.ts";
 import { withTimesInOrder } from "./timeOrder.ts";
+import type { TimeWindow } from "./window.ts";
 
 /** One player's snapshots, back to before the window that they were read for. */
 export type History = {
@@ -10,6 +11,8 @@ export type History = {
   snapshots: readonly SnapshotInfo[];
   /** Worked out on first use, and then kept. */
   series: (metric: Metric) => Series;
+  /** The gain of that series, without the cost of keeping all of its points. */
+  gain: (metric: Metric, window: TimeWindow) => Gain | null;
 };
 
 /** `valuesOf` gives a metric's value in each of the stored snapshots, or null where it is hidden. */
@@ -28,6 +31,8 @@ export function buildHistory(
       known.set(name, series);
       return series;
     },
+    gain: (metric, window) =>
+      gainBetween(buildSeries(metric.kind, snapshots, valuesOf(metric), window), window),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { MetricKind } from "../game/index.ts";
 import { DAY_MS } from "../time/index.ts";
 import type { SnapshotInfo } from "./snapshot.ts";
+import type { TimeWindow } from "./window.ts";
 
 /** A count that has been down for longer than this, and is growing from there, has really been reset. */
 export const MAX_DIP_MS = 30 * DAY_MS;
@@ -14,11 +15,15 @@ export type SeriesPoint = SnapshotInfo & MetricValue;
 /** Oldest first. */
 export type Series = readonly SeriesPoint[];
 
-/** `values` has an entry for each snapshot. A hidden value is null, and makes no point. */
+/**
+ * `values` has an entry for each snapshot. A hidden value is null, and makes no point. With a window,
+ * it keeps only the points that the gain in it depends on: those beside its ends or a baseline.
+ */
 export function buildSeries(
   kind: MetricKind,
   snapshots: readonly SnapshotInfo[],
   values: readonly (MetricValue | null)[],
+  window?: TimeWindow,
 ): Series {
   const points: SeriesPoint[] = [];
   let isBaseline = false;
@@ -36,8 +41,23 @@ export function buildSeries(
     fall = isDown ? (fall ?? { at: takenAt, to: read.value }) : null;
     if (fall && read.value > fall.to && takenAt - fall.at >= MAX_DIP_MS) fall = null;
     const value = fall ? before : read.value;
-    points.push({ id, takenAt, confirmedAt, source, isBaseline, value, level: read.level });
+    const { level } = read;
+    if (last && window && !isBaseline && isLastSpare(points, takenAt, window)) {
+      // In place, since years of every row would otherwise make a hundred thousand objects.
+      last.id = id;
+      last.takenAt = takenAt;
+      last.confirmedAt = confirmedAt;
+      last.source = source;
+      last.value = value;
+      last.level = level;
+    } else points.push({ id, takenAt, confirmedAt, source, isBaseline, value, level });
     isBaseline = false;
   });
   return points;
+}
+
+function isLastSpare(points: Series, nextAt: number, { from, to }: TimeWindow): boolean {
+  if (points.length < 2 || points[points.length - 1]?.isBaseline) return false;
+  const beforeAt = points[points.length - 2]?.takenAt ?? nextAt;
+  return beforeAt > from === nextAt > from && beforeAt > to === nextAt > to;
 }

@@ -59,8 +59,7 @@ export function gainOf(
   window: TimeWindow,
 ): MeasureGain | null {
   const gain = gainBetween(history.series(metricOf(measure)), window);
-  const gainIn = (key: SkillKey): Gain | null =>
-    gainBetween(history.series({ kind: "skill", key }), window);
+  const gainIn = (key: SkillKey): Gain | null => history.gain({ kind: "skill", key }, window);
   return gain && { from: gain.from, to: gain.to, amount: amountOf(stats, measure, gain, gainIn) };
 }
 

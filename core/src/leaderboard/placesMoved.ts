@@ -7,10 +7,11 @@ type Earlier = Rated & { isKnown: boolean };
 
 /**
  * Gives the places that a row has climbed since the same leaderboard a week ago. It works row by row,
- * so that showing the top of a long list unpacks only the histories of those near the top.
+ * so that the top of a long list needs only the histories of those near the top. It gives 0 until
+ * those have been read.
  */
 export function placesMoved(leaderboard: Leaderboard): (row: LeaderboardRow) => number {
-  const { rows, period } = leaderboard;
+  const { rows, period, histories } = leaderboard;
   const known = new Map<LeaderboardRow, Earlier>();
   function earlier(row: LeaderboardRow): Earlier {
     const rated = known.get(row) ?? aWeekAgo(leaderboard, row);
@@ -25,9 +26,11 @@ export function placesMoved(leaderboard: Leaderboard): (row: LeaderboardRow) => 
     const isBehind = (other: LeaderboardRow): boolean =>
       other !== row && bestFirst(other, mine) > 0;
     const end = period === "total" ? rows.findIndex(isBehind) : -1;
-    const wereAhead = (end < 0 ? rows : rows.slice(0, end)).filter(
-      (other) => other !== row && other.value !== null && bestFirst(earlier(other), mine) < 0,
+    const others = (end < 0 ? rows : rows.slice(0, end)).filter(
+      (other) => other !== row && other.value !== null,
     );
+    if (others.some(({ player }) => !histories?.has(player.id))) return 0;
+    const wereAhead = others.filter((other) => bestFirst(earlier(other), mine) < 0);
     return wereAhead.length + 1 - row.place;
   };
 }

@@ -62,7 +62,7 @@ export function olderSharedStart(history: PairHistory, period: TimeWindow): numb
 
 /** When a player was read, whatever the hiscores hid. */
 export function readingsOf({ snapshots }: History): Series {
-  return snapshots.map((snapshot) => ({ ...snapshot, value: 0, level: 0 }));
+  return snapshots.map((snapshot) => ({ value: 0, level: 0, ...snapshot }));
 }
 
 function endsAtNewest({ snapshots }: History, { to }: TimeWindow): boolean {
@@ -77,10 +77,10 @@ function gainOf(
   window: TimeWindow,
   dates: TimeWindow,
 ): { figures: Figures; isWhole: boolean } {
-  const series = history.series(metric);
-  const gain = gainBetween(series, window);
+  const gain = history.gain(metric, window);
+  const wasNeverShown = (): boolean => history.series(metric).length === 0;
   return {
     figures: { value: gain?.amount ?? null, level: gain?.levels ?? null, rank: null },
-    isWhole: gain ? haveSameDates(gain, dates) : metric.kind === "boss" && series.length === 0,
+    isWhole: gain ? haveSameDates(gain, dates) : metric.kind === "boss" && wasNeverShown(),
   };
 }

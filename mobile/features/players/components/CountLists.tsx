@@ -1,4 +1,3 @@
-import { gainBetween } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import type { Week } from "@rivalry/core/week";
 import type { ReactNode } from "react";
@@ -27,7 +26,7 @@ export function CountLists({ player, week, gainTone }: Props): ReactNode {
     statRows(kind, player, week)
       .map((row) => ({
         ...row,
-        monthGain: history && gainBetween(history.series(row.metric), month),
+        monthGain: history && history.gain(row.metric, month),
       }))
       .sort(byRecency);
   const bosses = countsOf("boss");
