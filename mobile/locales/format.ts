@@ -7,10 +7,10 @@ import { t } from "./index";
 /** Stands for a value that the hiscores do not give. */
 export const NO_VALUE = "—";
 
-const grouped = new Intl.NumberFormat("en-US", { maximumFractionDigits: 0 });
-
+/** A screen has hundreds of figures, and Hermes calls into the platform for each one that Intl formats. */
 export function exact(value: number | null | undefined): string {
-  return value === null || value === undefined ? NO_VALUE : grouped.format(value);
+  if (value === null || value === undefined) return NO_VALUE;
+  return value.toFixed(0).replace(/\B(?=(\d{3})+$)/g, ",");
 }
 
 /** For a screen reader, which would skip a dash or read it as "minus". */

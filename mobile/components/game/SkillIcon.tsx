@@ -1,67 +1,68 @@
 import { OVERALL, isKnownSkill, type KnownSkill, type SkillKey } from "@rivalry/core/game";
-import type { LucideIcon } from "lucide-react-native";
-import Anvil from "lucide-react-native/icons/anvil";
-import Axe from "lucide-react-native/icons/axe";
-import BicepsFlexed from "lucide-react-native/icons/biceps-flexed";
-import BowArrow from "lucide-react-native/icons/bow-arrow";
-import ChartNoAxesColumn from "lucide-react-native/icons/chart-no-axes-column";
-import CircleDot from "lucide-react-native/icons/circle-dot";
-import CookingPot from "lucide-react-native/icons/cooking-pot";
-import Feather from "lucide-react-native/icons/feather";
-import Fish from "lucide-react-native/icons/fish";
-import Flame from "lucide-react-native/icons/flame";
-import FlaskConical from "lucide-react-native/icons/flask-conical";
-import Footprints from "lucide-react-native/icons/footprints";
-import Gem from "lucide-react-native/icons/gem";
-import Hammer from "lucide-react-native/icons/hammer";
-import Heart from "lucide-react-native/icons/heart";
-import Orbit from "lucide-react-native/icons/orbit";
-import PawPrint from "lucide-react-native/icons/paw-print";
-import Pickaxe from "lucide-react-native/icons/pickaxe";
-import Sailboat from "lucide-react-native/icons/sailboat";
-import Shield from "lucide-react-native/icons/shield";
-import Skull from "lucide-react-native/icons/skull";
-import Sparkle from "lucide-react-native/icons/sparkle";
-import Sprout from "lucide-react-native/icons/sprout";
-import Sword from "lucide-react-native/icons/sword";
-import VenetianMask from "lucide-react-native/icons/venetian-mask";
-import WandSparkles from "lucide-react-native/icons/wand-sparkles";
+import type { LucideIconData } from "lucide-react-native";
+import { __iconData as Anvil } from "lucide-react-native/icons/anvil";
+import { __iconData as Axe } from "lucide-react-native/icons/axe";
+import { __iconData as BicepsFlexed } from "lucide-react-native/icons/biceps-flexed";
+import { __iconData as BowArrow } from "lucide-react-native/icons/bow-arrow";
+import { __iconData as ChartNoAxesColumn } from "lucide-react-native/icons/chart-no-axes-column";
+import { __iconData as CircleDot } from "lucide-react-native/icons/circle-dot";
+import { __iconData as CookingPot } from "lucide-react-native/icons/cooking-pot";
+import { __iconData as Feather } from "lucide-react-native/icons/feather";
+import { __iconData as Fish } from "lucide-react-native/icons/fish";
+import { __iconData as Flame } from "lucide-react-native/icons/flame";
+import { __iconData as FlaskConical } from "lucide-react-native/icons/flask-conical";
+import { __iconData as Footprints } from "lucide-react-native/icons/footprints";
+import { __iconData as Gem } from "lucide-react-native/icons/gem";
+import { __iconData as Hammer } from "lucide-react-native/icons/hammer";
+import { __iconData as Heart } from "lucide-react-native/icons/heart";
+import { __iconData as Orbit } from "lucide-react-native/icons/orbit";
+import { __iconData as PawPrint } from "lucide-react-native/icons/paw-print";
+import { __iconData as Pickaxe } from "lucide-react-native/icons/pickaxe";
+import { __iconData as Sailboat } from "lucide-react-native/icons/sailboat";
+import { __iconData as Shield } from "lucide-react-native/icons/shield";
+import { __iconData as Skull } from "lucide-react-native/icons/skull";
+import { __iconData as Sparkle } from "lucide-react-native/icons/sparkle";
+import { __iconData as Sprout } from "lucide-react-native/icons/sprout";
+import { __iconData as Sword } from "lucide-react-native/icons/sword";
+import { __iconData as VenetianMask } from "lucide-react-native/icons/venetian-mask";
+import { __iconData as WandSparkles } from "lucide-react-native/icons/wand-sparkles";
 import type { ReactNode } from "react";
 
+import { LightIcon } from "@/components/ui/LightIcon";
 import { palette, tints } from "@/constants/theme";
 
-type Look = { Icon: LucideIcon; tint: string };
+type Look = { icon: LucideIconData; tint: string };
 
 const LOOKS: Record<KnownSkill, Look> = {
-  attack: { Icon: Sword, tint: tints.red },
-  defence: { Icon: Shield, tint: tints.blue },
-  strength: { Icon: BicepsFlexed, tint: tints.green },
-  hitpoints: { Icon: Heart, tint: tints.red },
-  ranged: { Icon: BowArrow, tint: tints.lime },
-  prayer: { Icon: Sparkle, tint: tints.yellow },
-  magic: { Icon: WandSparkles, tint: tints.sky },
-  cooking: { Icon: CookingPot, tint: tints.pink },
-  woodcutting: { Icon: Axe, tint: tints.sand },
-  fletching: { Icon: Feather, tint: tints.teal },
-  fishing: { Icon: Fish, tint: tints.sky },
-  firemaking: { Icon: Flame, tint: tints.orange },
-  crafting: { Icon: Gem, tint: tints.pink },
-  smithing: { Icon: Anvil, tint: tints.steel },
-  mining: { Icon: Pickaxe, tint: tints.teal },
-  herblore: { Icon: FlaskConical, tint: tints.green },
-  agility: { Icon: Footprints, tint: tints.blue },
-  thieving: { Icon: VenetianMask, tint: tints.pink },
-  slayer: { Icon: Skull, tint: tints.steel },
-  farming: { Icon: Sprout, tint: tints.lime },
-  runecraft: { Icon: Orbit, tint: tints.yellow },
-  hunter: { Icon: PawPrint, tint: tints.sand },
-  construction: { Icon: Hammer, tint: tints.orange },
-  sailing: { Icon: Sailboat, tint: tints.sky },
+  attack: { icon: Sword, tint: tints.red },
+  defence: { icon: Shield, tint: tints.blue },
+  strength: { icon: BicepsFlexed, tint: tints.green },
+  hitpoints: { icon: Heart, tint: tints.red },
+  ranged: { icon: BowArrow, tint: tints.lime },
+  prayer: { icon: Sparkle, tint: tints.yellow },
+  magic: { icon: WandSparkles, tint: tints.sky },
+  cooking: { icon: CookingPot, tint: tints.pink },
+  woodcutting: { icon: Axe, tint: tints.sand },
+  fletching: { icon: Feather, tint: tints.teal },
+  fishing: { icon: Fish, tint: tints.sky },
+  firemaking: { icon: Flame, tint: tints.orange },
+  crafting: { icon: Gem, tint: tints.pink },
+  smithing: { icon: Anvil, tint: tints.steel },
+  mining: { icon: Pickaxe, tint: tints.teal },
+  herblore: { icon: FlaskConical, tint: tints.green },
+  agility: { icon: Footprints, tint: tints.blue },
+  thieving: { icon: VenetianMask, tint: tints.pink },
+  slayer: { icon: Skull, tint: tints.steel },
+  farming: { icon: Sprout, tint: tints.lime },
+  runecraft: { icon: Orbit, tint: tints.yellow },
+  hunter: { icon: PawPrint, tint: tints.sand },
+  construction: { icon: Hammer, tint: tints.orange },
+  sailing: { icon: Sailboat, tint: tints.sky },
 };
 
 function lookOf(key: SkillKey): Look {
-  if (key === OVERALL) return { Icon: ChartNoAxesColumn, tint: palette.gold };
-  return isKnownSkill(key) ? LOOKS[key] : { Icon: CircleDot, tint: palette.quiet };
+  if (key === OVERALL) return { icon: ChartNoAxesColumn, tint: palette.gold };
+  return isKnownSkill(key) ? LOOKS[key] : { icon: CircleDot, tint: palette.quiet };
 }
 
 export function skillTint(key: SkillKey): string {
@@ -69,6 +70,6 @@ export function skillTint(key: SkillKey): string {
 }
 
 export function SkillIcon({ skill, size = 18 }: { skill: SkillKey; size?: number }): ReactNode {
-  const { Icon, tint } = lookOf(skill);
-  return <Icon color={tint} size={size} />;
+  const { icon, tint } = lookOf(skill);
+  return <LightIcon icon={icon} color={tint} size={size} />;
 }

@@ -25,31 +25,41 @@ export function Segments<Value extends string>({
   const isCrowded = useIsNarrow() && segments.length > 3;
   return (
     <Row role="radiogroup" aria-label={label} style={styles.row}>
-      {segments.map(({ value: own, label: text, count, testID }) => (
-        <Chip
-          key={own}
-          testID={testID}
-          label={count === undefined ? text : `${text}, ${count}`}
-          text={text}
-          textKind={isCrowded ? "tiny" : "label"}
-          chosen={own === value}
-          onPress={() => onChange(own)}
-          style={[styles.segment, count !== undefined && styles.counted]}
-          after={
-            count !== undefined && (
-              <Txt
-                kind="small"
-                tone={own === value ? "goldLight" : "quiet"}
-                tight
-                style={styles.count}
-              >
-                {count}
-              </Txt>
-            )
-          }
+      {segments.map((segment) => (
+        <Pill
+          key={segment.value}
+          {...segment}
+          isChosen={segment.value === value}
+          isCrowded={isCrowded}
+          onChange={onChange}
         />
       ))}
     </Row>
+  );
+}
+
+type PillProps<Value> = Segment<Value> &
+  Pick<Props<Value>, "onChange"> & { isChosen: boolean; isCrowded: boolean };
+
+function Pill<Value>(props: PillProps<Value>): ReactNode {
+  const { value, label, count, testID, isChosen, isCrowded, onChange } = props;
+  return (
+    <Chip
+      testID={testID}
+      label={count === undefined ? label : `${label}, ${count}`}
+      text={label}
+      textKind={isCrowded ? "tiny" : "label"}
+      chosen={isChosen}
+      onPress={() => onChange(value)}
+      style={[styles.segment, count !== undefined && styles.counted]}
+      after={
+        count !== undefined && (
+          <Txt kind="small" tone={isChosen ? "goldLight" : "quiet"} tight style={styles.count}>
+            {count}
+          </Txt>
+        )
+      }
+    />
   );
 }
 

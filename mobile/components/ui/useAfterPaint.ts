@@ -1,5 +1,7 @@
 import { startTransition, useEffect, useState } from "react";
 
+import { nextPaint } from "@/lib/nextPaint";
+
 /**
  * Follows a value once the frame that shows its change has been painted. React's deferred values
  * start before that, so one slow component would still hold the frame up.
@@ -7,10 +9,9 @@ import { startTransition, useEffect, useState } from "react";
 export function useAfterPaint<Value>(value: Value, initial: Value): Value {
   const [painted, setPainted] = useState(() => initial);
   useEffect(() => {
-    const follow = (): void => startTransition(() => setPainted(() => value));
-    // A frame's callbacks run before it is painted, so this waits for the one after.
-    let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(follow)));
-    return () => cancelAnimationFrame(frame);
+    let isCurrent = true;
+    void nextPaint().then(() => isCurrent && startTransition(() => setPainted(() => value)));
+    return () => void (isCurrent = false);
   }, [value]);
   return painted;
 }

@@ -1,13 +1,26 @@
 import { rangeWindow, type History, type Range, type TimeWindow } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
 import { DAY_MS, MINUTE_MS } from "@rivalry/core/time";
-import { useQuery } from "@tanstack/react-query";
+import { focusManager } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { useSyncExternalStore } from "react";
+import {
+  createContext,
+  startTransition,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
 
 import { cachedHistory, readHistories, type Histories } from "./historyCache";
 
 type Status = { hasFailed: boolean; retry: () => void };
+
+/** `key` stands for the players' snapshots and how far back they were wanted. */
+type Reading = { key: string; histories: Histories | null; state: "behind" | "read" | "failed" };
+
+/** Reads inside it wait for this. */
+export const HistoryGate = createContext<() => Promise<void>>(async () => undefined);
 
 /**
  * The players' histories for windows that start at `from` or later. They are there at once if they
@@ -16,32 +29,59 @@ type Status = { hasFailed: boolean; retry: () => void };
 export function useHistories(
   players: readonly TrackedPlayer[],
   from: number,
+  mayRead = true,
 ): Status & { histories: Histories | null } {
   const fromDay = Math.floor(from / DAY_MS) * DAY_MS;
-  const fromCache = (mayLag: boolean): Histories | undefined => {
-    const histories = new Map<string, History>();
-    for (const player of players) {
-      const history = cachedHistory(player, fromDay, mayLag);
-      if (!history) return undefined;
-      histories.set(player.id, history);
-    }
-    return histories;
-  };
-  const versions = players.map(
-    ({ id, snapshotCount, latest }) =>
-      `${latest?.id ?? id} ${snapshotCount} ${latest?.confirmedAt}`,
-  );
-  const { data, isError, refetch } = useQuery({
-    queryKey: ["history", String(fromDay), versions.join()],
-    queryFn: () => readHistories(players, fromDay),
-    initialData: () => fromCache(false),
-    placeholderData: () => fromCache(true),
-    // A covered screen neither reads nor redraws, so that it does not hold up the one in front.
-    subscribed: useIsFocused(),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  return { histories: data ?? null, hasFailed: isError, retry: () => void refetch() };
+  const key = `${fromDay} ${players.map(versionOf).join()}`;
+  const [kept, keep] = useState(() => fromCache(key, players, fromDay));
+  const [arrived, setArrived] = useState<Reading | null>(null);
+
+  // A covered screen neither reads nor redraws, so that it does not hold up the one in front.
+  const isInFront = useIsFocused();
+  let reading = kept;
+  if (!isInFront) reading = kept.state === "failed" ? { ...kept, state: "behind" } : kept;
+  else if (kept.key !== key) reading = fromCache(key, players, fromDay);
+  else if (arrived?.key === key) reading = arrived;
+  if (reading !== kept) keep(reading);
+  if (arrived) setArrived(null);
+
+  const isWanted = mayRead && isInFront && reading.state === "behind";
+  const gate = use(HistoryGate);
+  useEffect(() => {
+    if (!isWanted) return;
+    const stop = new AbortController();
+    // As a transition, the work that the figures bring gives way to a tap.
+    const arrive = (histories: Histories | null): void => {
+      const state = histories ? "read" : "failed";
+      if (!stop.signal.aborted) startTransition(() => setArrived({ key, histories, state }));
+    };
+    gate()
+      .then(() => readHistories(players, fromDay, stop.signal))
+      .then(arrive, () => arrive(null));
+    return () => stop.abort();
+  }, [isWanted, key, players, fromDay, gate]);
+
+  const hasFailed = reading.state === "failed";
+  const retry = (): void => setArrived({ key, histories: null, state: "behind" });
+  useEffect(() => (hasFailed ? focusManager.subscribe(retry) : undefined));
+  return { histories: reading.histories, hasFailed, retry };
+}
+
+function versionOf({ id, snapshotCount, latest }: TrackedPlayer): string {
+  return `${id} ${latest?.id} ${snapshotCount} ${latest?.confirmedAt}`;
+}
+
+function fromCache(key: string, players: readonly TrackedPlayer[], from: number): Reading {
+  const histories = new Map<string, History>();
+  let state: Reading["state"] = "read";
+  for (const player of players) {
+    const current = cachedHistory(player, from);
+    const history = current ?? cachedHistory(player, from, true);
+    if (!history) return { key, histories: null, state: "behind" };
+    if (!current) state = "behind";
+    histories.set(player.id, history);
+  }
+  return { key, histories, state };
 }
 
 export function useHistory(

@@ -1,9 +1,10 @@
 import type { Clan } from "@rivalry/core/clan";
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { membersOf } from "@/data/clans";
 import { useTracker } from "@/data/store";
+import { usePlayers } from "@/data/usePlayers";
 import { CompetitionLine } from "@/features/competitions";
 import { EmptyClan, LeaderboardView } from "@/features/leaderboard";
 import { FixList } from "@/features/players";
@@ -18,8 +19,10 @@ export function ClanScreen({ id }: { id: string }): ReactNode {
   return clan ? <ClanDetail key={id} clan={clan} /> : <MissingScreen message={t("missing.clan")} />;
 }
 
-function ClanDetail({ clan }: { clan: Clan }): ReactNode {
-  const players = useTracker((state) => state.players);
+function ClanDetail(props: { clan: Clan }): ReactNode {
+  const stored = { clan: props.clan, players: usePlayers() };
+  // Deferred, so that ranking everyone again during a sync gives way to a tap.
+  const { clan, players } = useDeferredValue(stored);
   const members = membersOf(clan, players);
   const sync = useSync(clan.memberIds);
   return (

@@ -1,4 +1,3 @@
-import { IsRestoringProvider } from "@tanstack/react-query";
 import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
@@ -12,11 +11,13 @@ import { usePageProps } from "@/components/ui/Page";
 import { RoundButton } from "@/components/ui/RoundButton";
 import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
-import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
 import { gap, palette } from "@/constants/theme";
+import { HistoryGate } from "@/data/history/useHistory";
 import { useMe, useTracker } from "@/data/store";
+import { usePlayers } from "@/data/usePlayers";
 import { SyncButton, useSync } from "@/features/sync";
+import { nextPaint } from "@/lib/nextPaint";
 import { t } from "@/locales";
 
 import { HomeHeader } from "./components/HomeHeader";
@@ -25,12 +26,11 @@ import { listHomeItems, type HomeItem } from "./utils/homeItems";
 
 export function HomeScreen(): ReactNode {
   const me = useMe();
-  const players = useTracker((state) => state.players);
+  const players = usePlayers();
   const clans = useTracker((state) => state.clans);
   const [unfoldedIds, setUnfoldedIds] = useState<readonly string[]>([]);
   const items = listHomeItems({ players, clans }, me?.id, unfoldedIds);
   const sync = useSync([...players.keys()]);
-  const hasPainted = useAfterPaint(true, false);
   const [isTyping, setTyping] = useState(false);
   const { pageRef, onFieldsLayout } = useFieldsAboveKeyboard(isTyping);
 
@@ -70,8 +70,8 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {/* It holds back the queries inside it, so that launch waits for no history. */}
-      <IsRestoringProvider value={!hasPainted}>
+      {/* Launch waits for no history. */}
+      <HistoryGate value={nextPaint}>
         <FlatList
           ref={(list) => void (pageRef.current = list?.getNativeScrollRef() as ScrollView | null)}
           {...usePageProps(sync)}
@@ -96,7 +96,7 @@ export function HomeScreen(): ReactNode {
             )
           }
         />
-      </IsRestoringProvider>
+      </HistoryGate>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Trophy from "lucide-react-native/icons/trophy";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { EmptyCard } from "@/components/states/StateCard";
 import { Button } from "@/components/ui/Button";
@@ -8,6 +9,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipStrip } from "@/components/ui/ChipStrip";
 import { membersOf } from "@/data/clans";
 import { useTracker } from "@/data/store";
+import { usePlayers } from "@/data/usePlayers";
 import { SyncStatus, useSync } from "@/features/sync";
 import { t } from "@/locales";
 
@@ -16,10 +18,13 @@ import { LeaderboardView } from "./components/LeaderboardView";
 
 export function LeaderboardScreen(): ReactNode {
   const [clanId, setClanId] = useState<string | null>(null);
-  const clan = useTracker((state) => state.clans.get(clanId ?? ""));
-  const tracked = useTracker((state) => state.players);
+  const stored = { clans: useTracker((state) => state.clans), tracked: usePlayers() };
+  // Deferred, so that ranking everyone again during a sync gives way to a tap.
+  const { clans, tracked } = useDeferredValue(stored);
+  const clan = clans.get(clanId ?? "");
   const players = clan ? membersOf(clan, tracked) : [...tracked.values()];
-  const sync = useSync(players.map(({ id }) => id));
+  const trackedIds = useTracker(useShallow((state) => [...state.players.keys()]));
+  const sync = useSync(clan?.memberIds ?? trackedIds);
   return (
     <LeaderboardView
       isTab

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Row } from "@/components/ui/layout";
 import { Txt } from "@/components/ui/Txt";
-import { useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { gap, textStyles, type Tone } from "@/constants/theme";
 
 export type ReadoutRow = {

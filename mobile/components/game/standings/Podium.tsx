@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
-import { useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { corner, gap, palette } from "@/constants/theme";
 
 import { MEDAL_TONES, MedalMark } from "../MedalMark";

@@ -4,7 +4,7 @@ import { shallow } from "zustand/shallow";
 
 import { surfaces } from "@/components/ui/Card";
 import { Txt } from "@/components/ui/Txt";
-import { useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { gap } from "@/constants/theme";
 
 import { MedalMark } from "../MedalMark";

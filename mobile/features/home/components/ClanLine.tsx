@@ -1,29 +1,30 @@
 import type { Clan } from "@rivalry/core/clan";
 import { slugOf } from "@rivalry/core/game";
+import { clanGain } from "@rivalry/core/leaderboard";
 import { needsUser } from "@rivalry/core/player";
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
-import { useShallow } from "zustand/react/shallow";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { Txt } from "@/components/ui/Txt";
 import { palette } from "@/constants/theme";
 import { membersOf } from "@/data/clans";
-import { useTracker } from "@/data/store";
+import { useHistories, useRangeWindow } from "@/data/history/useHistory";
+import { usePlayers } from "@/data/usePlayers";
 import { weekText } from "@/features/scores";
 import { useStaleness } from "@/features/sync";
 import { t } from "@/locales";
 import { short, signed } from "@/locales/format";
 
-import { useClanWeek } from "../hooks/useClanWeek";
-
 /** Kept from the start, so that a long name does not wrap anew when the gain arrives. */
 const GAIN_WIDTH_PT = 84;
 
 export function ClanLine({ clan }: { clan: Clan }): ReactNode {
-  const members = useTracker(useShallow(({ players }) => membersOf(clan, players)));
-  const gain = useClanWeek(members);
+  const members = membersOf(clan, usePlayers());
+  const week = useRangeWindow("7d");
+  const { histories } = useHistories(members, week.from);
+  const gain = histories && clanGain(members, histories, week);
   const stalenessOf = useStaleness();
 
   // A member who is not found would make the whole clan look as old as their last reading.

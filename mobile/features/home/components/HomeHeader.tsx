@@ -12,6 +12,7 @@ import { toast } from "@/components/ui/toast";
 import { gap } from "@/constants/theme";
 import { addPlayer } from "@/data/players/addPlayer";
 import { useTracker } from "@/data/store";
+import { usePlayers } from "@/data/usePlayers";
 import { FixList, NameForm } from "@/features/players";
 import { SyncStatus, describeFailure, type Sync } from "@/features/sync";
 import { t } from "@/locales";
@@ -27,7 +28,7 @@ type Props = {
 };
 
 export function HomeHeader({ me, sync, onFieldFocus, onFieldLayout }: Props): ReactNode {
-  const players = useTracker((state) => state.players);
+  const players = usePlayers();
   const otherCount = players.size - (me ? 1 : 0);
 
   async function add(name: string): Promise<string | null> {

@@ -13,7 +13,7 @@ import { Column, Row } from "@/components/ui/layout";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { gap, palette } from "@/constants/theme";
 import { useMinute } from "@/data/history/useHistory";
 import { useWeek } from "@/data/history/useWeek";

@@ -8,7 +8,7 @@ import { surfaces } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { palette } from "@/constants/theme";
 import { t } from "@/locales";
 

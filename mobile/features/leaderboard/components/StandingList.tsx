@@ -1,12 +1,13 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet, type ViewToken } from "react-native";
+import { StyleSheet, type FlatList, type ViewToken } from "react-native";
 
 import { PODIUM_PT, Podium } from "@/components/game/standings/Podium";
 import { STANDING_ROW_PT, StandingRow } from "@/components/game/standings/StandingRow";
+import { FixedList } from "@/components/ui/FixedList";
 import { Column } from "@/components/ui/layout";
 import { usePageProps } from "@/components/ui/Page";
 import { Txt } from "@/components/ui/Txt";
-import { useFixedRows, useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { gap } from "@/constants/theme";
 import { useTracker } from "@/data/store";
 import { openPlayer } from "@/features/players";
@@ -39,7 +40,7 @@ export function StandingList(props: Props): ReactNode {
   const [openFolds, setOpenFolds] = useState({ noGain: false, unranked: false, noHistory: true });
   const firstScreenful = isTab ? 8 : 6;
   const [inView, setInView] = useState({ first: 0, last: firstScreenful });
-  const list = useRef<FlatList<ListItem>>(null);
+  const list = useRef<FlatList<number>>(null);
 
   // Nothing moves under the thumb during a sync. A new clan has no order yet, and fills in sorted.
   const isSyncing = useIsSyncing(sync.playerIds);
@@ -60,7 +61,6 @@ export function StandingList(props: Props): ReactNode {
     if (item.kind === "row") return <StandingRow entry={item.row.toEntry()} onOpen={openPlayer} />;
     return <Podium entries={item.rows.map((row) => row.toEntry())} onOpen={openPlayer} />;
   };
-  const { listProps, onHeaderLayout } = useFixedRows(items, heightOf, draw);
 
   const myIndex = Math.max(
     0,
@@ -74,19 +74,15 @@ export function StandingList(props: Props): ReactNode {
 
   return (
     <>
-      <FlatList
+      <FixedList
         {...usePageProps(sync)}
-        {...listProps}
+        {...{ items, heightOf, draw }}
         ref={list}
         initialNumToRender={firstScreenful + 1}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={onViewable}
-        ListHeaderComponent={
-          <Column onLayout={onHeaderLayout} style={styles.header}>
-            {children}
-          </Column>
-        }
-        ListFooterComponent={
+        header={<Column style={styles.header}>{children}</Column>}
+        footer={
           <Txt kind="note" tone="quiet" style={styles.footer}>
             {search && items.length === 0 ? t("leaderboard.noMatch") : ""}
           </Txt>

@@ -17,11 +17,16 @@ import { SkillGrid } from "./SkillGrid";
 const TILES_PER_STEP = 12;
 
 export function PlayerStats({ player }: { player: TrackedPlayer }): ReactNode {
-  const { week } = useWeek(player);
+  const { week, history, hasFailed } = useWeek(player);
   // Green is only for what is good for me.
   const gainTone = useTracker(({ settings }) => (settings.meId === player.id ? "lead" : "ink"));
   const skillCount = Object.keys(player.stats?.skills ?? {}).length;
-  const limit = useGrowingLimit(TILES_PER_STEP, TILES_PER_STEP, skillCount);
+  // What is below the fold waits until the first screenful has its gains.
+  const limit = useGrowingLimit(
+    TILES_PER_STEP,
+    TILES_PER_STEP,
+    history || hasFailed ? skillCount : 0,
+  );
   const skills = statRows("skill", player, week);
   const note = gainsNote(skills, week);
   return (

@@ -10,7 +10,7 @@ import { Ring } from "@/components/ui/Ring";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
 import { Txt } from "@/components/ui/Txt";
-import { useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { gap, textStyles, type Tone } from "@/constants/theme";
 import { t } from "@/locales";
 import { exact, short, signed, spoken } from "@/locales/format";

@@ -1,13 +1,14 @@
 import type { Metric } from "@rivalry/core/game";
 import { arrangeRows, isUntouched, type ComparedRow } from "@rivalry/core/rivalry";
 import { useState, type ReactNode } from "react";
-import { FlatList, StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { FixedList } from "@/components/ui/FixedList";
 import { Column } from "@/components/ui/layout";
 import { usePageProps, type Pull } from "@/components/ui/Page";
 import { Txt } from "@/components/ui/Txt";
-import { useFixedRows, useRowScale } from "@/components/ui/useFixedRows";
+import { useRowScale } from "@/components/ui/useRowScale";
 import { gap } from "@/constants/theme";
 import { t } from "@/locales";
 
@@ -36,14 +37,6 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
   const { rows, foldedCount } = listedRows(contest, choice, showsIdle);
 
   const height = Math.round(useRowScale() * ROW_HEIGHT_PT);
-  const { listProps, onHeaderLayout } = useFixedRows(
-    rows,
-    () => height,
-    (row) => (
-      <>{contest && <DuelRow contest={contest} row={row} height={height} onPress={onOpenRow} />}</>
-    ),
-    contest ? foldedHeight(contest) : 0,
-  );
   // A short list keeps a screen's height, or the controls would jump from under the finger.
   const minHeight = Math.max(
     0,
@@ -51,17 +44,22 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
   );
 
   return (
-    <FlatList
+    <FixedList
       {...usePageProps(refresh)}
-      {...listProps}
+      items={rows}
+      heightOf={() => height}
+      draw={(row) =>
+        contest && <DuelRow contest={contest} row={row} height={height} onPress={onOpenRow} />
+      }
+      slackPt={contest ? foldedHeight(contest) : 0}
       initialNumToRender={2}
-      ListHeaderComponent={
-        <Column space="ms" onLayout={onHeaderLayout}>
+      header={
+        <Column space="ms">
           {header}
           {contest && <RowControls contest={contest} choice={choice} onChange={setChoice} />}
         </Column>
       }
-      ListFooterComponent={
+      footer={
         contest && (
           <View style={{ minHeight }}>
             {foldedCount > 0 && (

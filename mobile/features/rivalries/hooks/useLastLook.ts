@@ -6,6 +6,7 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import { rememberView } from "@/data/rivalries";
 import { ignoreSaveError } from "@/data/transact";
 import type { Duel } from "@/features/scores";
+import { nextPaint } from "@/lib/nextPaint";
 
 import { olderReadingOf } from "../utils/contest";
 
@@ -34,7 +35,14 @@ export function useLastLook(rivalry: Rivalry, duel: Duel): LastLook {
 
   const isSeen = useIsFocused() && isAppInFront;
   useEffect(() => {
-    if (isSeen) rememberView(rivalry.id, { seenLeaders, seenAt: readAt }).catch(ignoreSaveError);
+    if (!isSeen) return;
+    let isCurrent = true;
+    nextPaint()
+      .then(() =>
+        isCurrent ? rememberView(rivalry.id, { seenLeaders, seenAt: readAt }) : undefined,
+      )
+      .catch(ignoreSaveError);
+    return () => void (isCurrent = false);
   }, [isSeen, rivalry.id, seenLeaders, readAt]);
   return { seenAt: last.seenAt, flipped };
 }

@@ -4,10 +4,12 @@ import { useIsFocused } from "expo-router";
 
 import { syncPlayers } from "@/data/sync/syncPlayers";
 import { usePolling } from "@/data/usePolling";
+import { nextPaint } from "@/lib/nextPaint";
 
 const LIVE_INTERVAL_MS = 3 * MINUTE_MS;
 
 /** Syncs both players when the rivalry is opened, and every few minutes while it stays in view. */
 export function useLiveSync({ id, meId, rivalId }: Rivalry): void {
-  usePolling(`rivalry ${id}`, () => syncPlayers([meId, rivalId]), LIVE_INTERVAL_MS, useIsFocused());
+  const sync = (): Promise<unknown> => nextPaint().then(() => syncPlayers([meId, rivalId]));
+  usePolling(`rivalry ${id}`, sync, LIVE_INTERVAL_MS, useIsFocused());
 }
