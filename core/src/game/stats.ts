@@ -27,20 +27,27 @@ export function isHidden(stat: Pick<SkillStat, "level" | "xp">, leastXp = 0): bo
 /** The row, or null where it is hidden or absent. */
 export function visibleSkill(stats: Stats | null, key: SkillKey): SkillStat | null {
   const stat = stats && findRow(stats.skills, key);
-  return stat && !isHidden(stat, key === OVERALL ? sumOfSkills(stats) : 0) ? stat : null;
+  return stat && !isHidden(stat, key === OVERALL ? sumsOf(stats).xp : 0) ? stat : null;
 }
 
-/** A reading never changes, and every sort of a leaderboard asks for this of each player. */
-const knownSums = new WeakMap<Stats["skills"], number>();
+type SkillSums = { xp: number; maxedCount: number };
 
-function sumOfSkills({ skills }: Stats): number {
-  let sum = knownSums.get(skills);
-  if (sum === undefined) {
-    sum = 0;
-    for (const key in skills) if (key !== OVERALL) sum += Math.max(0, skills[key]?.xp ?? 0);
-    knownSums.set(skills, sum);
+/** A reading never changes, and every sort of a leaderboard asks for these of each player. */
+const knownSums = new WeakMap<Stats["skills"], SkillSums>();
+
+function sumsOf({ skills }: Stats): SkillSums {
+  let sums = knownSums.get(skills);
+  if (!sums) {
+    sums = { xp: 0, maxedCount: 0 };
+    for (const key in skills) {
+      const skill = skills[key];
+      if (!skill || key === OVERALL) continue;
+      sums.xp += Math.max(0, skill.xp);
+      if (skill.level >= MAX_LEVEL && !isHidden(skill)) sums.maxedCount++;
+    }
+    knownSums.set(skills, sums);
   }
-  return sum;
+  return sums;
 }
 
 export function totalLevel(stats: Stats | null): number | null {
@@ -51,11 +58,6 @@ export function totalXp(stats: Stats | null): number | null {
   return visibleSkill(stats, OVERALL)?.xp ?? null;
 }
 
-export function countMaxedSkills({ skills }: Stats): number {
-  let count = 0;
-  for (const key in skills) {
-    const skill = skills[key];
-    if (skill && skill.level >= MAX_LEVEL && key !== OVERALL && !isHidden(skill)) count++;
-  }
-  return count;
+export function countMaxedSkills(stats: Stats): number {
+  return sumsOf(stats).maxedCount;
 }

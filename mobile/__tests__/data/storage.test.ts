@@ -102,12 +102,14 @@ describe("what is read and written", () => {
     expect(phone.storage.keysRead.filter((key) => /history/.test(key))).toHaveLength(1);
   });
 
-  test("a longer range goes on from the chunks that a shorter one read", async () => {
+  test("a longer range goes on from the chunks that a shorter one read, and a shorter one stays short", async () => {
     const phone = await openPhone(twoPlayers(400));
     for (const range of ["7d", "30d", "all"])
       await seriesOf(OTTER, OVERALL_METRIC, rangeWindow(range, START).from);
     expect(await seriesOf(OTTER, OVERALL_METRIC)).toHaveLength(400);
     expect(phone.storage.keysRead.filter((key) => /history/.test(key))).toHaveLength(13);
+    const week = await seriesOf(OTTER, OVERALL_METRIC, rangeWindow("7d", START).from);
+    expect(week.length).toBeLessThan(32);
   });
 
   test("a range read in part gives the same figures as the whole history", async () => {

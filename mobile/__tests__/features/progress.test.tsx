@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
@@ -49,6 +50,19 @@ const rows = (kind) =>
     .map(({ props }) => props.accessibilityLabel);
 const scrubTo = (x) =>
   act(async () => fireGestureHandler(getByGestureTestId("chart-drag"), [{ x: 200 }, { x }, { x }]));
+
+test("where storage fails, one Retry brings the chart and its forecast", async () => {
+  const read = AsyncStorage.multiGet.getMockImplementation();
+  AsyncStorage.multiGet.mockImplementation((keys) =>
+    keys.some((key) => key.includes("history")) ? Promise.reject(new Error("I/O")) : read(keys),
+  );
+  await open("skill=mining", ...daily(40, (i) => mining(1e6 + i * 100_000)));
+  AsyncStorage.multiGet.mockImplementation(read);
+  expect(gain()).toBeUndefined();
+  await tap("Retry");
+  expect(gain()).toMatch(/700,000/);
+  expect(screen.getByTestId("chart-forecast")).toHaveTextContent(/100K/);
+});
 
 describe("with few snapshots", () => {
   test("one asks for another, and the next draws a line", async () => {

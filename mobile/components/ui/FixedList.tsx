@@ -44,7 +44,7 @@ export function FixedList<Item>(props: Props<Item>): ReactNode {
     return { index, offset: view.current.header + start, length: (ends[index] ?? start) - start };
   }
 
-  const rows = { items, draw };
+  const rows = useMemo(() => ({ items, draw }), [items, draw]);
   const painted = useAfterPaint(rows, rows);
   function rowAt(index: number): Row {
     const { offset, length } = layoutOf(null, index);

@@ -18,7 +18,12 @@ const MAX_CACHED_CHUNKS = 800;
 const PLAYERS_PER_READ = 24;
 
 /** The most of a player's archive that has been read. It reaches back to `since`. */
-type Entry = ArchivePart & { player: TrackedPlayer; since: number; history: History };
+type Entry = ArchivePart & {
+  player: TrackedPlayer;
+  since: number;
+  /** By how many of the newest chunks they hold. */
+  histories: Map<number, History>;
+};
 
 const cacheOf = perDatabase(() => new Map<string, Entry>());
 const readsOf = perDatabase(() => new Map<string, Promise<unknown>>());
@@ -28,16 +33,16 @@ export type Histories = ReadonlyMap<string, History>;
 
 /**
  * All that a gain, a chart or a "Since" needs for windows that start at `from` or later. It reads a
- * few players at a time, so that a tap never waits for a whole clan, and stops when `signal` says so.
+ * few players at a time, so that a tap never waits for a whole clan, for as long as they are wanted.
  */
 export async function readHistories(
   players: readonly TrackedPlayer[],
   from: number,
-  signal?: AbortSignal,
+  isWanted = (): boolean => true,
 ): Promise<Histories> {
   const db = currentDatabase();
   const histories = new Map<string, History>();
-  for (let start = 0; start < players.length && !signal?.aborted; start += PLAYERS_PER_READ) {
+  for (let start = 0; start < players.length && isWanted(); start += PLAYERS_PER_READ) {
     const some = players.slice(start, start + PLAYERS_PER_READ);
     const read = await Promise.all(some.map((player) => readInTurn(db, player, from)));
     for (const [id, history] of read) histories.set(id, history);
@@ -76,16 +81,16 @@ async function readHistory(db: Database, player: TrackedPlayer, from: number): P
   const before = cache.get(player.id);
   const known = before && hasSameArchive(before.player, player) ? before : NOTHING_READ;
   const { chunks, keysRead } = await readArchive(db.disk, player, since, known);
-  const history = historyOf(chunks, player.latest);
-  cache.delete(player.id);
-  cache.set(player.id, {
+  const entry = {
     player,
     since: Math.min(since, chunks[0]?.takenAt[0] ?? since),
     chunks,
     keysRead,
-    history,
-  });
-  return history;
+    histories: new Map(),
+  };
+  cache.delete(player.id);
+  cache.set(player.id, entry);
+  return historySince(entry, since);
 }
 
 /** Null where storage has to be read first. With `mayLag`, the newest snapshots may be missing. */
@@ -96,14 +101,23 @@ export function cachedHistory(player: TrackedPlayer, from: number, mayLag = fals
   const entry = cache.get(id);
   const reaches = entry !== undefined && entry.since <= since;
   const isCurrent = reaches && hasSameArchive(entry.player, player);
-  if (isCurrent && entry.player.latest === latest) return entry.history;
+  if (isCurrent && entry.player.latest === latest) return historySince(entry, since);
   if (!isCurrent && latest && snapshotCount > 1 && latest.takenAt > since) {
-    return mayLag && reaches ? entry.history : null;
+    return mayLag && reaches ? historySince(entry, since) : null;
   }
 
   const archive = isCurrent ? entry : { ...NOTHING_READ, since };
-  const history = historyOf(archive.chunks, latest);
-  cache.set(id, { ...archive, player, history });
+  const renewed = { ...archive, player, histories: new Map() };
+  cache.set(id, renewed);
+  return historySince(renewed, since);
+}
+
+/** Without the older chunks, so that a week costs no more once years have been read. */
+function historySince({ player, chunks, histories }: Entry, since: number): History {
+  const first = chunks.findLastIndex(({ takenAt: [startedAt = 0] }) => startedAt <= since);
+  const needed = chunks.slice(Math.max(0, first));
+  const history = histories.get(needed.length) ?? historyOf(needed, player.latest);
+  histories.set(needed.length, history);
   return history;
 }
 

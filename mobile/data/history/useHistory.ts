@@ -12,6 +12,8 @@ import {
   useSyncExternalStore,
 } from "react";
 
+import { nextPaint } from "@/lib/nextPaint";
+
 import { cachedHistory, readHistories, type Histories } from "./historyCache";
 
 type Status = { hasFailed: boolean; retry: () => void };
@@ -19,8 +21,11 @@ type Status = { hasFailed: boolean; retry: () => void };
 /** `key` stands for the players' snapshots and how far back they were wanted. */
 type Reading = { key: string; histories: Histories | null; state: "behind" | "read" | "failed" };
 
-/** Reads inside it wait for this. */
-export const HistoryGate = createContext<() => Promise<void>>(async () => undefined);
+/** True for a screen that is of use without history. Its reads wait until it shows, and give way to taps. */
+export const IsHistoryOptional = createContext(false);
+
+/** A player, or a rivalry. */
+const FEW_PLAYERS = 2;
 
 /**
  * The players' histories for windows that start at `from` or later. They are there at once if they
@@ -46,25 +51,41 @@ export function useHistories(
   if (arrived) setArrived(null);
 
   const isWanted = mayRead && isInFront && reading.state === "behind";
-  const gate = use(HistoryGate);
+  const isOptional = use(IsHistoryOptional);
   useEffect(() => {
     if (!isWanted) return;
-    const stop = new AbortController();
-    // As a transition, the work that the figures bring gives way to a tap.
+    let isCurrent = true;
     const arrive = (histories: Histories | null): void => {
-      const state = histories ? "read" : "failed";
-      if (!stop.signal.aborted) startTransition(() => setArrived({ key, histories, state }));
+      if (!isCurrent) return;
+      const show = (): void => setArrived({ key, histories, state: histories ? "read" : "failed" });
+      if (isOptional || players.length > FEW_PLAYERS) startTransition(show);
+      else show();
     };
-    gate()
-      .then(() => readHistories(players, fromDay, stop.signal))
+    (isOptional ? nextPaint() : Promise.resolve())
+      .then(() => readHistories(players, fromDay, () => isCurrent))
       .then(arrive, () => arrive(null));
-    return () => stop.abort();
-  }, [isWanted, key, players, fromDay, gate]);
+    return () => void (isCurrent = false);
+  }, [isWanted, key, players, fromDay, isOptional]);
 
   const hasFailed = reading.state === "failed";
-  const retry = (): void => setArrived({ key, histories: null, state: "behind" });
-  useEffect(() => (hasFailed ? focusManager.subscribe(retry) : undefined));
+  useEffect(() => {
+    if (!hasFailed) return;
+    const readAgain = (): void => setArrived({ key, histories: null, state: "behind" });
+    failedReads.add(readAgain);
+    const unsubscribe = focusManager.subscribe(readAgain);
+    return () => {
+      failedReads.delete(readAgain);
+      unsubscribe();
+    };
+  }, [hasFailed, key]);
   return { histories: reading.histories, hasFailed, retry };
+}
+
+/** When storage fails, several parts of a screen fail with it, and only one of them offers Retry. */
+const failedReads = new Set<() => void>();
+
+function retry(): void {
+  for (const readAgain of failedReads) readAgain();
 }
 
 function versionOf({ id, snapshotCount, latest }: TrackedPlayer): string {

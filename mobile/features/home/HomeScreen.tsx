@@ -13,11 +13,10 @@ import { Screen } from "@/components/ui/Screen";
 import { Txt } from "@/components/ui/Txt";
 import { useFieldsAboveKeyboard } from "@/components/ui/useFieldsAboveKeyboard";
 import { gap, palette } from "@/constants/theme";
-import { HistoryGate } from "@/data/history/useHistory";
+import { IsHistoryOptional } from "@/data/history/useHistory";
 import { useMe, useTracker } from "@/data/store";
 import { usePlayers } from "@/data/usePlayers";
 import { SyncButton, useSync } from "@/features/sync";
-import { nextPaint } from "@/lib/nextPaint";
 import { t } from "@/locales";
 
 import { HomeHeader } from "./components/HomeHeader";
@@ -70,8 +69,7 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {/* Launch waits for no history. */}
-      <HistoryGate value={nextPaint}>
+      <IsHistoryOptional value>
         <FlatList
           ref={(list) => void (pageRef.current = list?.getNativeScrollRef() as ScrollView | null)}
           {...usePageProps(sync)}
@@ -96,7 +94,7 @@ export function HomeScreen(): ReactNode {
             )
           }
         />
-      </HistoryGate>
+      </IsHistoryOptional>
     </Screen>
   );
 }

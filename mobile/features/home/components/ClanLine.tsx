@@ -22,10 +22,10 @@ const GAIN_WIDTH_PT = 84;
 
 export function ClanLine({ clan }: { clan: Clan }): ReactNode {
   const members = membersOf(clan, usePlayers());
+  const stalenessOf = useStaleness();
   const week = useRangeWindow("7d");
   const { histories } = useHistories(members, week.from);
   const gain = histories && clanGain(members, histories, week);
-  const stalenessOf = useStaleness();
 
   // A member who is not found would make the whole clan look as old as their last reading.
   const readable = members.filter((member) => !needsUser(member));

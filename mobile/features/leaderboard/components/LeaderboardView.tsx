@@ -11,7 +11,7 @@ import { SyncButton, type Sync } from "@/features/sync";
 import { t } from "@/locales";
 
 import { useListing } from "../hooks/useListing";
-import { FIRST_CHOICE } from "../utils/listing";
+import { FIRST_CHOICE, type Choice } from "../utils/listing";
 import { Controls } from "./Controls";
 import { StandingList } from "./StandingList";
 import { StandingsShareSheet } from "./StandingsShareSheet";
@@ -36,6 +36,7 @@ export function LeaderboardView(props: Props): ReactNode {
   const [choice, setChoice] = useState(FIRST_CHOICE);
   const [search, setSearch] = useState<string | null>(null);
   const [isSharing, setSharing] = useState(false);
+  const change = (part: Partial<Choice>): void => setChoice((before) => ({ ...before, ...part }));
   const { listing, hasFailed, retry } = useListing(players, choice);
 
   return (
@@ -75,14 +76,14 @@ export function LeaderboardView(props: Props): ReactNode {
             players={players}
             choice={choice}
             periodText={listing?.periodText}
-            onChange={(change) => setChoice((before) => ({ ...before, ...change }))}
+            onChange={change}
             search={search}
             onSearch={setSearch}
           />
           <Summary
             listing={listing}
             onRetry={hasFailed ? retry : null}
-            onPeriod={(period) => setChoice((before) => ({ ...before, period }))}
+            onPeriod={(period) => change({ period })}
           />
         </StandingList>
       )}

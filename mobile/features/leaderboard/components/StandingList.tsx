@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, type FlatList, type ViewToken } from "react-native";
 
 import { PODIUM_PT, Podium } from "@/components/game/standings/Podium";
@@ -47,8 +47,10 @@ export function StandingList(props: Props): ReactNode {
   const hasOrder =
     ranked.length > 0 && ranked.every(({ player }) => player.stats || player.syncState !== "ok");
   const rows = useSteadyOrder(ranked, isSyncing && hasOrder ? orderKey : undefined);
-  const podium = ranked.filter(({ medal }) => medal);
-  const items = search === null ? listItems(podium, rows, openFolds) : searchItems(rows, search);
+  const items = useMemo(() => {
+    const podium = listing?.rows.filter(({ medal }) => medal) ?? [];
+    return search === null ? listItems(podium, rows, openFolds) : searchItems(rows, search);
+  }, [listing, rows, openFolds, search]);
 
   const scale = useRowScale();
   const heightOf = ({ kind }: ListItem): number =>
