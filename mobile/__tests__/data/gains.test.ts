@@ -81,6 +81,24 @@ test("a kill count that falls and returns makes no gain, and first kills from 0 
   expect([await amountOf(boss("Zulrah")), await amountOf(boss("Vorkath"))]).toEqual([0, 12]);
 });
 
+test("its return is no gain where it fell under format 1, which kept no note of that", async () => {
+  const history = days(41, (day) => ({
+    stats: {
+      ...buildStats({
+        xp: { fishing: day },
+        kills: { Zulrah: day < 30 ? 500 : day < 38 ? 3 : 502 },
+      }),
+      activities: {},
+    },
+    takenAt: START - (41 - day) * DAY_MS,
+  }));
+  const phone = await openPhone({ players: [{ name: NAME, history }] });
+  const unnoted = (text) => text.replace(/"lastSetbackAt":\d+/, '"lastSetbackAt":null');
+  await phone.restart([...phone.storage.values].map(([key, text]) => [key, unnoted(text)]));
+  expect(player(NAME).lastSetbackAt).toBeNull();
+  expect((await gainOf(NAME, boss("Zulrah"), "7d")).amount).toBe(2);
+});
+
 test.each([
   [29, 42],
   [3, 68],

@@ -1,9 +1,10 @@
-import type { Snapshot, SnapshotInfo } from "@rivalry/core/history";
+import { MAX_DIP_MS, type Snapshot, type SnapshotInfo } from "@rivalry/core/history";
 import { z } from "zod";
 
 import {
   isColumn,
   isStatColumns,
+  listsActivitiesFirst,
   packColumn,
   packStats,
   unpackColumn,
@@ -30,6 +31,14 @@ export type Chunk = z.infer<typeof chunkSchema>;
 
 export function decodeChunk(json: unknown): Chunk {
   return chunkSchema.parse(json);
+}
+
+/**
+ * The earliest moment that needs no older chunk. Format 1, known by its lack of activities, did not
+ * note when a count fell, so a dip that began before such a chunk has to be looked for.
+ */
+export function reachOf({ takenAt: [startedAt = 0], stats }: Chunk): number {
+  return listsActivitiesFirst(stats) ? startedAt : startedAt + MAX_DIP_MS;
 }
 
 /** With `earlier`, the snapshots follow at most `kept` of its own. */
