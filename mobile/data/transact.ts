@@ -26,7 +26,7 @@ export class SaveError extends Error {}
 
 enableMapSet();
 // Freezing would walk every row of 200 players' stats.
-const immer = new Immer({ autoFreeze: false });
+export const immer = new Immer({ autoFreeze: false });
 
 /**
  * Changes what the phone knows: all of the change is stored and then shown, or none of it.

@@ -1,6 +1,6 @@
 import { playerIdsOf, withPlayers } from "@rivalry/core/feed";
 import { joinHistories } from "@rivalry/core/player";
-import { createDraft, type Draft as Mutable } from "immer";
+import type { Draft as Mutable } from "immer";
 
 import { currentDatabase } from "../database";
 import { withSnapshots } from "../storage/archive";
@@ -8,7 +8,7 @@ import { changeLinked, removeFromDraft } from "../storage/linkedRecords";
 import type { Records } from "../storage/records";
 import { useTracker } from "../store";
 import { transactAndSweep } from "../sweep";
-import type { Draft } from "../transact";
+import { immer, type Draft } from "../transact";
 import { renameInDraft } from "./renamePlayer";
 import { replaceHistory } from "./replaceHistory";
 
@@ -47,7 +47,7 @@ export function countMergeLosses(
   records: Records,
   merge: Merge,
 ): { rivalries: number; races: number } {
-  const trial = createDraft(records);
+  const trial = immer.createDraft(records);
   mergeLinked(trial, merge);
   return {
     rivalries: records.rivalries.size - trial.rivalries.size,
