@@ -1,4 +1,4 @@
-import { figuresOf, type Metric } from "@rivalry/core/game";
+import { OVERALL_METRIC, figuresOf, type Metric } from "@rivalry/core/game";
 import {
   buildHistory,
   neededSince,
@@ -45,7 +45,11 @@ export async function readHistories(
   for (let start = 0; start < players.length && isWanted(); start += PLAYERS_PER_READ) {
     const some = players.slice(start, start + PLAYERS_PER_READ);
     const read = await Promise.all(some.map((player) => readInTurn(db, player, from)));
-    for (const [id, history] of read) histories.set(id, history);
+    for (const [id, history] of read) {
+      // Nearly every screen starts from it, and would otherwise unpack all of them in one go.
+      history.series(OVERALL_METRIC);
+      histories.set(id, history);
+    }
   }
 
   const cache = cacheOf(db);
