@@ -1,5 +1,5 @@
-import { KNOWN_SKILLS, figuresOf } from "@rivalry/core/game";
-import { buildHistory, forecastOf } from "@rivalry/core/history";
+import { KNOWN_SKILLS } from "@rivalry/core/game";
+import { buildHistory, valuesIn, forecastOf } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
 import { buildStats } from "@rivalry/testing/stats";
 import { expect, test } from "vitest";
@@ -12,8 +12,7 @@ const XP_99 = 13_034_431;
 function forecast(key, ...readings) {
   const stats = readings.map(([, recipe]) => buildStats(recipe));
   const snapshots = readings.map(([daysAgo, , heldUntil]) => point(daysAgo, 0, heldUntil));
-  const valuesOf = (metric) =>
-    stats.map((one) => figuresOf(one, metric)).map((one) => (one.value === null ? null : one));
+  const valuesOf = (metric) => valuesIn(stats, metric);
   const found = forecastOf(key, stats.at(-1), buildHistory(snapshots, valuesOf, NOW), NOW);
   return found && { ...found.goal, days: Math.round((found.reachedAt - NOW) / DAY_MS) };
 }

@@ -1,4 +1,5 @@
 import {
+  HIDDEN_VALUE,
   buildHistory,
   buildSeries,
   chartLine,
@@ -144,7 +145,7 @@ test("a count that falls and returns makes no gain and no dive, and one that sta
     buildSeries(
       "boss",
       readings.map(([ago]) => point(ago, 0)),
-      readings.map(([, value]) => ({ value, level: 0 })),
+      { values: readings.map(([, value]) => value), levels: [] },
     ).map(({ value }) => value);
   expect(
     valuesOf([
@@ -178,30 +179,40 @@ test("a reading under a wrong clock moves no other reading's date", () => {
   );
 });
 
-test("a history's own gain is that of its whole series, through gaps, dips and baselines", () => {
+test("a history's own gain is that of its whole series, through gaps, dips, baselines and wrong clocks", () => {
+  const rarely = fc.nat(11).map((roll) => roll === 0);
   const reading = fc.record({
-    afterDays: fc.constantFrom(0, 0.25, 1, 1, 5, 31),
+    afterDays: fc.constantFrom(0, 0.25, 1, 1, 1, 5, 31),
     heldDays: fc.constantFrom(0, 0, 2),
-    isBaseline: fc.nat(9).map((roll) => roll === 0),
-    read: fc.option(fc.record({ value: fc.nat(20), level: fc.nat(5) })),
+    step: fc.constantFrom(0, 0, 0, 1, 1, 2, 3, -1, -9),
+    level: fc.nat(5),
+    isBaseline: rarely,
+    isHidden: rarely,
+    hadWrongClock: rarely,
   });
-  const end = fc.oneof(fc.nat(60), fc.constant(Infinity));
+  const period = fc.tuple(fc.nat(90), fc.oneof(fc.nat(90), fc.constant(Infinity)));
   const kind = fc.constantFrom("skill", "boss");
   fc.assert(
-    fc.property(fc.array(reading, { size: "+1" }), kind, fc.nat(40), end, (...drawn) => {
-      const [readings, kind, fromDay, days] = drawn;
-      let at = 0;
-      const snapshots = readings.map(({ afterDays, heldDays, isBaseline }, id) => ({
+    fc.property(fc.array(reading, { size: "+1" }), kind, fc.array(period), (...drawn) => {
+      const [readings, kind, periods] = drawn;
+      let [at, value] = [0, 20];
+      const snapshots = readings.map(({ afterDays, heldDays, isBaseline, hadWrongClock }, id) => ({
         id,
         isBaseline,
         source: id % 2 ? "manual" : "auto",
         takenAt: (at += afterDays * DAY_MS),
-        confirmedAt: (at += heldDays * DAY_MS),
+        confirmedAt: (at += heldDays * DAY_MS) + (hadWrongClock ? 400 * DAY_MS : 0),
       }));
-      const history = buildHistory(snapshots, () => readings.map(({ read }) => read), at);
-      const window = { from: fromDay * DAY_MS, to: (fromDay + days) * DAY_MS };
+      const values = readings
+        .map(({ step }) => (value = Math.max(0, value + step)))
+        .map((value, index) => (readings[index].isHidden ? HIDDEN_VALUE : value));
+      const levels = readings.map(({ level }) => level);
+      const history = buildHistory(snapshots, () => ({ values, levels }), at);
       const metric = { kind, key: "any" };
-      expect(history.gain(metric, window)).toEqual(gainBetween(history.series(metric), window));
+      for (const [fromDay, days] of periods) {
+        const window = { from: fromDay * DAY_MS, to: (fromDay + days) * DAY_MS };
+        expect(history.gain(metric, window)).toEqual(gainBetween(history.series(metric), window));
+      }
     }),
     { numRuns: 1_000 },
   );

@@ -1,5 +1,5 @@
-import { figuresOf, xpForLevel } from "@rivalry/core/game";
-import { buildHistory, rangeWindow } from "@rivalry/core/history";
+import { xpForLevel } from "@rivalry/core/game";
+import { buildHistory, valuesIn, rangeWindow } from "@rivalry/core/history";
 import {
   buildLeaderboard,
   clanGain,
@@ -41,10 +41,9 @@ const mined = (daysAgo, mining, heldUntil) => read(daysAgo, { xp: { mining } }, 
 
 function member(name, ...readings) {
   const snapshots = readings.map((reading) => ({ confirmedAt: reading.takenAt, ...reading }));
-  const valuesOf = (metric) =>
-    readings.map(({ stats }) => figuresOf(stats, metric)).map((f) => (f.value === null ? null : f));
-  const stats = readings.at(-1)?.stats ?? null;
-  return { ...newPlayer(name, name, 0), stats, history: buildHistory(snapshots, valuesOf, NOW) };
+  const stats = readings.map((reading) => reading.stats);
+  const history = buildHistory(snapshots, (metric) => valuesIn(stats, metric), NOW);
+  return { ...newPlayer(name, name, 0), stats: stats.at(-1) ?? null, history };
 }
 
 const historiesOf = (players) => new Map(players.map(({ id, history }) => [id, history]));

@@ -1,5 +1,11 @@
-import { figuresOf } from "@rivalry/core/game";
-import { RANGES, buildHistory, fillsRange, gainBetween, rangeWindow } from "@rivalry/core/history";
+import {
+  RANGES,
+  buildHistory,
+  valuesIn,
+  fillsRange,
+  gainBetween,
+  rangeWindow,
+} from "@rivalry/core/history";
 import {
   compareGains,
   compareStats,
@@ -28,12 +34,8 @@ function historyOf(readings) {
     takenAt,
     confirmedAt,
   }));
-  const valuesOf = (metric) =>
-    readings.map(({ stats }) => {
-      const { value, level } = figuresOf(stats, metric);
-      return value === null ? null : { value, level: level ?? 0 };
-    });
-  return buildHistory(snapshots, valuesOf, NOW);
+  const stats = readings.map((reading) => reading.stats);
+  return buildHistory(snapshots, (metric) => valuesIn(stats, metric), NOW);
 }
 
 function contest(mine, theirs, period = rangeWindow("7d", NOW)) {

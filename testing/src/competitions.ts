@@ -4,8 +4,7 @@ import {
   type Competition,
   type CompetitionTerms,
 } from "@rivalry/core/competition";
-import { figuresOf, type Metric } from "@rivalry/core/game";
-import { buildHistory, type History, type MetricValue } from "@rivalry/core/history";
+import { buildHistory, valuesIn, type History } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
 
 import type { Reading } from "./histories.ts";
@@ -85,9 +84,6 @@ function historyOf(readings: readonly Reading[], now: number): History {
     source,
     isBaseline: false,
   }));
-  const valuesOf = (metric: Metric): (MetricValue | null)[] =>
-    readings
-      .map(({ stats }) => figuresOf(stats, metric).value)
-      .map((value) => (value === null ? null : { value, level: 0 }));
-  return buildHistory(snapshots, valuesOf, now);
+  const stats = readings.map((reading) => reading.stats);
+  return buildHistory(snapshots, (metric) => valuesIn(stats, metric), now);
 }

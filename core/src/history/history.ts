@@ -1,6 +1,6 @@
 import type { Metric } from "../game/index.ts";
 import { GAIN_REACH_MS, gainBetween, type Gain } from "./gain.ts";
-import { MAX_DIP_MS, buildSeries, type MetricValue, type Series } from "./series.ts";
+import { MAX_DIP_MS, buildSeries, neededFor, type MetricValues, type Series } from "./series.ts";
 import type { SnapshotInfo } from "./snapshot.ts";
 import { withTimesInOrder } from "./timeOrder.ts";
 import type { TimeWindow } from "./window.ts";
@@ -15,14 +15,15 @@ export type History = {
   gain: (metric: Metric, window: TimeWindow) => Gain | null;
 };
 
-/** `valuesOf` gives a metric's value in each of the stored snapshots, or null where it is hidden. */
 export function buildHistory(
   stored: readonly SnapshotInfo[],
-  valuesOf: (metric: Metric) => readonly (MetricValue | null)[],
+  valuesOf: (metric: Metric) => MetricValues,
   now: number,
 ): History {
   const snapshots = withTimesInOrder(stored, now);
   const known = new Map<string, Series>();
+  // A screen asks for the gains of many metrics in one window.
+  let last: (TimeWindow & { isNeeded: boolean[] }) | undefined;
   return {
     snapshots,
     series(metric) {
@@ -31,8 +32,12 @@ export function buildHistory(
       known.set(name, series);
       return series;
     },
-    gain: (metric, window) =>
-      gainBetween(buildSeries(metric.kind, snapshots, valuesOf(metric), window), window),
+    gain(metric, window) {
+      if (last?.from !== window.from || last.to !== window.to)
+        last = { ...window, isNeeded: neededFor(snapshots, window) };
+      const points = buildSeries(metric.kind, snapshots, valuesOf(metric), last.isNeeded);
+      return gainBetween(points, window);
+    },
   };
 }
 

@@ -47,15 +47,17 @@ export function compareStats(myStats: Stats | null, rivalStats: Stats | null): C
   });
 }
 
-export function compareBy(
-  metrics: Metrics,
-  measure: (metric: Metric) => Record<Side, Figures> & { isApproximate: boolean },
-): Comparison {
-  const compare = <Kind extends Metric>(metric: Kind): ComparedRow<Kind> => {
-    const { me, rival, isApproximate } = measure(metric);
-    const gap = (me.value ?? 0) - (rival.value ?? 0);
-    return { ...metric, me, rival, gap, outcome: outcomeOf(gap), isApproximate };
-  };
+export type Measure = (metric: Metric) => Record<Side, Figures> & { isApproximate: boolean };
+
+export function compareRow<Kind extends Metric>(metric: Kind, measure: Measure): ComparedRow<Kind> {
+  const { me, rival, isApproximate } = measure(metric);
+  const gap = (me.value ?? 0) - (rival.value ?? 0);
+  return { ...metric, me, rival, gap, outcome: outcomeOf(gap), isApproximate };
+}
+
+export function compareBy(metrics: Metrics, measure: Measure): Comparison {
+  const compare = <Kind extends Metric>(metric: Kind): ComparedRow<Kind> =>
+    compareRow(metric, measure);
   const [skills, bosses] = [metrics.skills.map(compare), metrics.bosses.map(compare)];
   return {
     overall: compare(OVERALL_METRIC),

@@ -10,7 +10,7 @@ import {
   type TimeWindow,
 } from "../history/index.ts";
 import { DAY_MS } from "../time/index.ts";
-import { compareBy, type Comparison, type Metrics } from "./compare.ts";
+import { compareBy, type Comparison, type Measure, type Metrics } from "./compare.ts";
 import { SIDES, type Side } from "./rivalry.ts";
 
 export type PairHistory = Record<Side, History>;
@@ -21,6 +21,8 @@ export type GainComparison = Comparison & {
   covered: TimeWindow;
   /** They run up to both players' newest readings, and so up to the totals. */
   isCurrent: boolean;
+  /** For any row, listed or not. */
+  measure: Measure;
 };
 
 /** The window for two players' gains: the period, or the part of it in which both were read. */
@@ -41,7 +43,7 @@ export function compareGains(
   const covered = myDates && rivalDates && usualDates([myDates, rivalDates]);
   if (!covered) return null;
 
-  const comparison = compareBy(metrics, (metric) => {
+  const measure: Measure = (metric) => {
     const mine = gainOf(history.me, metric, window, myDates);
     const theirs = gainOf(history.rival, metric, window, rivalDates);
     return {
@@ -49,9 +51,9 @@ export function compareGains(
       rival: theirs.figures,
       isApproximate: !mine.isWhole || !theirs.isWhole,
     };
-  });
+  };
   const isCurrent = endsAtNewest(history.me, myDates) && endsAtNewest(history.rival, rivalDates);
-  return { ...comparison, covered, isCurrent };
+  return { ...compareBy(metrics, measure), covered, isCurrent, measure };
 }
 
 /** Where a gap in the readings cuts a period short: the older reading to offer as "Since". */

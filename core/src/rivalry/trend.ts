@@ -1,4 +1,4 @@
-import { leaderOf, rowOf, type ComparedRow } from "./compare.ts";
+import { compareRow, leaderOf, type ComparedRow } from "./compare.ts";
 import type { GainComparison } from "./gains.ts";
 import type { Side } from "./rivalry.ts";
 
@@ -15,7 +15,7 @@ export function gapTrend(
   total: ComparedRow,
   gains: GainComparison | null,
 ): GapTrend | "steady" | "unknown" {
-  const gained = gains && rowOf(gains, total);
+  const gained = gains && compareRow(total, gains.measure);
   if (!gained || total.isApproximate || gained.isApproximate) return "unknown";
   const favours = leaderOf(gained.gap);
   if (!favours) return "steady";

@@ -1,9 +1,10 @@
 import { OVERALL_METRIC, figuresOf, type Metric } from "@rivalry/core/game";
 import {
+  HIDDEN_VALUE,
   buildHistory,
   neededSince,
   type History,
-  type MetricValue,
+  type MetricValues,
   type Snapshot,
 } from "@rivalry/core/history";
 import type { TrackedPlayer } from "@rivalry/core/player";
@@ -130,12 +131,13 @@ function hasSameArchive(one: TrackedPlayer, other: TrackedPlayer): boolean {
 }
 
 export function historyOf(chunks: readonly Chunk[], latest: Snapshot | null): History {
-  const valuesOf = (metric: Metric): (MetricValue | null)[] => {
+  const valuesOf = (metric: Metric): MetricValues => {
+    const found: MetricValues = { values: [], levels: [] };
+    for (const { stats, ids } of chunks) unpackMetric(stats, metric, ids.length, found);
     const { value, level } = figuresOf(latest, metric);
-    const values: (MetricValue | null)[] = [];
-    for (const { stats, ids } of chunks) unpackMetric(stats, metric, ids.length, values);
-    values.push(value === null ? null : { value, level: level ?? 0 });
-    return values;
+    found.values.push(value ?? HIDDEN_VALUE);
+    found.levels.push(level ?? 0);
+    return found;
   };
   const stored = [...chunks.flatMap(unpackInfo), ...(latest ? [latest] : [])];
   return buildHistory(stored, valuesOf, Date.now());

@@ -42,8 +42,8 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
   useLiveSync(rivalry);
   const { seenAt, flipped } = useLastLook(rivalry, duel);
   const { chosen, period, from, choose } = usePeriod(rivalry, duel);
-  const read = useGains(duel, from, duel.totals);
   const basis = period === "total" ? "totals" : "gains";
+  const read = useGains(duel, from, basis === "gains" ? duel.totals : undefined);
   const contest = contestOf(duel, period, read.gains, flipped);
 
   const [opened, setOpened] = useState<Metric | null>(null);
