@@ -23,12 +23,14 @@ type Props<Value extends Period> = {
   idPrefix?: "period" | "range";
 };
 
+type PickerProps<Value extends Period> = Props<Value> & { onPressIn?: (period: Value) => void };
+
 /** The periods as a row of pills. */
-export function PeriodPicker<Value extends Period>(props: Props<Value>): ReactNode {
-  const { value, onChange } = props;
+export function PeriodPicker<Value extends Period>(props: PickerProps<Value>): ReactNode {
+  const { value, onChange, onPressIn } = props;
   const segments = segmentsOf(props);
   return (
-    <Segments label={t("period.label")} segments={segments} value={value} onChange={onChange} />
+    <Segments label={t("period.label")} segments={segments} {...{ value, onChange, onPressIn }} />
   );
 }
 

@@ -27,8 +27,9 @@ import { __iconData as Sword } from "lucide-react-native/icons/sword";
 import { __iconData as VenetianMask } from "lucide-react-native/icons/venetian-mask";
 import { __iconData as WandSparkles } from "lucide-react-native/icons/wand-sparkles";
 import type { ReactNode } from "react";
+import { Path } from "react-native-svg";
 
-import { LightIcon } from "@/components/ui/LightIcon";
+import { ICON_GRID, LightIcon, outlineOf } from "@/components/ui/LightIcon";
 import { palette, tints } from "@/constants/theme";
 
 type Look = { icon: LucideIconData; tint: string };
@@ -72,4 +73,13 @@ export function skillTint(key: SkillKey): string {
 export function SkillIcon({ skill, size = 18 }: { skill: SkillKey; size?: number }): ReactNode {
   const { icon, tint } = lookOf(skill);
   return <LightIcon icon={icon} color={tint} size={size} />;
+}
+
+type PlacedProps = { skill: SkillKey; x: number; y: number; size: number };
+
+/** The same as part of a larger drawing, which must give it `ICON_STROKE`. */
+export function SkillPath({ skill, x, y, size }: PlacedProps): ReactNode {
+  const { icon, tint } = lookOf(skill);
+  const scale = size / ICON_GRID;
+  return <Path d={outlineOf(icon)} stroke={tint} transform={[scale, 0, 0, scale, x, y]} />;
 }

@@ -17,8 +17,8 @@ type Props<Item> = Omit<FlatListProps<number>, "data" | "renderItem"> & {
   draw: (item: Item) => ReactNode;
   header: ReactNode;
   footer: ReactNode;
-  /** How much the header may have shrunk since it was measured, bringing more rows into sight. */
-  slackPt?: number;
+  /** About how much of the header is left out. It tells which rows are in sight before the next layout does. */
+  foldedPt?: number;
   ref?: Ref<FlatList<number>>;
 };
 
@@ -33,8 +33,8 @@ const RowContext = createContext<((index: number) => Row) | null>(null);
  * changes the rows' text and leaves the list alone. Rows out of sight change after the next paint.
  */
 export function FixedList<Item>(props: Props<Item>): ReactNode {
-  const { items, heightOf, draw, header, footer, slackPt = 0, ...listProps } = props;
-  const view = useRef({ header: 0, top: 0, height: Infinity });
+  const { items, heightOf, draw, header, footer, foldedPt = 0, ...listProps } = props;
+  const view = useRef({ header: 0, foldedPt, top: 0, height: Infinity });
   // By way of text, so that the list's data is the same object for as long as the heights are the same.
   const heights = String(items.map(heightOf));
   const ends = useMemo(() => runningTotals(heights), [heights]);
@@ -49,7 +49,8 @@ export function FixedList<Item>(props: Props<Item>): ReactNode {
   function rowAt(index: number): Row {
     const { offset, length } = layoutOf(null, index);
     const { top, height } = view.current;
-    const isInSight = offset + length > top && offset - slackPt < top + height;
+    const start = offset + view.current.foldedPt - foldedPt;
+    const isInSight = start + length > top && start < top + height;
     const source = isInSight || index >= painted.items.length ? rows : painted;
     return { item: source.items[index], draw: source.draw };
   }
@@ -57,6 +58,7 @@ export function FixedList<Item>(props: Props<Item>): ReactNode {
   // A screen that is covered by another measures as empty.
   const measure = (part: "header" | "height", { nativeEvent }: LayoutChangeEvent): void => {
     view.current[part] = nativeEvent.layout.height || view.current[part];
+    if (part === "header") view.current.foldedPt = foldedPt;
   };
   return (
     <HeaderContext value={header}>

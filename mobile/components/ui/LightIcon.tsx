@@ -1,34 +1,35 @@
 import type { LucideIconData } from "lucide-react-native";
 import type { ReactNode } from "react";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
+
+/** The side of the square that an icon is drawn in. */
+export const ICON_GRID = 24;
+export const ICON_STROKE = {
+  fill: "none",
+  strokeWidth: 2,
+  strokeLinecap: "round",
+  strokeLinejoin: "round",
+} as const;
 
 type Props = { icon: LucideIconData; color: string; size: number };
 
-/**
- * For icons that show by the dozen. Lucide's own components make a view of every stroke, and style
- * each one. This draws only the paths and circles of an icon.
- */
-export function LightIcon({ icon: { node }, color, size }: Props): ReactNode {
-  const shapes = (name: string): Record<string, string>[] =>
-    node.flatMap(([tag, shape]) => (tag === name ? shape : []));
-  // A path's first move may be relative, so each starts from the origin again.
-  const strokes = shapes("path").map(({ d }) => `M0 0${d}`);
+/** For icons that show by the dozen. Lucide's own components make a view of every stroke, and style each one. */
+export function LightIcon({ icon, color, size }: Props): ReactNode {
+  const viewBox = `0 0 ${ICON_GRID} ${ICON_GRID}`;
   return (
-    <Svg
-      aria-hidden
-      width={size}
-      height={size}
-      viewBox="0 0 24 24"
-      fill="none"
-      stroke={color}
-      strokeWidth={2}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
-      <Path d={strokes.join("")} />
-      {shapes("circle").map(({ key, ...circle }) => (
-        <Circle key={key} {...circle} />
-      ))}
+    <Svg aria-hidden width={size} height={size} viewBox={viewBox} {...ICON_STROKE}>
+      <Path d={outlineOf(icon)} stroke={color} />
     </Svg>
   );
+}
+
+/** An icon's paths and circles as one path. It may have no other shapes. */
+export function outlineOf({ node }: LucideIconData): string {
+  const strokes = node.map(([tag, { d, cx, cy, r }]) =>
+    tag === "circle"
+      ? `M${cx} ${cy}m-${r} 0a${r} ${r} 0 0 0 ${2 * Number(r)} 0a${r} ${r} 0 0 0 ${-2 * Number(r)} 0`
+      : // A path's first move may be relative, so each starts from the origin again.
+        `M0 0${d}`,
+  );
+  return strokes.join("");
 }

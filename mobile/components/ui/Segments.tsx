@@ -13,6 +13,7 @@ type Props<Value> = {
   segments: readonly Segment<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  onPressIn?: (value: Value) => void;
 };
 
 /** A row of equal pills of which one is chosen. */
@@ -21,6 +22,7 @@ export function Segments<Value extends string>({
   segments,
   value,
   onChange,
+  onPressIn,
 }: Props<Value>): ReactNode {
   const isCrowded = useIsNarrow() && segments.length > 3;
   return (
@@ -32,6 +34,7 @@ export function Segments<Value extends string>({
           isChosen={segment.value === value}
           isCrowded={isCrowded}
           onChange={onChange}
+          onPressIn={onPressIn}
         />
       ))}
     </Row>
@@ -39,10 +42,10 @@ export function Segments<Value extends string>({
 }
 
 type PillProps<Value> = Segment<Value> &
-  Pick<Props<Value>, "onChange"> & { isChosen: boolean; isCrowded: boolean };
+  Pick<Props<Value>, "onChange" | "onPressIn"> & { isChosen: boolean; isCrowded: boolean };
 
 function Pill<Value>(props: PillProps<Value>): ReactNode {
-  const { value, label, count, testID, isChosen, isCrowded, onChange } = props;
+  const { value, label, count, testID, isChosen, isCrowded, onChange, onPressIn } = props;
   return (
     <Chip
       testID={testID}
@@ -51,6 +54,7 @@ function Pill<Value>(props: PillProps<Value>): ReactNode {
       textKind={isCrowded ? "tiny" : "label"}
       chosen={isChosen}
       onPress={() => onChange(value)}
+      onPressIn={() => onPressIn?.(value)}
       style={[styles.segment, count !== undefined && styles.counted]}
       after={
         count !== undefined && (

@@ -131,14 +131,18 @@ function hasSameArchive(one: TrackedPlayer, other: TrackedPlayer): boolean {
 }
 
 export function historyOf(chunks: readonly Chunk[], latest: Snapshot | null): History {
+  const stored = [...chunks.flatMap(unpackInfo), ...(latest ? [latest] : [])];
+  const filled = (value: number): number[] => new Array<number>(stored.length).fill(value);
   const valuesOf = (metric: Metric): MetricValues => {
-    const found: MetricValues = { values: [], levels: [] };
-    for (const { stats, ids } of chunks) unpackMetric(stats, metric, ids.length, found);
+    const found = { values: filled(HIDDEN_VALUE), levels: filled(0) };
+    let index = 0;
+    for (const { stats, ids } of chunks) {
+      unpackMetric(stats, metric, ids.length, found, index);
+      index += ids.length;
+    }
     const { value, level } = figuresOf(latest, metric);
-    found.values.push(value ?? HIDDEN_VALUE);
-    found.levels.push(level ?? 0);
+    if (value !== null) [found.values[index], found.levels[index]] = [value, level ?? 0];
     return found;
   };
-  const stored = [...chunks.flatMap(unpackInfo), ...(latest ? [latest] : [])];
   return buildHistory(stored, valuesOf, Date.now());
 }

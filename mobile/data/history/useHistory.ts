@@ -36,7 +36,7 @@ export function useHistories(
   from: number,
   mayRead = true,
 ): Status & { histories: Histories | null } {
-  const fromDay = Math.floor(from / DAY_MS) * DAY_MS;
+  const fromDay = wholeDay(from);
   const key = `${fromDay} ${players.map(versionOf).join()}`;
   const [kept, keep] = useState(() => fromCache(key, players, fromDay));
   const [arrived, setArrived] = useState<Reading | null>(null);
@@ -79,6 +79,16 @@ export function useHistories(
     };
   }, [hasFailed, key]);
   return { histories: reading.histories, hasFailed, retry };
+}
+
+/** For `useHistories` to find. If it fails, that one reads again and reports it. */
+export function readAhead(players: readonly TrackedPlayer[], from: number): void {
+  readHistories(players, wholeDay(from)).catch(() => undefined);
+}
+
+/** So that a window which moves with the clock is not read again each minute. */
+function wholeDay(moment: number): number {
+  return Math.floor(moment / DAY_MS) * DAY_MS;
 }
 
 /** When storage fails, several parts of a screen fail with it, and only one of them offers Retry. */

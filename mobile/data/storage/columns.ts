@@ -9,7 +9,7 @@ import {
   type MetricKind,
   type Stats,
 } from "@rivalry/core/game";
-import { HIDDEN_VALUE, type MetricValues } from "@rivalry/core/history";
+import type { MetricValues } from "@rivalry/core/history";
 
 /** The first value, then each difference, with trailing zeros cut. */
 export type Column = number[];
@@ -123,28 +123,29 @@ function unpackRow(
   }
 }
 
-/** Adds one metric's value in each reading to `found`. Other rows stay packed. */
+/** Puts one metric's value in each reading into `found`, from `start` on. Other rows stay packed. */
 export function unpackMetric(
   packed: StatColumns,
   { kind, key }: Metric,
   length: number,
   found: MetricValues,
+  start: number,
 ): void {
   const columns = packed[`${kind}Columns`] ?? [];
   const leastXp = key === OVERALL ? sumsOfSkills(packed, length) : undefined;
-  const start = found.values.length;
-  for (let i = 0; i < length; i++) {
-    found.values.push(HIDDEN_VALUE);
-    found.levels.push(0);
-  }
   for (const row of rowsNamed(packed[STATS_FIELDS[kind]] ?? [], key)) {
     const first = row * FIELDS[kind].length;
     const levels = kind === "skill" ? columns[first] : undefined;
     const values = columns[levels ? first + 1 : first] ?? [];
-    for (let i = 0, value = 0, level = 0; i < length; i++) {
-      value += values[i] ?? 0;
-      level += levels?.[i] ?? 0;
-      if (levels ? isHidden({ level, xp: value }, leastXp?.[i]) : value < 0) continue;
+    for (let i = 0, value = 0, level = 0, isShown = false; i < length; i++) {
+      const more = values[i] ?? 0;
+      const moreLevels = levels?.[i] ?? 0;
+      value += more;
+      level += moreLevels;
+      // A row that is shown stays so for as long as it only rises.
+      if (!isShown || more < 0 || moreLevels < 0 || leastXp)
+        isShown = levels ? !isHidden({ level, xp: value }, leastXp?.[i]) : value >= 0;
+      if (!isShown) continue;
       found.values[start + i] = value;
       found.levels[start + i] = level;
     }

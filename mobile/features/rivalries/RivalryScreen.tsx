@@ -6,6 +6,7 @@ import { useState, type ReactNode } from "react";
 import { PeriodPicker } from "@/components/game/PeriodPicker";
 import { MissingScreen } from "@/components/states/MissingScreen";
 import { Screen } from "@/components/ui/Screen";
+import { useAfterPaint } from "@/components/ui/useAfterPaint";
 import { refreshFromServer } from "@/data/sharing/serverQuery";
 import { useTracker } from "@/data/store";
 import { FixList } from "@/features/players";
@@ -16,6 +17,7 @@ import { t } from "@/locales";
 
 import { DuelList } from "./components/DuelList";
 import { GainsHeading } from "./components/GainsHeading";
+import { LiveSync } from "./components/LiveSync";
 import { NextSteps } from "./components/NextSteps";
 import { RivalryMenu } from "./components/RivalryMenu";
 import { RowSheet } from "./components/RowSheet";
@@ -25,7 +27,6 @@ import { ShareButton } from "./components/ShareButton";
 import { SinceLastLook } from "./components/SinceLastLook";
 import { SkillTiles } from "./components/SkillTiles";
 import { useLastLook } from "./hooks/useLastLook";
-import { useLiveSync } from "./hooks/useLiveSync";
 import { usePeriod } from "./hooks/usePeriod";
 import { contestOf } from "./utils/contest";
 
@@ -39,9 +40,9 @@ export function RivalryScreen({ id }: { id: string }): ReactNode {
 function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): ReactNode {
   const { id, meId, rivalId } = rivalry;
   const sync = useSync([meId, rivalId], refreshFromServer);
-  useLiveSync(rivalry);
+  const isPainted = useAfterPaint(true, false);
   const { seenAt, flipped } = useLastLook(rivalry, duel);
-  const { chosen, period, from, choose } = usePeriod(rivalry, duel);
+  const { chosen, period, from, choose, prepare } = usePeriod(rivalry, duel);
   const basis = period === "total" ? "totals" : "gains";
   const read = useGains(duel, from, basis === "gains" ? duel.totals : undefined);
   const contest = contestOf(duel, period, read.gains, flipped);
@@ -70,6 +71,7 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
         names={{ all: t("rivalry.sinceStart") }}
         value={chosen}
         onChange={choose}
+        onPressIn={prepare}
       />
       {basis === "gains" && <GainsHeading duel={duel} from={from} read={read} onSince={choose} />}
       {contest && <SkillTiles contest={contest} onOpenRow={setOpened} />}
@@ -96,6 +98,7 @@ function RivalryDetail({ rivalry, duel }: { rivalry: Rivalry; duel: Duel }): Rea
       }
     >
       <DuelList header={header} contest={contest} refresh={sync} onOpenRow={setOpened} />
+      {isPainted && <LiveSync {...{ id, meId, rivalId }} />}
       {contest && opened?.key === OVERALL && <ScoreSheet contest={contest} onClose={close} />}
       {contest && opened && opened.key !== OVERALL && (
         <RowSheet

@@ -42,6 +42,7 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
     0,
     useWindowDimensions().height - ABOVE_ROWS_PT - rows.length * height,
   );
+  const foldedPt = contest ? foldedHeight(contest) : 0;
 
   return (
     <FixedList
@@ -51,8 +52,8 @@ export function DuelList({ header, contest, refresh, onOpenRow }: Props): ReactN
       draw={(row) =>
         contest && <DuelRow contest={contest} row={row} height={height} onPress={onOpenRow} />
       }
-      slackPt={contest ? foldedHeight(contest) : 0}
-      initialNumToRender={2}
+      foldedPt={foldedPt}
+      initialNumToRender={1 + Math.ceil(foldedPt / height)}
       header={
         <Column space="ms">
           {header}

@@ -1,9 +1,8 @@
 import type { SkillMetric } from "@rivalry/core/game";
 import { SIDES, type ComparedRow } from "@rivalry/core/rivalry";
 import type { ReactNode } from "react";
-import { G, Path, Rect } from "react-native-svg";
+import { G, Rect } from "react-native-svg";
 
-import { SkillIcon } from "@/components/game/SkillIcon";
 import { PICTURE_MARGIN, PICTURE_WIDTH, PictureText, sizeToFit } from "@/components/share/Picture";
 import { palette } from "@/constants/theme";
 import { scoreText, sideTone, summaryText, type Duel } from "@/features/scores";
@@ -14,6 +13,7 @@ import type { Contest } from "../utils/contest";
 import { valueText } from "../utils/rowText";
 import { contestTitle } from "../utils/scoreline";
 import { tileLook, tiledSkills } from "../utils/tiles";
+import { TileMarks, marksWidth } from "./TileMarks";
 
 const WIDTH = PICTURE_WIDTH - 2 * PICTURE_MARGIN;
 const COLUMNS = 4;
@@ -21,13 +21,16 @@ const SPACING = 4;
 const TILE = { width: (WIDTH + SPACING) / COLUMNS - SPACING, height: 42 };
 const TILES_TOP = 168;
 const NOTE_HEIGHT = 20;
-const ARROW_DEGREES = { lead: 0, rival: 90, trail: 180, ink: 270 };
+const ICON_SIZE = 14;
+const INSET = 6;
+const STEPS = { stepX: TILE.width + SPACING, stepY: TILE.height + SPACING };
+const MARKS = { x: INSET, y: TILES_TOP + 14, columns: COLUMNS, ...STEPS };
 const EDGES = { me: { x: 0, anchor: "start" }, rival: { x: WIDTH, anchor: "end" } } as const;
 
 export function pictureHeight(contest: Contest): number {
   const lines = Math.ceil(tiledSkills(contest).length / COLUMNS);
   const hasNote = contest.comparison.skillTally.approximate > 0;
-  return TILES_TOP + lines * (TILE.height + SPACING) + (hasNote ? NOTE_HEIGHT : 0);
+  return TILES_TOP + lines * STEPS.stepY + (hasNote ? NOTE_HEIGHT : 0);
 }
 
 /** The score, its dates and its tiles, as SVG elements to share. */
@@ -83,6 +86,7 @@ export function ScorePicture({ contest }: { contest: Contest }): ReactNode {
       {tiledSkills(contest).map((row, index) => (
         <Tile key={row.key} duel={duel} row={row} index={index} />
       ))}
+      <TileMarks duel={duel} rows={tiledSkills(contest)} iconSize={ICON_SIZE} grid={MARKS} />
       {approximate > 0 && (
         <PictureText x={0} y={pictureHeight(contest) - 5} size={11} face="medium" tone="quiet">
           {t("score.hidden", { count: approximate })}
@@ -96,25 +100,15 @@ type TileProps = { duel: Duel; row: ComparedRow<SkillMetric>; index: number };
 
 function Tile({ duel, row, index }: TileProps): ReactNode {
   const { tone, ground, figure, name } = tileLook(duel, row);
-  const x = (index % COLUMNS) * (TILE.width + SPACING);
-  const y = TILES_TOP + Math.floor(index / COLUMNS) * (TILE.height + SPACING);
+  const x = (index % COLUMNS) * STEPS.stepX;
+  const y = TILES_TOP + Math.floor(index / COLUMNS) * STEPS.stepY;
   return (
     <G transform={`translate(${x} ${y})`}>
       <Rect {...TILE} rx={9} fill={ground} />
-      <G transform="translate(6 7)">
-        <SkillIcon skill={row.key} size={14} />
-      </G>
-      {tone !== "quiet" && (
-        <Path
-          d="M0 -3L3.5 3H-3.5Z"
-          transform={`translate(27 14) rotate(${ARROW_DEGREES[tone]})`}
-          fill={palette[tone]}
-        />
-      )}
-      <PictureText x={33} y={18.5} size={12} tone={tone}>
+      <PictureText x={INSET + marksWidth(ICON_SIZE)} y={18.5} size={12} tone={tone}>
         {figure}
       </PictureText>
-      <PictureText x={6} y={34} size={9.5} face="medium" tone="quiet" maxWidth={TILE.width - 8}>
+      <PictureText x={INSET} y={34} size={9.5} face="medium" tone="quiet" maxWidth={TILE.width - 8}>
         {name}
       </PictureText>
     </G>

@@ -3,36 +3,45 @@ import type { ComparedRow } from "@rivalry/core/rivalry";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import Svg from "react-native-svg";
 
-import { SkillIcon } from "@/components/game/SkillIcon";
 import { EmptyCard } from "@/components/states/StateCard";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
-import { Txt } from "@/components/ui/Txt";
+import { Txt, type TextKind } from "@/components/ui/Txt";
 import { usePageWidth } from "@/components/ui/usePageWidth";
-import { corner, gap, palette } from "@/constants/theme";
+import { useRowScale } from "@/components/ui/useRowScale";
+import { corner, gap, palette, textStyles } from "@/constants/theme";
 import { t } from "@/locales";
 import { signed } from "@/locales/format";
 
 import { hasFlipped, type Contest } from "../utils/contest";
 import { tileLook, tiledSkills } from "../utils/tiles";
-import { Gap } from "./Gap";
+import { TileMarks, marksWidth } from "./TileMarks";
 
 /** The least that four tiles need, at the usual text size. */
 const FOUR_COLUMNS_PT = 288;
 const TILE_HEIGHT_PT = 52;
+const STEP_PT = TILE_HEIGHT_PT + gap.xs;
+const IDLE_NOTE_PT = textStyles.small.lineHeight + gap.ms;
+/** `figurePt` holds the widest figure, such as "88.8M". */
+const SIZES = {
+  narrow: { iconSize: 12, kind: "small", figurePt: 42 },
+  usual: { iconSize: 16, kind: "label", figurePt: 48 },
+} as const;
 
 /** About how much shorter the grid is for leaving out the skills with no gains. */
 export function foldedHeight(contest: Contest): number {
   const idleCount = contest.comparison.skills.length - tiledSkills(contest).length;
-  return Math.floor(idleCount / 4) * (TILE_HEIGHT_PT + gap.xs);
+  return idleCount > 0 ? Math.floor(idleCount / 4) * STEP_PT - IDLE_NOTE_PT : 0;
 }
 
 type Props = { contest: Contest; onOpenRow: (metric: Metric) => void };
 
 /** Every lead and gap at a glance. A screen reader skips it, since the rows below say it all. */
 export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
-  const isNarrow = useIsNarrow();
+  const { iconSize, kind, figurePt } = SIZES[useIsNarrow() ? "narrow" : "usual"];
+  const scale = useRowScale();
   const pageWidth = usePageWidth();
   const columns = pageWidth / useWindowDimensions().fontScale < FOUR_COLUMNS_PT ? 3 : 4;
   const rows = tiledSkills(contest);
@@ -46,21 +55,29 @@ export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
       />
     );
 
+  const stepX = (pageWidth + gap.xs) / columns;
   // A hair under, so that rounding never pushes the last tile to the next line.
-  const width = (pageWidth + gap.xs) / columns - gap.xs - 0.1;
+  const width = stepX - gap.xs - 0.1;
+  const x = Math.max(1, (width - marksWidth(iconSize) - figurePt * scale) / 2);
+  const y = (TILE_HEIGHT_PT - textStyles.tiny.lineHeight * scale) / 2;
+  const shape = { width, kind, figureLeft: x + marksWidth(iconSize) };
+  const height = Math.ceil(rows.length / columns) * STEP_PT - gap.xs;
   return (
     <>
       <View aria-hidden style={styles.grid}>
         {rows.map((row) => (
-          <Tile
-            key={row.key}
-            contest={contest}
-            row={row}
-            width={width}
-            isNarrow={isNarrow}
-            onOpenRow={onOpenRow}
-          />
+          <Tile key={row.key} contest={contest} row={row} onOpenRow={onOpenRow} {...shape} />
         ))}
+        <View style={styles.marks}>
+          <Svg width={pageWidth} height={height}>
+            <TileMarks
+              duel={contest.duel}
+              rows={rows}
+              iconSize={iconSize}
+              grid={{ x, y, columns, stepX, stepY: STEP_PT }}
+            />
+          </Svg>
+        </View>
       </View>
       {idleCount > 0 && (
         <Txt kind="small" tone="quiet" align="center">
@@ -71,9 +88,14 @@ export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
   );
 }
 
-type TileProps = Props & { row: ComparedRow<SkillMetric>; width: number; isNarrow: boolean };
+type TileProps = Props & {
+  row: ComparedRow<SkillMetric>;
+  width: number;
+  kind: TextKind;
+  figureLeft: number;
+};
 
-function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNode {
+function Tile({ contest, row, width, kind, figureLeft, onOpenRow }: TileProps): ReactNode {
   const { tone, ground, figure, name } = tileLook(contest.duel, row);
   const isFlipped = hasFlipped(contest, row);
   return (
@@ -82,16 +104,15 @@ function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNod
       tabIndex={-1}
       label={`${metricName(row)}: ${signed(row.gap)}`}
       onPress={() => onOpenRow(row)}
-      style={[styles.tile, !isNarrow && styles.roomy, { width, backgroundColor: ground }]}
+      style={[styles.tile, { width, backgroundColor: ground }]}
     >
       {isFlipped && (
         <View testID="flip-mark" style={[styles.flipped, { borderColor: palette[tone] }]} />
       )}
-      <SkillIcon skill={row.key} size={isNarrow ? 12 : 16} />
-      <Gap duel={contest.duel} gap={row.gap} kind={isNarrow ? "small" : "label"}>
+      <Txt kind={kind} tone={tone} tight adjustsFontSizeToFit style={{ marginLeft: figureLeft }}>
         {figure}
-      </Gap>
-      <Txt kind="tiny" tone="quiet" align="center" tight adjustsFontSizeToFit style={styles.name}>
+      </Txt>
+      <Txt kind="tiny" tone="quiet" align="center" tight adjustsFontSizeToFit>
         {name}
       </Txt>
     </Touchable>
@@ -100,17 +121,8 @@ function Tile({ contest, row, width, isNarrow, onOpenRow }: TileProps): ReactNod
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: gap.xs },
-  tile: {
-    minHeight: TILE_HEIGHT_PT,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "center",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: 1.5,
-    borderRadius: corner.small,
-  },
-  roomy: { columnGap: 3 },
-  name: { width: "100%" },
+  tile: { height: TILE_HEIGHT_PT, justifyContent: "center", borderRadius: corner.small },
+  // On a view, since a phone's SVG does its own hit testing.
+  marks: { position: "absolute", inset: 0, pointerEvents: "none" },
   flipped: { position: "absolute", inset: 0, borderWidth: 2, borderRadius: corner.small },
 });

@@ -1,7 +1,8 @@
+import { rangeWindow } from "@rivalry/core/history";
 import type { Rivalry, RivalryPeriod } from "@rivalry/core/rivalry";
 import { useDeferredValue, useEffect, useState } from "react";
 
-import { useHistories, useRangeWindow } from "@/data/history/useHistory";
+import { readAhead, useHistories, useMinute } from "@/data/history/useHistory";
 import { rememberView } from "@/data/rivalries";
 import { ignoreSaveError } from "@/data/transact";
 import type { Duel } from "@/features/scores";
@@ -17,6 +18,8 @@ type Periods = {
   /** Where its gains start. For the totals that is a week ago, for their trends. */
   from: number;
   choose: (choice: Choice) => void;
+  /** Starts to read a period while the finger is still on it. */
+  prepare: (choice: Choice) => void;
 };
 
 /** A rivalry opens on the period that was last chosen for it, which is stored once it has been drawn. */
@@ -26,13 +29,9 @@ export function usePeriod(rivalry: Rivalry, { me, rival }: Duel): Periods {
   const [picked, choose] = useState<Choice>();
   const chosen = picked ?? first;
   const [shown, setShown] = useState(chosen);
-  const weekAgo = useRangeWindow("7d").from;
-  const monthAgo = useRangeWindow("30d").from;
-  const starts = { total: weekAgo, "7d": weekAgo, "30d": monthAgo, all: createdAt };
-  const startOf = (choice: Choice): number =>
-    typeof choice === "number" ? choice : starts[choice];
+  const now = useMinute();
 
-  const { histories, hasFailed } = useHistories([me, rival], startOf(chosen));
+  const { histories, hasFailed } = useHistories([me, rival], startOf(chosen, createdAt, now));
   if (shown !== chosen && (histories || hasFailed)) setShown(chosen);
 
   const drawn = useDeferredValue(shown === picked ? periodOf(picked) : null);
@@ -43,9 +42,15 @@ export function usePeriod(rivalry: Rivalry, { me, rival }: Duel): Periods {
   return {
     chosen: periodOf(chosen),
     period: periodOf(shown),
-    from: startOf(shown),
+    from: startOf(shown, createdAt, now),
     choose,
+    prepare: (choice) => readAhead([me, rival], startOf(choice, createdAt, now)),
   };
+}
+
+function startOf(choice: Choice, createdAt: number, now: number): number {
+  if (typeof choice === "number") return choice;
+  return choice === "all" ? createdAt : rangeWindow(choice === "30d" ? "30d" : "7d", now).from;
 }
 
 function periodOf(choice: Choice): RivalryPeriod | null {
