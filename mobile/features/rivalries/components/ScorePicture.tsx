@@ -12,7 +12,7 @@ import { short } from "@/locales/format";
 import type { Contest } from "../utils/contest";
 import { valueText } from "../utils/rowText";
 import { contestTitle } from "../utils/scoreline";
-import { tileLook, tiledSkills } from "../utils/tiles";
+import { GROUNDS, tileLook, tiledSkills } from "../utils/tiles";
 import { TileMarks, marksWidth } from "./TileMarks";
 
 const WIDTH = PICTURE_WIDTH - 2 * PICTURE_MARGIN;
@@ -99,12 +99,12 @@ export function ScorePicture({ contest }: { contest: Contest }): ReactNode {
 type TileProps = { duel: Duel; row: ComparedRow<SkillMetric>; index: number };
 
 function Tile({ duel, row, index }: TileProps): ReactNode {
-  const { tone, ground, figure, name } = tileLook(duel, row);
+  const { tone, figure, name } = tileLook(duel, row);
   const x = (index % COLUMNS) * STEPS.stepX;
   const y = TILES_TOP + Math.floor(index / COLUMNS) * STEPS.stepY;
   return (
     <G transform={`translate(${x} ${y})`}>
-      <Rect {...TILE} rx={9} fill={ground} />
+      <Rect {...TILE} rx={9} fill={GROUNDS[tone]} />
       <PictureText x={INSET + marksWidth(ICON_SIZE)} y={18.5} size={12} tone={tone}>
         {figure}
       </PictureText>

@@ -11,6 +11,13 @@ import { marked } from "./rowText";
 
 /** A tenth, as the last two digits of a colour. */
 const GROUND_ALPHA = "1A";
+export const GROUNDS: Record<FavourTone, string> = {
+  lead: palette.lead + GROUND_ALPHA,
+  trail: palette.trail + GROUND_ALPHA,
+  ink: palette.ink + GROUND_ALPHA,
+  rival: palette.rival + GROUND_ALPHA,
+  quiet: palette.quiet + GROUND_ALPHA,
+};
 
 /** The skills that get a tile. Among gains, those in which neither has gained are no news. */
 export function tiledSkills({ basis, comparison }: Contest): ComparedRow<SkillMetric>[] {
@@ -21,11 +28,9 @@ export function tiledSkills({ basis, comparison }: Contest): ComparedRow<SkillMe
 export function tileLook(
   duel: Duel,
   row: ComparedRow,
-): { tone: FavourTone; ground: string; figure: string; name: string } {
-  const tone = favourTone(duel, leaderOf(row.gap));
+): { tone: FavourTone; figure: string; name: string } {
   return {
-    tone,
-    ground: palette[tone] + GROUND_ALPHA,
+    tone: favourTone(duel, leaderOf(row.gap)),
     figure: row.gap === 0 ? t("rivalry.even") : short(Math.abs(row.gap)),
     name: marked(row, metricName(row)),
   };
