@@ -29,7 +29,7 @@ import { __iconData as WandSparkles } from "lucide-react-native/icons/wand-spark
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 
-import { ICON_GRID, LightIcon, outlineOf } from "@/components/ui/LightIcon";
+import { ICON_GRID, LightIcon, outlineOf, type ICON_STROKE } from "@/components/ui/LightIcon";
 import { palette, tints } from "@/constants/theme";
 
 type Look = { icon: LucideIconData; tint: string };
@@ -75,11 +75,18 @@ export function SkillIcon({ skill, size = 18 }: { skill: SkillKey; size?: number
   return <LightIcon icon={icon} color={tint} size={size} />;
 }
 
-type PlacedProps = { skill: SkillKey; x: number; y: number; size: number };
+type PlacedProps = Partial<typeof ICON_STROKE> & {
+  skill: SkillKey;
+  x: number;
+  y: number;
+  size: number;
+};
 
-/** The same as part of a larger drawing, which must give it `ICON_STROKE`. */
-export function SkillPath({ skill, x, y, size }: PlacedProps): ReactNode {
+/** The same as part of a larger drawing, with `ICON_STROKE` given to it or to a group around it. */
+export function SkillPath({ skill, x, y, size, ...stroke }: PlacedProps): ReactNode {
   const { icon, tint } = lookOf(skill);
   const scale = size / ICON_GRID;
-  return <Path d={outlineOf(icon)} stroke={tint} transform={[scale, 0, 0, scale, x, y]} />;
+  return (
+    <Path d={outlineOf(icon)} stroke={tint} transform={[scale, 0, 0, scale, x, y]} {...stroke} />
+  );
 }

@@ -14,8 +14,7 @@ export function Ring({ size, fraction, color, children }: RingProps): ReactNode 
       rotation={0}
       tintColor={color}
       backgroundColor={palette.hairline}
-    >
-      {() => children}
-    </CircularProgress>
+      renderCap={() => children}
+    />
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { palette } from "@/constants/theme";
 
@@ -14,20 +13,18 @@ export function Ring({ size, fraction, color, children }: RingProps): ReactNode 
     fill: "none",
     strokeWidth: RING_WIDTH,
   };
+  const fromTop = `rotate(-90 ${circle.cx} ${circle.cy})`;
   return (
-    <View style={[styles.centre, { width: size, height: size }]}>
-      <svg
-        aria-hidden
-        width={size}
-        height={size}
-        style={{ position: "absolute", rotate: "-90deg" }}
-      >
-        <circle {...circle} stroke={palette.hairline} />
-        <circle {...circle} stroke={color} pathLength={1} strokeDasharray={`${fraction} 1`} />
-      </svg>
+    <svg aria-hidden width={size} height={size}>
+      <circle {...circle} stroke={palette.hairline} />
+      <circle
+        {...circle}
+        stroke={color}
+        pathLength={1}
+        strokeDasharray={`${fraction} 1`}
+        transform={fromTop}
+      />
       {children}
-    </View>
+    </svg>
   );
 }
-
-const styles = StyleSheet.create({ centre: { alignItems: "center", justifyContent: "center" } });

@@ -12,7 +12,7 @@ import { t } from "@/locales";
 import { gainsNote, statRows } from "../utils/statRows";
 import { CountRow, type Count } from "./CountRow";
 
-const ROWS_PER_STEP = 16;
+const ROWS_PER_STEP = 8;
 
 type Props = { player: TrackedPlayer; week: Week | null; gainTone: Tone };
 

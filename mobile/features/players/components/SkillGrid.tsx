@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { rankText } from "@/components/game/labels";
-import { SkillIcon, skillTint } from "@/components/game/SkillIcon";
+import { SkillPath, skillTint } from "@/components/game/SkillIcon";
 import { surfaces } from "@/components/ui/Card";
 import { Grid } from "@/components/ui/Grid";
+import { ICON_STROKE } from "@/components/ui/LightIcon";
 import { Ring } from "@/components/ui/Ring";
 import { useIsNarrow } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
@@ -19,6 +20,8 @@ import { withGainSpoken, type StatRow } from "../utils/statRows";
 
 /** The level, over room for a gain. */
 const TOP_PT = textStyles.heading.lineHeight + textStyles.tiny.lineHeight;
+const RING_PT = 36;
+const ICON_PLACE = { x: 9.5, y: 9.5, size: 17 };
 
 type Props = { rows: readonly StatRow<"skill">[]; limit: number; gainTone: Tone };
 
@@ -52,8 +55,12 @@ function SkillTile({ row, gainTone, topPt }: TileProps): ReactNode {
       style={[surfaces.card, styles.tile]}
     >
       <View style={[styles.top, { height: topPt }]}>
-        <Ring size={36} fraction={isMaxed ? 1 : (progress?.fraction ?? 0)} color={skillTint(skill)}>
-          <SkillIcon skill={skill} size={17} />
+        <Ring
+          size={RING_PT}
+          fraction={isMaxed ? 1 : (progress?.fraction ?? 0)}
+          color={skillTint(skill)}
+        >
+          <SkillPath skill={skill} {...ICON_PLACE} {...ICON_STROKE} />
         </Ring>
         <Txt kind="heading" tone={isMaxed ? "gold" : "ink"} tight>
           {exact(level)}
