@@ -14,6 +14,9 @@ void i18n.init({
   lng: "en",
   resources: { en: { translation } },
   initAsync: false,
+  // With one language and one namespace, looking for others would only slow every call.
+  fallbackLng: false,
+  nsSeparator: false,
   // React Native draws text as text, so HTML escapes would show up on the screen.
   interpolation: { escapeValue: false },
 });

@@ -76,7 +76,7 @@ export function HomeScreen(): ReactNode {
           data={items}
           renderItem={renderItem}
           initialNumToRender={me ? 3 : 6}
-          maxToRenderPerBatch={6}
+          maxToRenderPerBatch={3}
           windowSize={3}
           ListHeaderComponent={
             <HomeHeader

@@ -56,7 +56,7 @@ export function SkillTile(props: Props): ReactNode {
 
 function Figure({ skill, tone, kind }: Pick<Props, "skill" | "tone" | "kind">): ReactNode {
   return (
-    <Txt kind={kind} tone={tone} tight adjustsFontSizeToFit style={styles.figure}>
+    <Txt kind={kind} tone={tone} tight style={styles.figure}>
       {use(TileFigures).get(skill)}
     </Txt>
   );
