@@ -1,10 +1,12 @@
 import { readFileSync } from "node:fs";
 
 import { OVERALL_METRIC } from "@rivalry/core/game";
+import { DAY_MS } from "@rivalry/core/time";
 import { describe, expect, test, vi } from "vitest";
 
 import { restoreBackup } from "@/data/backup/restoreBackup";
 import { writeBackup } from "@/data/backup/writeBackup";
+import { packArchive } from "@/data/storage/archive";
 
 import { gainOf, openPhone, player, snapshotsOf, state, storedEvents } from "./phone";
 
@@ -85,6 +87,48 @@ test("the copy of a latest snapshot that a kill left in format 1's history is no
   await openStored(sample.set(key, JSON.stringify({ ...chunk, ids: [...chunk.ids, latest.id] })));
   expect(await snapshotsOf("Moss Otter")).toHaveLength(36);
 });
+
+test.each([
+  ["came back before the update", 41, (day) => (day < 30 ? 500 : day < 38 ? 33 : 502)],
+  ["was down at the update", 41, (day) => (day < 29 ? 500 : 33)],
+  ["fell between two chunks", 41, (day) => (day < 32 ? 500 : 33)],
+  ["was down for months", 130, (day) => (day < 20 ? 500 : 33)],
+])(
+  "a kill count that fell under format 1 and %s gains only what is new",
+  async (_, days, countOn) => {
+    const sample = sampleOf("1.0.0");
+    await openStored(sample);
+    const { id, latest, stats } = player("Moss Otter");
+    const withKills = (count) => ({
+      skills: stats.skills,
+      bosses: { Zulrah: { count, rank: 1 } },
+      activities: {},
+    });
+    const older = Array.from({ length: days }, (_, day) => {
+      const at = latest.takenAt - (days - day) * DAY_MS;
+      return {
+        ...withKills(countOn(day)),
+        id: `${day}`,
+        takenAt: at,
+        confirmedAt: at,
+        isBaseline: false,
+      };
+    });
+    for (const [key, text] of packArchive(id, older)) sample.set(`rivalry/1/${key}`, text);
+    const record = sample
+      .get(`rivalry/1/players/${id}`)
+      .replace('"snapshotCount":36', `"snapshotCount":${days + 1}`)
+      // Zulrah, whose code is 96, becomes the one boss with kills.
+      .replace('96,-1,-1,"Tallow Wyrm",33', `96,${countOn(days)},1,"Tallow Wyrm",-1`);
+    const phone = await openStored(sample.set(`rivalry/1/players/${id}`, record));
+
+    vi.setSystemTime(latest.takenAt + DAY_MS);
+    phone.hiscores.set("Moss Otter", withKills(502));
+    await phone.pull("Moss Otter");
+    await phone.restart();
+    expect((await gainOf("Moss Otter", { kind: "boss", key: "Zulrah" }, "7d")).amount).toBe(2);
+  },
+);
 
 describe("the samples of format 2", () => {
   const backup = fileOf("backup-format-2.jsonl");

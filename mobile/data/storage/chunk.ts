@@ -1,10 +1,9 @@
-import { MAX_DIP_MS, type Snapshot, type SnapshotInfo } from "@rivalry/core/history";
+import { type Snapshot, type SnapshotInfo } from "@rivalry/core/history";
 import { z } from "zod";
 
 import {
   isColumn,
   isStatColumns,
-  listsActivitiesFirst,
   packColumn,
   packStats,
   unpackColumn,
@@ -33,12 +32,8 @@ export function decodeChunk(json: unknown): Chunk {
   return chunkSchema.parse(json);
 }
 
-/**
- * The earliest moment that needs no older chunk. Format 1, known by its lack of activities, did not
- * note when a count fell, so a dip that began before such a chunk has to be looked for.
- */
-export function reachOf({ takenAt: [startedAt = 0], stats }: Chunk): number {
-  return listsActivitiesFirst(stats) ? startedAt : startedAt + MAX_DIP_MS;
+export function startOf({ takenAt: [startedAt = 0] }: Chunk): number {
+  return startedAt;
 }
 
 /** With `earlier`, the snapshots follow at most `kept` of its own. */

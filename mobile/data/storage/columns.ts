@@ -152,11 +152,6 @@ export function unpackMetric(
   }
 }
 
-/** Whether the first of the readings has any activity. */
-export function listsActivitiesFirst({ activityColumns: [counts] = [] }: StatColumns): boolean {
-  return counts !== undefined && counts[0] !== ABSENT;
-}
-
 function sumsOfSkills({ skills = [], skillColumns = [] }: StatColumns, length: number): number[] {
   const sums = new Array<number>(length).fill(0);
   skills.forEach((name, row) => {

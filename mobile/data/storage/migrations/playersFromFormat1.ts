@@ -6,8 +6,9 @@ import { storageKeys } from "@/constants/storageKeys";
 
 import { CHUNK_LENGTH, decodeChunk } from "../chunk";
 import type { Change, Disk } from "../disk";
-import { encodePlayer } from "../playerRecord";
+import { decodePlayer, encodePlayer } from "../playerRecord";
 import { CODED_ROWS } from "./format1Rows";
+import { setbacksOf } from "./setbacksFromFormat1";
 
 const moment = z.int().nullable();
 const marks = z.record(z.string(), z.object({ level: z.int(), xp: z.int() }));
@@ -52,14 +53,16 @@ const recordSchema = attemptSchema.extend({
 const noteSchema = attemptSchema.extend({ confirmedAt: moment, ranks: z.array(z.int()) });
 
 export async function playersFromFormat1(disk: Disk): Promise<Change[]> {
-  const convert = async (key: string): Promise<Change[]> => {
+  const changes = (await disk.keys("lookups/")).map((key): Change => [key, null]);
+  // One at a time, since everyone's history would not fit in memory.
+  for (const key of await disk.keys("players/")) {
     const note = await disk.readOne(key.replace("players/", "lookups/"), noteSchema.parse);
-    const record = await disk.readOne(key, (json) => encodePlayer(playerOf(json, note)));
-    if (!record) return [];
-    return [[key, JSON.stringify(record)], ...(await dropCopyOfLatest(disk, record))];
-  };
-  const records = await Promise.all((await disk.keys("players/")).map(convert));
-  return [...records.flat(), ...(await disk.keys("lookups/")).map((key): Change => [key, null])];
+    const converted = await disk.readOne(key, (json) => encodePlayer(playerOf(json, note)));
+    if (!converted) continue;
+    const record = { ...converted, ...(await setbacksOf(disk, decodePlayer(converted))) };
+    changes.push([key, JSON.stringify(record)], ...(await dropCopyOfLatest(disk, record)));
+  }
+  return changes;
 }
 
 function playerOf(json: unknown, note: z.infer<typeof noteSchema> | null): TrackedPlayer {
