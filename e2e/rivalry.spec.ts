@@ -155,6 +155,22 @@ for (const { width, height, tiles } of [
     expect(
       new Set(await grid.evaluateAll((all) => all.map((tile) => tile.offsetHeight))).size,
     ).toBe(1);
+    // One drawing holds all the icons, each of which must land on its tile, clear of the figure.
+    const misplaced = await grid.evaluateAll((all) => {
+      const icons = all[0].parentElement.querySelectorAll("path[stroke]");
+      return all
+        .filter((tile, index) => {
+          const [box, icon, figure, name] = [
+            tile,
+            icons[index],
+            ...[...tile.children].slice(-2),
+          ].map((node) => node.getBoundingClientRect());
+          const isBeside = icon.left >= box.left && icon.right < figure.left;
+          return !isBeside || icon.top < box.top || icon.bottom > name.top + 1;
+        })
+        .map((tile) => tile.textContent);
+    });
+    expect(misplaced).toEqual([]);
     const cutOff = await page
       .getByTestId(/^(rivalry-hero|period-|duel-tile-|filter-|rivalry-row-)/)
       .locator("div")

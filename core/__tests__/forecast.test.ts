@@ -1,6 +1,7 @@
 import { KNOWN_SKILLS } from "@rivalry/core/game";
-import { buildHistory, valuesIn, forecastOf } from "@rivalry/core/history";
+import { buildHistory, forecastOf } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
+import { valuesIn } from "@rivalry/testing/histories";
 import { buildStats } from "@rivalry/testing/stats";
 import { expect, test } from "vitest";
 

@@ -1,5 +1,5 @@
 import { xpForLevel } from "@rivalry/core/game";
-import { buildHistory, valuesIn, rangeWindow } from "@rivalry/core/history";
+import { buildHistory, rangeWindow } from "@rivalry/core/history";
 import {
   buildLeaderboard,
   clanGain,
@@ -16,7 +16,7 @@ import {
 } from "@rivalry/core/leaderboard";
 import { newPlayer } from "@rivalry/core/player";
 import { DAY_MS } from "@rivalry/core/time";
-import { inventHistory, inventNames } from "@rivalry/testing/histories";
+import { inventHistory, inventNames, valuesIn } from "@rivalry/testing/histories";
 import { buildStats } from "@rivalry/testing/stats";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";

@@ -1,11 +1,4 @@
-import {
-  RANGES,
-  buildHistory,
-  valuesIn,
-  fillsRange,
-  gainBetween,
-  rangeWindow,
-} from "@rivalry/core/history";
+import { RANGES, buildHistory, fillsRange, gainBetween, rangeWindow } from "@rivalry/core/history";
 import {
   compareGains,
   compareStats,
@@ -14,7 +7,7 @@ import {
   scoreOverTime,
 } from "@rivalry/core/rivalry";
 import { DAY_MS } from "@rivalry/core/time";
-import { inventHistory } from "@rivalry/testing/histories";
+import { inventHistory, valuesIn } from "@rivalry/testing/histories";
 import { buildStats } from "@rivalry/testing/stats";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";

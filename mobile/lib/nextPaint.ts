@@ -5,3 +5,10 @@ export function nextPaint(): Promise<void> {
     requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
   );
 }
+
+/** Does `work` after the next paint, unless the function that it returns has been called by then. */
+export function afterPaint(work: () => void): () => void {
+  let isWanted = true;
+  void nextPaint().then(() => isWanted && work());
+  return () => void (isWanted = false);
+}

@@ -4,10 +4,10 @@ import {
   type Competition,
   type CompetitionTerms,
 } from "@rivalry/core/competition";
-import { buildHistory, valuesIn, type History } from "@rivalry/core/history";
+import { buildHistory, type History } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
 
-import type { Reading } from "./histories.ts";
+import { valuesIn, type Reading } from "./histories.ts";
 import { idOf, type SavedData } from "./savedData.ts";
 
 export type SavedCompetition = CompetitionTerms & { startAt: number };

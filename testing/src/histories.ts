@@ -2,10 +2,12 @@ import {
   KNOWN_BOSSES,
   KNOWN_SKILLS,
   MAX_SKILL_XP,
+  figuresOf,
   xpForLevel,
+  type Metric,
   type Stats,
 } from "@rivalry/core/game";
-import type { SnapshotSource } from "@rivalry/core/history";
+import { HIDDEN_VALUE, type MetricValues, type SnapshotSource } from "@rivalry/core/history";
 import { DAY_MS } from "@rivalry/core/time";
 import { randomLcg } from "d3-random";
 
@@ -92,4 +94,13 @@ export function inventNames(count: number): string[] {
     { length: count },
     (_, i) => `${firsts[i % 20]} ${lasts[(i + Math.floor(i / 20)) % 20]}`,
   );
+}
+
+/** For `buildHistory`, without storage. */
+export function valuesIn(readings: readonly (Stats | null)[], metric: Metric): MetricValues {
+  const figures = readings.map((stats) => figuresOf(stats, metric));
+  return {
+    values: figures.map(({ value }) => value ?? HIDDEN_VALUE),
+    levels: figures.map(({ level }) => level ?? 0),
+  };
 }

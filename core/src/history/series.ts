@@ -1,4 +1,4 @@
-import { figuresOf, type Metric, type MetricKind, type Stats } from "../game/index.ts";
+import type { MetricKind } from "../game/index.ts";
 import { DAY_MS } from "../time/index.ts";
 import type { SnapshotInfo } from "./snapshot.ts";
 import type { TimeWindow } from "./window.ts";
@@ -17,14 +17,6 @@ export type SeriesPoint = SnapshotInfo & { value: number; level: number };
 
 /** Oldest first. */
 export type Series = readonly SeriesPoint[];
-
-export function valuesIn(readings: readonly (Stats | null)[], metric: Metric): MetricValues {
-  const figures = readings.map((stats) => figuresOf(stats, metric));
-  return {
-    values: figures.map(({ value }) => value ?? HIDDEN_VALUE),
-    levels: figures.map(({ level }) => level ?? 0),
-  };
-}
 
 /**
  * A hidden value makes no point. With `isNeeded`, neither does any other snapshot that the value only

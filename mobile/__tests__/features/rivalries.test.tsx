@@ -57,6 +57,7 @@ test("rows can be ordered by the biggest gap", async () => {
   await launch(RIVALRY, rivals());
   await tap("row-order");
   await tap("row-order");
+  await showRows();
   expect(rowKeys().slice(0, 2)).toEqual(["attack", "cooking"]);
 });
 
@@ -94,6 +95,7 @@ test("it syncs while open, keeps its filter, and marks a new lead until the next
 
   await restart(RIVALRY);
   await tap("filter-winning");
+  await showRows();
   expect(screen.getByTestId("rivalry-row-cooking")).not.toHaveTextContent(/just took/);
   expect(screen.queryByTestId("since-last-look")).toBeNull();
 });

@@ -1,9 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@rivalry/core/time";
 import { idOf } from "@rivalry/testing/savedData";
 import { buildStats } from "@rivalry/testing/stats";
+import { fireEvent } from "expo-router/testing-library";
 import { Share } from "react-native";
 
-import { launch, restart, savedPlayer, screen, skip, tap, world } from "../support/app";
+import { launch, restart, savedPlayer, screen, settle, skip, tap, world } from "../support/app";
 import { RIVALRY, rivals, rowKeys, showRows } from "../support/rivalry";
 
 const fishing = (xp, more = {}) => buildStats({ xp: { fishing: xp }, ...more });
@@ -105,6 +107,33 @@ test("lopsided totals offer the week, which rescores bosses too and is remembere
   await tap("Back");
   await tap("rivalry-with-reed-pike");
   expect(screen.getByTestId("period-total")).toBeChecked();
+});
+
+describe("a finger that rests on a period", () => {
+  const open = () =>
+    launch(RIVALRY, rivals([steadyOtter(), daily("Tin Heron", () => fishing(500_000))]));
+  async function restOnMonth() {
+    fireEvent(screen.getByTestId("period-30d"), "pressIn");
+    await settle();
+  }
+
+  test("chooses nothing, and its gains show as it lifts", async () => {
+    await open();
+    await restOnMonth();
+    expect(screen.getByTestId("period-total")).toBeChecked();
+
+    fireEvent.press(screen.getByTestId("period-30d"));
+    expect(screen.getByTestId("duel-tile-fishing", { hidden: true })).toHaveTextContent(/^300K/);
+    await settle();
+  });
+
+  test("loses nothing to a read that fails meanwhile", async () => {
+    await open();
+    AsyncStorage.multiGet.mockRejectedValueOnce(new Error("I/O"));
+    await restOnMonth();
+    await tap("period-30d");
+    expect(fishingRow()).toHaveAccessibleName(/gained 300,000 XP more/);
+  });
 });
 
 test("Since start counts nothing from before the rivalry began", async () => {

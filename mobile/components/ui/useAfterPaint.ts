@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from "react";
 
-import { nextPaint } from "@/lib/nextPaint";
+import { afterPaint } from "@/lib/nextPaint";
 
 /**
  * Follows a value once the frame that shows its change has been painted. React's deferred values
@@ -8,10 +8,6 @@ import { nextPaint } from "@/lib/nextPaint";
  */
 export function useAfterPaint<Value>(value: Value, initial: Value): Value {
   const [painted, setPainted] = useState(() => initial);
-  useEffect(() => {
-    let isCurrent = true;
-    void nextPaint().then(() => isCurrent && startTransition(() => setPainted(() => value)));
-    return () => void (isCurrent = false);
-  }, [value]);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(() => value))), [value]);
   return painted;
 }

@@ -7,7 +7,7 @@ import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { SplashOverlay } from "@/components/brand/SplashOverlay";
@@ -56,6 +56,12 @@ export function RootLayout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: "center", backgroundColor: palette.page },
+  window: {
+    flex: 1,
+    alignItems: "center",
+    backgroundColor: palette.page,
+    // A phone set to a right-to-left language would mirror the views, but not the drawings over them.
+    ...Platform.select({ native: { direction: "ltr" } as const }),
+  },
   column: { flex: 1, width: "100%", maxWidth: MAX_COLUMN_PT },
 });

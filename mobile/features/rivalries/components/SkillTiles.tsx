@@ -59,8 +59,9 @@ export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
     isFlipped: hasFlipped(contest, row),
     ...tileLook(contest.duel, row),
   }));
-  const iconSize = isNarrow ? 12 : 16;
-  const x = pageWidth * tileShare(columns) * FIGURE_START - marksWidth(iconSize);
+  const figureX = pageWidth * tileShare(columns) * FIGURE_START;
+  const iconSize = figureX > marksWidth(16) ? 16 : 12;
+  const x = figureX - marksWidth(iconSize);
   const y = (TILE_HEIGHT_PT - textStyles.tiny.lineHeight * scale) / 2;
   const stepX = pageWidth * (tileShare(columns) + COLUMN_GAP);
   const height = Math.ceil(rows.length / columns) * STEP_PT - gap.xs;

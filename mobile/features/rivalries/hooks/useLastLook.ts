@@ -6,7 +6,7 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import { rememberView } from "@/data/rivalries";
 import { ignoreSaveError } from "@/data/transact";
 import type { Duel } from "@/features/scores";
-import { nextPaint } from "@/lib/nextPaint";
+import { afterPaint } from "@/lib/nextPaint";
 
 import { olderReadingOf } from "../utils/contest";
 
@@ -36,13 +36,8 @@ export function useLastLook(rivalry: Rivalry, duel: Duel): LastLook {
   const isSeen = useIsFocused() && isAppInFront;
   useEffect(() => {
     if (!isSeen) return;
-    let isCurrent = true;
-    nextPaint()
-      .then(() =>
-        isCurrent ? rememberView(rivalry.id, { seenLeaders, seenAt: readAt }) : undefined,
-      )
-      .catch(ignoreSaveError);
-    return () => void (isCurrent = false);
+    const view = { seenLeaders, seenAt: readAt };
+    return afterPaint(() => void rememberView(rivalry.id, view).catch(ignoreSaveError));
   }, [isSeen, rivalry.id, seenLeaders, readAt]);
   return { seenAt: last.seenAt, flipped };
 }
