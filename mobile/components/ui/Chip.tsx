@@ -5,27 +5,18 @@ import { corner, gap, palette } from "@/constants/theme";
 
 import { surfaces } from "./Card";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { Txt, type TextKind } from "./Txt";
+import { Txt } from "./Txt";
 
 type Props = Omit<TouchableProps, "children"> & {
   /** Given where the chip is one of a set of choices. Without it, the chip is a button. */
   chosen?: boolean;
   /** Shown in place of the label. */
   text?: string;
-  textKind?: TextKind;
   before?: ReactNode;
   after?: ReactNode;
 };
 
-export function Chip({
-  chosen,
-  text,
-  textKind = "label",
-  before,
-  after,
-  style,
-  ...rest
-}: Props): ReactNode {
+export function Chip({ chosen, text, before, after, style, ...rest }: Props): ReactNode {
   return (
     <Touchable
       role={chosen === undefined ? "button" : "radio"}
@@ -35,7 +26,7 @@ export function Chip({
     >
       {before}
       <Txt
-        kind={textKind}
+        kind="label"
         tone={chosen === false ? "quiet" : "ink"}
         tight
         adjustsFontSizeToFit

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 
 import { Chip } from "./Chip";
 import { Row } from "./layout";
-import { useIsNarrow } from "./Screen";
 import { Txt } from "./Txt";
 
 export type Segment<Value> = { value: Value; label: string; count?: number; testID?: string };
@@ -16,7 +15,7 @@ type Props<Value> = {
   onPressIn?: (value: Value) => void;
 };
 
-/** A row of equal pills of which one is chosen. */
+/** A row of pills of which one is chosen. They are equal, until there are so many that a long label would not fit. */
 export function Segments<Value extends string>({
   label,
   segments,
@@ -24,7 +23,7 @@ export function Segments<Value extends string>({
   onChange,
   onPressIn,
 }: Props<Value>): ReactNode {
-  const isCrowded = useIsNarrow() && segments.length > 3;
+  const isCrowded = segments.length > 3;
   return (
     <Row role="radiogroup" aria-label={label} style={styles.row}>
       {segments.map((segment) => (
@@ -51,11 +50,14 @@ function Pill<Value>(props: PillProps<Value>): ReactNode {
       testID={testID}
       label={count === undefined ? label : `${label}, ${count}`}
       text={label}
-      textKind={isCrowded ? "tiny" : "label"}
       chosen={isChosen}
       onPress={() => onChange(value)}
       onPressIn={() => onPressIn?.(value)}
-      style={[styles.segment, count !== undefined && styles.counted]}
+      style={[
+        styles.segment,
+        isCrowded ? styles.fitted : styles.equal,
+        count !== undefined && styles.counted,
+      ]}
       after={
         count !== undefined && (
           <Txt kind="small" tone={isChosen ? "goldLight" : "quiet"} tight style={styles.count}>
@@ -69,7 +71,9 @@ function Pill<Value>(props: PillProps<Value>): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: 6 },
-  segment: { flex: 1, paddingHorizontal: 2 },
+  segment: { paddingHorizontal: 2 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   counted: { paddingHorizontal: 6, gap: 4 },
   count: { flexShrink: 0 },
 });

@@ -13,7 +13,7 @@ export const TILE_HEIGHT_PT = 52;
 /** The space between two tiles, as a share of the grid's width. */
 export const COLUMN_GAP = 0.011;
 /** How far across a tile its figure starts, after the icon and the arrow. */
-export const FIGURE_START = 0.385;
+export const FIGURE_START = 0.4;
 
 export function tileShare(columns: number): number {
   return (1 + COLUMN_GAP) / columns - COLUMN_GAP;

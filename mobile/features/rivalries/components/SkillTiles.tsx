@@ -60,7 +60,7 @@ export function SkillTiles({ contest, onOpenRow }: Props): ReactNode {
     ...tileLook(contest.duel, row),
   }));
   const figureX = pageWidth * tileShare(columns) * FIGURE_START;
-  const iconSize = figureX > marksWidth(16) ? 16 : 12;
+  const iconSize = figureX > marksWidth(16) + 2 ? 16 : 12;
   const x = figureX - marksWidth(iconSize);
   const y = (TILE_HEIGHT_PT - textStyles.tiny.lineHeight * scale) / 2;
   const stepX = pageWidth * (tileShare(columns) + COLUMN_GAP);
