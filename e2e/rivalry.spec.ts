@@ -99,6 +99,7 @@ test("the score and every row have a chart, and a live sync keeps the place", as
 
 for (const { width, height, tiles } of [
   { width: 390, height: 844, tiles: 24 },
+  { width: 360, height: 740, tiles: 16 },
   { width: 320, height: 640, tiles: 12 },
 ]) {
   test(`the score and ${tiles} tiles fit ${width}×${height} with the longest names and figures`, async ({

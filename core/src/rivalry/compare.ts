@@ -47,17 +47,20 @@ export function compareStats(myStats: Stats | null, rivalStats: Stats | null): C
   });
 }
 
-export type Measure = (metric: Metric) => Record<Side, Figures> & { isApproximate: boolean };
+export type RowReader = (metric: Metric) => Record<Side, Figures> & { isApproximate: boolean };
 
-export function compareRow<Kind extends Metric>(metric: Kind, measure: Measure): ComparedRow<Kind> {
-  const { me, rival, isApproximate } = measure(metric);
+export function compareRow<Kind extends Metric>(
+  metric: Kind,
+  readRow: RowReader,
+): ComparedRow<Kind> {
+  const { me, rival, isApproximate } = readRow(metric);
   const gap = (me.value ?? 0) - (rival.value ?? 0);
   return { ...metric, me, rival, gap, outcome: outcomeOf(gap), isApproximate };
 }
 
-export function compareBy(metrics: Metrics, measure: Measure): Comparison {
+export function compareBy(metrics: Metrics, readRow: RowReader): Comparison {
   const compare = <Kind extends Metric>(metric: Kind): ComparedRow<Kind> =>
-    compareRow(metric, measure);
+    compareRow(metric, readRow);
   const [skills, bosses] = [metrics.skills.map(compare), metrics.bosses.map(compare)];
   return {
     overall: compare(OVERALL_METRIC),

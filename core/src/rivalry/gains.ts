@@ -10,7 +10,7 @@ import {
   type TimeWindow,
 } from "../history/index.ts";
 import { DAY_MS } from "../time/index.ts";
-import { compareBy, type Comparison, type Measure, type Metrics } from "./compare.ts";
+import { compareBy, type Comparison, type Metrics, type RowReader } from "./compare.ts";
 import { SIDES, type Side } from "./rivalry.ts";
 
 export type PairHistory = Record<Side, History>;
@@ -21,8 +21,8 @@ export type GainComparison = Comparison & {
   covered: TimeWindow;
   /** They run up to both players' newest readings, and so up to the totals. */
   isCurrent: boolean;
-  /** For any row, listed or not. */
-  measure: Measure;
+  /** The gains in any row, listed or not. */
+  readRow: RowReader;
 };
 
 /** The window for two players' gains: the period, or the part of it in which both were read. */
@@ -43,7 +43,7 @@ export function compareGains(
   const covered = myDates && rivalDates && usualDates([myDates, rivalDates]);
   if (!covered) return null;
 
-  const measure: Measure = (metric) => {
+  const readRow: RowReader = (metric) => {
     const mine = gainOf(history.me, metric, window, myDates);
     const theirs = gainOf(history.rival, metric, window, rivalDates);
     return {
@@ -53,7 +53,7 @@ export function compareGains(
     };
   };
   const isCurrent = endsAtNewest(history.me, myDates) && endsAtNewest(history.rival, rivalDates);
-  return { ...compareBy(metrics, measure), covered, isCurrent, measure };
+  return { ...compareBy(metrics, readRow), covered, isCurrent, readRow };
 }
 
 /** Where a gap in the readings cuts a period short: the older reading to offer as "Since". */

@@ -15,7 +15,7 @@ export function gapTrend(
   total: ComparedRow,
   gains: GainComparison | null,
 ): GapTrend | "steady" | "unknown" {
-  const gained = gains && compareRow(total, gains.measure);
+  const gained = gains && compareRow(total, gains.readRow);
   if (!gained || total.isApproximate || gained.isApproximate) return "unknown";
   const favours = leaderOf(gained.gap);
   if (!favours) return "steady";

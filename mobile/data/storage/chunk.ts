@@ -1,4 +1,4 @@
-import { type Snapshot, type SnapshotInfo } from "@rivalry/core/history";
+import type { Snapshot, SnapshotInfo } from "@rivalry/core/history";
 import { z } from "zod";
 
 import {
@@ -32,7 +32,7 @@ export function decodeChunk(json: unknown): Chunk {
   return chunkSchema.parse(json);
 }
 
-export function startOf({ takenAt: [startedAt = 0] }: Chunk): number {
+export function firstTakenAt({ takenAt: [startedAt = 0] }: Chunk): number {
   return startedAt;
 }
 
