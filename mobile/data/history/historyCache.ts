@@ -11,7 +11,7 @@ import type { TrackedPlayer } from "@rivalry/core/player";
 
 import { currentDatabase, perDatabase, type Database } from "../database";
 import { NOTHING_READ, readArchive, type ArchivePart } from "../storage/archive";
-import { firstTakenAt, unpackInfo, type Chunk } from "../storage/chunk";
+import { unpackInfo, type Chunk } from "../storage/chunk";
 import { unpackMetric } from "../storage/columns";
 
 /** A month of 200 players and a few whole histories: about 30 MB. */
@@ -88,7 +88,7 @@ async function readHistory(db: Database, player: TrackedPlayer, from: number): P
   const { chunks, keysRead } = await readArchive(db.disk, player, since, known);
   const entry = {
     player,
-    since: Math.min(since, chunks[0] ? firstTakenAt(chunks[0]) : since),
+    since: Math.min(since, chunks[0]?.takenAt[0] ?? since),
     chunks,
     keysRead,
     histories: new Map(),
@@ -119,7 +119,7 @@ export function cachedHistory(player: TrackedPlayer, from: number, mayLag = fals
 
 /** Without the older chunks, so that a week costs and says the same once years have been read. */
 function historySince({ player, chunks, histories }: Entry, since: number): History {
-  const first = chunks.findLastIndex((chunk) => firstTakenAt(chunk) <= since);
+  const first = chunks.findLastIndex(({ takenAt: [startedAt = 0] }) => startedAt <= since);
   const isLatestEnough = player.latest !== null && player.latest.takenAt <= since;
   const needed = isLatestEnough ? [] : chunks.slice(Math.max(0, first));
   const history = histories.get(needed.length) ?? historyOf(needed, player.latest);

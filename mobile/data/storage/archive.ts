@@ -4,14 +4,7 @@ import { addSnapshot, type PlayerHistory, type TrackedPlayer } from "@rivalry/co
 
 import { storageKeys } from "@/constants/storageKeys";
 
-import {
-  CHUNK_LENGTH,
-  decodeChunk,
-  packChunk,
-  firstTakenAt,
-  unpackChunk,
-  type Chunk,
-} from "./chunk";
+import { CHUNK_LENGTH, decodeChunk, packChunk, unpackChunk, type Chunk } from "./chunk";
 import type { Change, Disk } from "./disk";
 
 /** Keeps each read short, so that the screen stays responsive during a long one. */
@@ -27,7 +20,7 @@ export type ArchivePart = { chunks: readonly Chunk[]; keysRead: number };
 
 export const NOTHING_READ: ArchivePart = { chunks: [], keysRead: 0 };
 
-/** Reads back from what is `known`, until a chunk reaches `since`. */
+/** Reads back from what is `known`, until a chunk starts by `since`. */
 export async function readArchive(
   disk: Disk,
   player: TrackedPlayer,
@@ -36,7 +29,7 @@ export async function readArchive(
 ): Promise<ArchivePart> {
   const keys = archiveKeys(player).reverse();
   let { chunks, keysRead } = known;
-  while (keysRead < keys.length && (!chunks[0] || firstTakenAt(chunks[0]) > since)) {
+  while (keysRead < keys.length && (chunks[0]?.takenAt[0] ?? Infinity) > since) {
     // Most windows need a chunk or two, so the reads start small and double.
     const wanted = since === -Infinity ? Infinity : Math.max(1, keysRead);
     const batch = keys.slice(keysRead, keysRead + Math.min(wanted, MAX_CHUNKS_PER_READ));

@@ -32,10 +32,6 @@ export function decodeChunk(json: unknown): Chunk {
   return chunkSchema.parse(json);
 }
 
-export function firstTakenAt({ takenAt: [startedAt = 0] }: Chunk): number {
-  return startedAt;
-}
-
 /** With `earlier`, the snapshots follow at most `kept` of its own. */
 export function packChunk(snapshots: readonly Snapshot[], earlier?: Chunk, kept = 0): Chunk {
   const ids = earlier?.ids.slice(0, kept) ?? [];
