@@ -7,7 +7,7 @@ import {
   type Race,
 } from "@rivalry/core/race";
 import { MINUTE_MS } from "@rivalry/core/time";
-import { formatDuration } from "date-fns/formatDuration";
+import { formatDuration as durationInWords } from "date-fns/formatDuration";
 import { intervalToDuration } from "date-fns/intervalToDuration";
 
 import { t } from "@/locales";
@@ -69,7 +69,7 @@ function timeLeft({ startAt, endAt }: Race, now: number): string {
   const ms = (endAt ?? now) - Math.max(now, startAt ?? now);
   // Counted from the epoch, where 30 days make no month and no clocks change.
   const duration = intervalToDuration({ start: 0, end: Math.ceil(ms / MINUTE_MS) * MINUTE_MS });
-  const time = formatDuration(duration, {
+  const time = durationInWords(duration, {
     format: duration.days ? ["days", "hours"] : ["hours", "minutes"],
   });
   return t("races.timeLeft", { time });
